@@ -1,0 +1,6 @@
+import { createFunctions } from './create-functions';
+import { connectToFirebase } from './dependencies';
+
+const functions = createFunctions(connectToFirebase());
+
+export const {} = functions;
