@@ -12,8 +12,7 @@ export interface Barcode {
 }
 
 export type ParsedBarcode =
-  | ({ valid: true } & Barcode)
-  | { valid: false; problem: BarcodeProblem };
+  ({ valid: true } & Barcode) | { valid: false; problem: BarcodeProblem };
 
 const GTIN_LENGTHS = [8, 12, 13, 14];
 const DIGITAL_LINK = /^https?:\/\/[^?#]*\/01\/(\d{8,14})(?:[/?#]|$)/i;

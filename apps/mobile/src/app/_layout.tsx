@@ -1,0 +1,21 @@
+import '../locales/i18n';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppFrame } from '../components/shell/app-frame';
+import { AppStack } from '../components/shell/app-stack';
+import { Startup } from '../components/shell/startup';
+import { StorageNotices } from '../components/shell/storage-notices';
+
+export { CrashScreen as ErrorBoundary } from '../components/shell/crash-screen';
+
+void preventAutoHideAsync();
+
+export default function RootLayout() {
+  return (
+    <AppFrame>
+      <Startup>
+        <AppStack />
+        <StorageNotices />
+      </Startup>
+    </AppFrame>
+  );
+}

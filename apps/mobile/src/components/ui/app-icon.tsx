@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { usePalette } from '../../theme/use-palette';
+import type { Tone } from './app-text';
+
+export type Icon = LucideIcon;
+
+interface AppIconProps {
+  icon: Icon;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+export function AppIcon({
+  icon: Glyph,
+  tone = 'ink',
+  size = 22,
+}: AppIconProps) {
+  return (
+    <View aria-hidden>
+      <Glyph color={usePalette()[tone]} size={size} strokeWidth={2.2} />
+    </View>
+  );
+}

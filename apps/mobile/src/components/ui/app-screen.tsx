@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Centres and caps a screen's content; a list takes it as its `contentContainerClassName`. */
+export const CONTENT_COLUMN = 'w-full max-w-content self-center px-5';
+
+interface AppScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** The fixed bottom area, which holds the screen's one primary button. */
+  footer?: ReactNode;
+  /** The children scroll by themselves, as a virtualised list does. */
+  isList?: boolean;
+  /** The tab bar below already clears the home bar. */
+  isTab?: boolean;
+}
+
+export function AppScreen({
+  children,
+  header,
+  footer,
+  isList = false,
+  isTab = false,
+}: AppScreenProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-canvas"
+      style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header && <View className={`${CONTENT_COLUMN} py-3`}>{header}</View>}
+        {isList ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={`${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View className={`${CONTENT_COLUMN} gap-2 pb-4 pt-3`}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppIcon, type Icon } from './app-icon';
+import { AppText } from './app-text';
+
+interface NoticeProps {
+  icon: Icon;
+  title?: string;
+  body: string;
+  /** Something failed: a screen reader says it at once. */
+  isError?: boolean;
+  /** Small `raised` buttons. */
+  children?: ReactNode;
+}
+
+/** A neutral box, since colour is kept for verdicts. */
+export function Notice({ icon, title, body, isError, children }: NoticeProps) {
+  return (
+    <View
+      role={isError ? 'alert' : 'note'}
+      aria-live={isError ? 'assertive' : undefined}
+      className="flex-row gap-3 rounded-notice bg-soft p-4"
+    >
+      <AppIcon icon={icon} tone={isError ? 'conflict' : 'ink'} size={20} />
+      <View className="flex-1 gap-0.5">
+        {title !== undefined && <AppText variant="label">{title}</AppText>}
+        <AppText variant="detail">{body}</AppText>
+        {children && (
+          <View className="mt-2 flex-row flex-wrap gap-2">{children}</View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { useGoBack } from './use-go-back';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** A tab has nothing to go back to. */
+  isTab?: boolean;
+  /** Icon buttons at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      {!isTab && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      )}
+      <View className="flex-1">
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Meercart',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  dismiss: 'Dismiss',
+  goHome: 'Go to Home',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  unnamedProduct: 'Unnamed product',
+  disclaimer: 'A screening tool, not a religious or medical ruling.',
+  listPair: '{{first}} and {{last}}',
+  listMore: '{{first}} and {{count}} more',
+};

@@ -1,0 +1,32 @@
+import type { Product } from '@meercart/shared';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { arrangeHousehold, type Household } from '../lib/household';
+import { checkForHousehold, type HouseholdCheck } from '../lib/household-check';
+import { useEntitlementStore } from './entitlement-store';
+import { useMemberStore } from './member-store';
+import { damagedSubjects, useDamagedRecords } from './storage/damaged-records';
+
+function currentHousehold(): Household {
+  return arrangeHousehold(
+    useMemberStore.getState().members,
+    useEntitlementStore.getState().isPremium,
+    damagedSubjects(useDamagedRecords.getState().keys).includes('member'),
+  );
+}
+
+/** Derived once for every row and screen, and never stored. */
+export const useHousehold = create(currentHousehold);
+
+for (const source of [useMemberStore, useEntitlementStore, useDamagedRecords]) {
+  source.subscribe(() => useHousehold.setState(currentHousehold(), true));
+}
+
+/** A product's verdict for today's household, so that no verdict outlives a new allergy. */
+export function useHouseholdCheck(product: Product): HouseholdCheck {
+  const household = useHousehold();
+  return useMemo(
+    () => checkForHousehold(product, household),
+    [product, household],
+  );
+}

@@ -1,0 +1,1 @@
+export { default } from '@meercart/mobile/tailwind.config';
