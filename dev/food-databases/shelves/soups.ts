@@ -1,0 +1,71 @@
+import type { Shelf } from './shelf';
+
+export const soups: Shelf = {
+  categories: ['meals', 'canned-foods', 'soups'],
+  usdaCategory: 'Canned Soup',
+  pack: 'can',
+  products: [
+    {
+      barcode: '899990007010',
+      name: 'Chicken Noodle Soup',
+      brand: 'Ladle & Lark',
+      list: 'Chicken broth, chicken, _egg_ noodles (_wheat_ flour, _eggs_), carrots, _celery_, salt, chicken fat, onion powder, parsley. Contains: wheat, egg.',
+      allergens: ['celery', 'eggs', 'gluten'],
+      knownTo: 'both',
+    },
+    {
+      barcode: '899990007027',
+      name: 'Red Lentil Soup',
+      brand: 'Dar Zahira',
+      list: 'Water, red lentils, onions, carrots, olive oil, salt, cumin, lemon juice.',
+      allergens: ['none'],
+      labels: [
+        'vegetarian',
+        'vegan',
+        'halal',
+        'islamic-food-and-nutrition-council-of-america',
+      ],
+      knownTo: 'both',
+    },
+    {
+      barcode: '899990007034',
+      name: 'Tomato Basil Soup',
+      brand: 'Ladle & Lark',
+      list: 'Tomatoes, water, onions, olive oil, basil, garlic, sea salt, black pepper.',
+      allergens: ['none'],
+      labels: ['kosher', 'star-k-kosher', 'no-gluten'],
+    },
+    {
+      barcode: '899990007041',
+      name: 'Clam Chowder',
+      brand: 'Gannet Point',
+      list: 'Water, potatoes, _clams_, _cream_, _wheat_ flour, onions, _celery_, salt, black pepper.',
+      allergens: ['celery', 'gluten', 'milk', 'molluscs'],
+      traces: ['crustaceans', 'fish'],
+    },
+    {
+      barcode: '899990007058',
+      name: 'Chicken Harira',
+      brand: 'Dar Zahira',
+      list: 'Water, tomatoes, chicken 12%, chickpeas, lentils, onions, olive oil, coriander, ginger, turmeric, salt.',
+      allergens: ['none'],
+      labels: ['halal', 'halal-monitoring-committee'],
+    },
+    {
+      barcode: '899990007065',
+      name: 'Split Pea Soup with Ham',
+      brand: 'Pantry Row',
+      list: 'Water, split peas, ham (pork, water, salt, sugar, sodium nitrite), carrots, potatoes, contains less than 2% of: salt, onion powder, black pepper.',
+      knownTo: 'usda',
+    },
+    {
+      barcode: '3769990007075',
+      name: 'Velouté de potiron',
+      brand: 'Maison Orvelle',
+      list: 'Eau, potiron 34%, carottes, pommes de terre, oignons, _crème_ fraîche 3%, sel, poivre. Peut contenir du céleri.',
+      lang: 'fr',
+      allergens: ['milk'],
+      traces: ['celery'],
+    },
+  ],
+};
