@@ -1,5 +1,4 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
-import { adminEnvironment } from './dev/stack/environment';
 
 export default defineConfig({
   test: {
@@ -17,7 +16,7 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['test/{functions,rules}/**/*.test.ts'],
-          env: adminEnvironment(),
+          setupFiles: ['test/emulator-setup.ts'],
           // The files share one set of emulators and one stand-in.
           fileParallelism: false,
           testTimeout: 60_000,

@@ -14,6 +14,7 @@ export async function prepareStack(host = LOOPBACK): Promise<void> {
   }
   Object.assign(process.env, adminEnvironment(host), {
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    no_proxy: `${LOOPBACK},${host}`,
   });
   await copyVendorFiles();
   await run('npm run --silent dev:bundle');

@@ -54,7 +54,6 @@ function whenAnswering(resources: string[]): Promise<void> {
     // The emulator says 404 until it has loaded the functions.
     validateStatus: (status) => status !== 404,
     simultaneous: 1,
-    proxy: false,
   });
 }
 

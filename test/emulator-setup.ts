@@ -1,0 +1,3 @@
+import { adminEnvironment } from '../dev/stack/environment';
+
+Object.assign(process.env, adminEnvironment());
