@@ -7,7 +7,8 @@ async function checkRelease(): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
   const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
   await run(
-    `expo export apps/mobile --platform ios --platform android --source-maps ${hasHermes ? '' : '--no-bytecode'}`,
+    `expo export --platform ios --platform android --source-maps ${hasHermes ? '' : '--no-bytecode'}`,
+    'apps/mobile',
   );
   for (const platform of ['ios', 'android']) {
     await requireReleaseSources(`apps/mobile/dist/_expo/static/js/${platform}`);

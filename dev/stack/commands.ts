@@ -1,8 +1,8 @@
 import { concurrently } from 'concurrently';
 
 /** Runs a shell command to its end, in this terminal. */
-export async function run(command: string): Promise<void> {
-  const { result } = concurrently([command], { raw: true });
+export async function run(command: string, cwd = '.'): Promise<void> {
+  const { result } = concurrently([command], { raw: true, cwd });
   const [outcome] = await result.catch(() => {
     throw new Error(`Failed: ${command}`);
   });

@@ -26,7 +26,8 @@ async function runDev(): Promise<void> {
       },
       {
         name: 'expo',
-        command: `expo start dev/mobile --dev-client --port ${PORTS.app} ${host === LOOPBACK ? '--localhost' : '--lan'}`,
+        cwd: 'dev/mobile',
+        command: `expo start --dev-client --port ${PORTS.app} ${host === LOOPBACK ? '--localhost' : '--lan'}`,
         env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
       },
     ],

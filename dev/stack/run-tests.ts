@@ -29,7 +29,7 @@ async function runTests(): Promise<void> {
   await run('npm run test:unit');
   await run('npm run test:components');
   // Built first: beside a cold Metro, a function's first call can outlast the app's timeout.
-  await run('expo export dev/mobile --platform web');
+  await run('expo export --platform web', 'dev/mobile');
   await serveWebBuild();
   await startStandInSources();
   await run(
