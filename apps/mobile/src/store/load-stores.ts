@@ -1,5 +1,6 @@
 import { loadEntitlement } from './entitlement-store';
 import { loadMembers } from './member-store';
+import { loadQuota } from './quota-store';
 import { loadSettings } from './settings-store';
 import { loadDamagedRecords } from './storage/damaged-records';
 
@@ -7,5 +8,10 @@ import { loadDamagedRecords } from './storage/damaged-records';
 export async function loadStores(): Promise<void> {
   // First, because the others add to it.
   await loadDamagedRecords();
-  await Promise.all([loadEntitlement(), loadMembers(), loadSettings()]);
+  await Promise.all([
+    loadEntitlement(),
+    loadMembers(),
+    loadQuota(),
+    loadSettings(),
+  ]);
 }
