@@ -3,4 +3,4 @@ import { connectToFirebase } from './dependencies';
 
 const functions = createFunctions(connectToFirebase());
 
-export const {} = functions;
+export const { syncProfiles, deleteAccount, voteOnRoadmap } = functions;
