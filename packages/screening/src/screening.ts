@@ -4,6 +4,7 @@ import type {
   Requirement,
   Verdict,
 } from '@meercart/shared';
+import type { KindExplanation } from './lexicon/kinds';
 
 /** A stretch of the original label text, as `String.slice` takes it. */
 export interface Span {
@@ -18,11 +19,7 @@ export interface Ingredient extends Span {
 
 /** Why a text as a whole cannot earn a pass. */
 export type LabelProblem =
-  | 'no_list'
-  | 'cut_off'
-  | 'unsupported_language'
-  | 'too_long'
-  | 'too_deep';
+  'no_list' | 'cut_off' | 'unsupported_language' | 'too_long' | 'too_deep';
 
 export type FindingCause =
   /** An ingredient of the list conflicts, or may. */
@@ -44,7 +41,17 @@ export type FindingCause =
   | LabelProblem;
 
 /** Names a line of the app's `locales/en/explanations.ts`. */
-export type ExplanationKey = FindingCause;
+export type ExplanationKey =
+  | FindingCause
+  | KindExplanation
+  | 'recipe'
+  | 'imitated'
+  | 'ambiguous'
+  | 'optional'
+  | 'elsewhere'
+  | 'avoided'
+  | 'meat_with_dairy'
+  | 'meat_with_fish';
 
 export interface Finding {
   effect: 'concern' | 'unknown' | 'cert';

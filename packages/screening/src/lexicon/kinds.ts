@@ -113,6 +113,13 @@ export const KINDS = {
   bee_product: [fails('bee_product', 'vegan')],
   wool_grease: [fails('wool_grease', 'vegan')],
 
+  // What a maker's "not suitable for" declares
+  not_vegetarian: [
+    fails('unsuitable', 'vegetarian', 'vegan'),
+    maybe('unsuitable', 'pescatarian'),
+  ],
+  not_vegan: [fails('unsuitable', 'vegan')],
+
   // Alcohol and grapes
   alcohol: [fails('alcohol', 'halal')],
   carrier_alcohol: [maybe('carrier_alcohol', 'halal')],

@@ -5,7 +5,7 @@ const MILLED =
 const PLANTS = '@grain, @pulse, @nut, @seed, @root, @fruit, @vegetable, @herb';
 
 /** For what can be made from nearly any plant, animal or microbe. */
-export const ANY_SOURCE = `@origin, ${PLANTS}, @microbe, @dairy, @egg, @meat, @seafood`;
+export const ANY_SOURCE = `@origin, ${PLANTS}, @microbe, @dairy, @egg, @meat, @seafood, milk, butter, meat, nut, seed`;
 /** For additives made from fat. */
 export const FAT_SOURCES =
   '@origin, @seed, @meat, palm, coconut, soy, corn, olive';
@@ -30,7 +30,7 @@ export const forms: Family = [
     type: 'lookalike',
     is: [],
     usually: ['low_lactose_milk'],
-    from: 'vegan, @nut, @seed, cocoa, coconut, soy, apple, mango',
+    from: 'vegan, @nut, @seed, nut, seed, cocoa, coconut, soy, apple, mango',
     entries: 'butter',
   },
   {

@@ -1,0 +1,53 @@
+import { findAdditive } from '../lexicon/additive-codes';
+import { UNKNOWN } from '../lexicon/entry';
+import { entriesOfWord } from '../lexicon/names';
+import { vocabularyOf } from '../lexicon/vocabulary';
+import { hasRole, type Clause } from './clauses';
+import type { Term } from './terms';
+
+const BARE_CODE = /^[1-9]\d{2,3}$/;
+
+function standsApart(neighbour: Term | undefined): boolean {
+  const role = neighbour?.entry.role;
+  return (
+    !role ||
+    role === 'class' ||
+    role === 'and' ||
+    role === 'or' ||
+    role === 'number' ||
+    role === 'additive'
+  );
+}
+
+/** In a list, a number on its own is an additive: "colour (120)". */
+export function readBareCodes(clause: Clause): void {
+  const { terms, parent } = clause;
+  terms.forEach((term, at) => {
+    if (term.entry.role !== 'number' || !BARE_CODE.test(term.token.text))
+      return;
+    const next = terms[at + 1];
+    const followsClass =
+      terms[at - 1]?.entry.role === 'class' ||
+      (parent !== null && hasRole(parent, 'class'));
+    if (
+      followsClass
+        ? next?.entry.role === 'unit'
+        : !standsApart(terms[at - 1]) ||
+          !standsApart(next) ||
+          clause.startsSentence
+    )
+      return;
+
+    const additive = entriesOfWord(
+      findAdditive(term.token.text, vocabularyOf(term.language)),
+    )[0];
+    if (additive) {
+      term.entry = additive;
+      term.english = additive.id;
+      clause.foods++;
+    } else if (followsClass) {
+      term.entry = UNKNOWN;
+      clause.unknowns++;
+    }
+  });
+}

@@ -1,0 +1,126 @@
+import { entriesOfWord, isAmong } from '../lexicon/names';
+import type { Clause } from './clauses';
+import type { Term } from './terms';
+
+/** Marks the foods that "no", "non" and "-free" deny. Each reaches only the word beside it. */
+export function markDenied(clause: Clause): void {
+  const { terms } = clause;
+  let isReversed = false;
+  for (let at = 0; at < terms.length; at++) {
+    const role = terms[at]?.entry.role;
+    if (role === 'free' && !isReversed) denyBefore(clause, at);
+    if (role !== 'no' && role !== 'not') continue;
+    // "Not nut free" denies nothing.
+    isReversed =
+      role === 'not' &&
+      terms[at + 1]?.gap !== 'hyphen' &&
+      terms[at + 2]?.entry.role === 'free';
+    if (!isReversed) denyAfter(clause, at);
+  }
+}
+
+function deny(clause: Clause, term: Term): void {
+  if (term.entry.isFood && !term.denied) clause.foods--;
+  term.denied = true;
+}
+
+function denyAfter(clause: Clause, at: number): void {
+  const { terms } = clause;
+  const term = terms[at + 1];
+  // The "no" of "Red No. 3" or of a line's end belongs to something else.
+  if (!term?.entry.isFood || term.gap === 'footnote') return;
+  deny(clause, term);
+  if (terms[at]?.entry.role === 'not') return;
+
+  let next = at + 2;
+  const form = terms[next];
+  if (
+    form?.entry.role === 'form' &&
+    form.entry.traits.turns &&
+    isAmong(term.entry, form.entry.traits.from)
+  ) {
+    deny(clause, form);
+    next++;
+  }
+  const source = terms[next + 1];
+  if (
+    terms[next]?.entry.role === 'of' &&
+    source &&
+    isAmong(source.entry, term.entry.traits.from)
+  ) {
+    deny(clause, source);
+    next += 2;
+  }
+  if (terms[next]?.entry.role === 'or' && !terms[next]?.token.sign)
+    denyAfter(clause, next);
+}
+
+function denyBefore(clause: Clause, at: number): void {
+  const { terms } = clause;
+  const term = terms[at - 1];
+  const gap = terms[at]?.gap;
+  if (!term || gap === 'footnote' || hidesAnotherFood(term)) return;
+  // "Peanuts free phone" is an ingredient that ran into other print.
+  if (
+    gap !== 'hyphen' &&
+    gap !== 'joined' &&
+    terms[at + 1]?.entry.role === 'unknown'
+  )
+    return;
+  deny(clause, term);
+  // "Gluten and dairy free" is one claim, but "milk and sugar free syrup" lists milk.
+  const partner = terms[at - 3];
+  const isWholeClause =
+    at === 3 &&
+    !terms
+      .slice(at)
+      .some(({ entry }) => entry.id !== '' && entry.role !== 'qualifier');
+  if (
+    partner &&
+    isWholeClause &&
+    clause.startsSentence &&
+    terms[1]?.entry.role === 'and'
+  )
+    deny(clause, partner);
+}
+
+/** "Milk fat free" may be fat-free milk. */
+function hidesAnotherFood(term: Term): boolean {
+  return (
+    term.end > term.token.end &&
+    entriesOfWord(term.token.word).some((entry) => entry.hasKinds)
+  );
+}
+
+/** Whether a "gluten-free" or the like is said of the term at `at`. */
+export function isDeclaredFreeOf(
+  name: string,
+  clause: Clause,
+  at: number,
+): boolean {
+  const { terms, children, parent } = clause;
+  const isClaim = (term: Term) => term.denied && isAmong(term.entry, name);
+  const claim = terms.findIndex(isClaim);
+  if (claim >= 0) {
+    const between = terms.slice(Math.min(claim, at), Math.max(claim, at));
+    const isOfNextFood =
+      claim > at && terms.slice(claim + 1).some((term) => term.entry.isFood);
+    return (
+      !isOfNextFood &&
+      !between.some(
+        ({ entry }) =>
+          entry.role === 'and' ||
+          entry.role === 'or' ||
+          (entry.role === 'with' && claim < at),
+      )
+    );
+  }
+  if (
+    clause.foods <= 2 &&
+    children.some((child) => child.foods === 0 && child.terms.some(isClaim))
+  )
+    return true;
+  return (
+    parent !== null && parent.depth < clause.depth && parent.terms.some(isClaim)
+  );
+}

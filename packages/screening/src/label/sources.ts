@@ -1,0 +1,250 @@
+import type { Role } from '../lexicon/entry';
+import { isAmong } from '../lexicon/names';
+import type { Clause } from './clauses';
+import type { Term } from './terms';
+
+/** What a label says that a form is made from. */
+export interface Sourcing {
+  /** The food that is named as its source. */
+  source: Term | null;
+  /** A word such as "vegetable", which says less than a named source does. */
+  origin: Term | null;
+  /** The two might be separate ingredients that lost their comma. */
+  isShaky: boolean;
+}
+
+/** With this many foods in a row, a clause is a list without commas. */
+const RUN_ON_FOODS = 4;
+const BETWEEN_SOURCE_AND_FORM: readonly Role[] = ['qualifier', 'part', 'class'];
+const AFTER_FORM: readonly Role[] = [
+  'qualifier',
+  'part',
+  'preparation',
+  'article',
+  'number',
+  'unit',
+];
+/** Bounds each search, so that time stays linear in a clause of any length. */
+const REACH = 6;
+
+/** Finds the stated source of the form at `at`, and links that source to it. */
+export function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
+  const sourcing: Sourcing = { source: null, origin: null, isShaky: false };
+  lookBefore(clause, at, form, sourcing);
+  if (!sourcing.source) lookAfter(clause, at, form, sourcing);
+  if (sourcing.source) {
+    sourcing.isShaky ||= isRunOn(clause);
+    if (!sourcing.isShaky) sourcing.source.form = form;
+  } else if (form.entry.role !== 'lookalike') {
+    lookInBracket(clause, at, form, sourcing);
+    lookAtClass(clause, form, sourcing);
+  }
+  return sourcing;
+}
+
+function accepts(form: Term, term: Term): boolean {
+  return (
+    !term.denied &&
+    term.entry !== form.entry &&
+    isAmong(term.entry, form.entry.traits.from)
+  );
+}
+
+function isConjunction(term: Term | undefined): boolean {
+  return term?.entry.role === 'and' || term?.entry.role === 'or';
+}
+
+/** "Oils and fats" share what is said of either. */
+function isTwin(form: Term, term: Term | undefined): boolean {
+  return (
+    form.entry.traits.turns !== undefined &&
+    term?.entry.traits === form.entry.traits
+  );
+}
+
+function isRunOn({ terms, foods }: Clause): boolean {
+  return (
+    foods >= RUN_ON_FOODS &&
+    (foods > REACH * 2 ||
+      foods -
+        terms.filter(
+          (term) =>
+            term.entry.id === '' ||
+            term.entry.role === 'part' ||
+            term.gap === 'joined',
+        ).length >=
+        RUN_ON_FOODS)
+  );
+}
+
+/** "Rice flour", "Reismehl", "palm kernel oil", "vegetable glycerin". */
+function lookBefore(
+  { terms }: Clause,
+  at: number,
+  form: Term,
+  sourcing: Sourcing,
+): void {
+  let isApart = false;
+  for (let index = at - 1; index >= at - REACH; index--) {
+    const term = terms[index];
+    const isJoined = terms[index + 1]?.gap === 'joined';
+    if (!term || (form.language.head === 'first' && !isJoined)) return;
+    const { role } = term.entry;
+    // A source is named in the singular: "almonds milk" is two ingredients.
+    const isPlural =
+      !isJoined &&
+      !term.token.word?.sense &&
+      term.end === term.token.end &&
+      term.token.text.endsWith('s');
+    if (accepts(form, term) && role === 'origin') {
+      if (!isPlural || form.language.compounding) sourcing.origin = term;
+    } else if (
+      accepts(form, term) &&
+      !(role === 'part' && terms[index - 1]?.entry.isFood)
+    ) {
+      sourcing.source = term;
+      sourcing.isShaky = isPlural || isApart;
+      linkAlternatives(terms, index, form);
+      return;
+    } else if (isConjunction(term) && isTwin(form, terms[index - 1])) {
+      index--;
+    } else if (
+      form.entry.role === 'lookalike'
+        ? role !== 'part'
+        : !BETWEEN_SOURCE_AND_FORM.includes(role)
+    ) {
+      return;
+    } else if (role !== 'part' && !isJoined) {
+      isApart = true;
+    }
+  }
+}
+
+/** In "soybean and/or canola oil", the soybean is an oil too. */
+function linkAlternatives(
+  terms: readonly Term[],
+  sourceAt: number,
+  form: Term,
+): void {
+  for (let at = sourceAt - 1; at >= sourceAt - REACH * 2; at--) {
+    const term = terms[at];
+    if (isConjunction(term)) continue;
+    if (!term || !isConjunction(terms[at + 1]) || !accepts(form, term)) return;
+    term.form = form;
+  }
+}
+
+/** "Farine de riz", "lecithin from sunflowers", "E471 of vegetable origin". */
+function lookAfter(
+  { terms }: Clause,
+  at: number,
+  form: Term,
+  sourcing: Sourcing,
+): void {
+  const isHeadFirst = form.language.head === 'first';
+  const isLookalike = form.entry.role === 'lookalike';
+  if (isLookalike && !isHeadFirst) return;
+  let isLinked = false;
+  for (let index = at + 1; index <= at + REACH; index++) {
+    const term = terms[index];
+    if (!term) return;
+    const { role } = term.entry;
+    if (role === 'of') {
+      isLinked = true;
+    } else if (accepts(form, term) && role === 'origin') {
+      if (isLinked || isHeadFirst || !terms[index + 1]?.entry.isFood)
+        sourcing.origin = term;
+    } else if (
+      accepts(form, term) &&
+      !(role === 'part' && terms[index + 1]?.entry.role === 'of')
+    ) {
+      if (!isLinked && (isLookalike || !isHeadFirst)) return;
+      sourcing.source = term;
+      sourcing.isShaky = !isLinked;
+      return;
+    } else if (isConjunction(term) && isTwin(form, terms[index + 1])) {
+      index++;
+    } else if ((isLookalike && !isLinked) || !AFTER_FORM.includes(role)) {
+      return;
+    }
+  }
+}
+
+/** The source that a clause names, if it names nothing else: "from palm oil", "non-GMO soy". */
+function soleSource(clause: Clause, form: Term): Term[] {
+  if (
+    clause.opener ||
+    clause.unknowns > 0 ||
+    clause.terms[0]?.entry.role === 'with'
+  )
+    return [];
+  const isOther = ({ entry }: Term) =>
+    entry.isFood &&
+    entry.role !== 'form' &&
+    entry.role !== 'part' &&
+    entry.traits !== form.entry.traits;
+  const sources = clause.terms.filter((term) => accepts(form, term));
+  return clause.terms.some((term) => isOther(term) && !sources.includes(term))
+    ? []
+    : sources;
+}
+
+/** "Lecithin (sunflower)", "oil (contains one or more of: corn, soybean)". */
+function lookInBracket(
+  { terms, children }: Clause,
+  at: number,
+  form: Term,
+  sourcing: Sourcing,
+): void {
+  if (children.length === 0 || terms.length - at > REACH) return;
+  if (
+    terms
+      .slice(at + 1)
+      .some(
+        (term) =>
+          term.entry.isFood &&
+          term.entry.role !== 'class' &&
+          !isTwin(form, term),
+      )
+  )
+    return;
+  const named = children.filter(
+    (child) =>
+      child.foods > 0 ||
+      child.terms.some((term) => term.entry.role === 'origin'),
+  );
+  for (const child of named) {
+    const sources = soleSource(child, form);
+    if (sources.length === 0) return;
+    for (const source of sources) {
+      if (source.entry.role === 'origin') sourcing.origin = source;
+      else sourcing.source ??= source;
+      if (child.foods <= sources.length) source.form = form;
+    }
+  }
+}
+
+/** "Vegetable emulsifier (E471)". */
+function lookAtClass(
+  { parent, depth }: Clause,
+  form: Term,
+  sourcing: Sourcing,
+): void {
+  if (
+    !parent ||
+    parent.depth === depth ||
+    parent.foods !== 1 ||
+    parent.terms.length > REACH
+  )
+    return;
+  if (
+    !parent.terms.some(
+      (term) => term.entry.role === 'class' || term.entry === form.entry,
+    )
+  )
+    return;
+  sourcing.origin ??=
+    parent.terms.find(
+      (term) => term.entry.role === 'origin' && accepts(form, term),
+    ) ?? null;
+}

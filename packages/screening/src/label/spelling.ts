@@ -1,0 +1,188 @@
+import { findAdditive } from '../lexicon/additive-codes';
+import { splitCompound } from '../lexicon/compounds';
+import type { Role } from '../lexicon/entry';
+import { entriesOfWord, longestName } from '../lexicon/names';
+import { findMisread, findMisspelt } from '../lexicon/slips';
+import { senseOf, type Vocabulary, type Word } from '../lexicon/vocabulary';
+import { createToken, startsWithDigit, type Token } from './tokens';
+
+const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
+const AMOUNT = /^[\d.,]+([a-z]*)$/;
+const WORD_WITH_AMOUNT = /^\d*([a-z]{3,})\d*$/;
+const LONGEST_RUN_TOGETHER = 30;
+
+/** Finds the vocabulary's word for each token, mending what print and cameras break. */
+export function spell(
+  tokens: readonly Token[],
+  vocabulary: Vocabulary,
+): Token[] {
+  const { keepsAccents } = vocabulary.language;
+  for (const token of tokens) {
+    if (token.sign) continue;
+    token.word = vocabulary.find(
+      keepsAccents?.includes(token.accented) ? token.accented : token.text,
+    );
+  }
+
+  const spelt: Token[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at];
+    if (!token) continue;
+    const whole = token.sign ? null : rejoin(tokens, at, vocabulary);
+    if (whole) {
+      spelt.push(whole);
+      at++;
+    } else if (token.sign || isSettled(token, vocabulary)) {
+      spelt.push(token);
+    } else {
+      const words = mend(token, vocabulary, at === tokens.length - 1) ?? [
+        token.word,
+      ];
+      spelt.push(
+        ...words.map((word, index) => ({
+          ...token,
+          word,
+          gap: index === 0 ? token.gap : ('joined' as const),
+        })),
+      );
+    }
+  }
+  return spelt;
+}
+
+/** A word that is listed only inside a longer name may still be a compound. */
+function isSettled(token: Token, vocabulary: Vocabulary): boolean {
+  if (!token.word) return isAmount(token.text, vocabulary);
+  return (
+    !vocabulary.language.compounding ||
+    senseOf(token.word) !== null ||
+    token.word.next !== null
+  );
+}
+
+function hasRole(word: Word | null | undefined, ...roles: Role[]): boolean {
+  return entriesOfWord(word ?? null).some((entry) =>
+    roles.includes(entry.role),
+  );
+}
+
+/** "12", "7,4" or "30g". */
+export function isAmount(text: string, vocabulary: Vocabulary): boolean {
+  const unit = startsWithDigit(text) ? AMOUNT.exec(text)?.[1] : undefined;
+  return (
+    unit === '' ||
+    (unit !== undefined && hasRole(vocabulary.find(unit), 'unit'))
+  );
+}
+
+/** Makes one word of two tokens: "E 471", "pea-nuts", "malto dextrin". */
+function rejoin(
+  tokens: readonly Token[],
+  at: number,
+  vocabulary: Vocabulary,
+): Token | null {
+  const first = tokens[at];
+  const second = tokens[at + 1];
+  if (!first || !second || second.sign) return null;
+  const isCode = startsWithDigit(second.text);
+  if (isCode ? !isSpacedCode(tokens, at) : !mayBeOneWord(first, second))
+    return null;
+
+  const whole = createToken(
+    null,
+    first.text + second.text,
+    first.start,
+    second.end,
+    first.gap,
+  );
+  whole.word = isCode
+    ? findAdditive(whole.text, vocabulary)
+    : vocabulary.find(whole.text);
+  // "E 999" must stay whole even though no such additive exists, or it would pass as a number.
+  return senseOf(whole.word) || (isCode && /^\d{3,4}$/.test(second.text))
+    ? whole
+    : null;
+}
+
+function mayBeOneWord(first: Token, second: Token): boolean {
+  if (second.gap === 'hyphen') return true;
+  return (!first.word || !second.word) && !startsWithDigit(first.text);
+}
+
+/** "Vitamin E 120 mg" holds no E number. */
+function isSpacedCode(tokens: readonly Token[], at: number): boolean {
+  if (!CODE_PREFIXES.has(tokens[at]?.text ?? '')) return false;
+  const after = tokens[at + 2];
+  return (
+    after?.sign !== 'unit' &&
+    !hasRole(after?.word, 'unit') &&
+    !tokens[at - 1]?.text.startsWith('vit')
+  );
+}
+
+function mend(
+  { text, word }: Token,
+  vocabulary: Vocabulary,
+  isLast: boolean,
+): Word[] | null {
+  const alone = (found: Word | null) => found && [found];
+  const parts =
+    alone(findAdditive(text, vocabulary)) ??
+    splitCompound(vocabulary.respell(text), vocabulary);
+  if (parts || word) return parts;
+  return (
+    alone(
+      findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary),
+    ) ??
+    splitRunTogether(text, vocabulary) ??
+    alone(unlessCutShort(text, findMisspelt(text, vocabulary), isLast))
+  );
+}
+
+/** A last word that lacks its last letter shows a cut-off text, not a slip. */
+function unlessCutShort(
+  text: string,
+  word: Word | null,
+  isLast: boolean,
+): Word | null {
+  return isLast && word?.text.startsWith(text) ? null : word;
+}
+
+function findBesideAmount(text: string, vocabulary: Vocabulary): Word | null {
+  const letters = WORD_WITH_AMOUNT.exec(text)?.[1];
+  return letters && letters !== text ? vocabulary.find(letters) : null;
+}
+
+/**
+ * Parts two words that lost their space: "citricacid", "wheatflour", "dolive". Any two words
+ * would not do, since a yellowtail is neither yellow nor a tail.
+ */
+function splitRunTogether(text: string, vocabulary: Vocabulary): Word[] | null {
+  if (text.length > LONGEST_RUN_TOGETHER) return null;
+  for (let cut = text.length - 3; cut > 0; cut--) {
+    const first = vocabulary.listed.has(text.slice(0, cut))
+      ? vocabulary.find(text.slice(0, cut))
+      : null;
+    const second = first && vocabulary.find(text.slice(cut));
+    if (!first || !second) continue;
+    if (
+      longestName([{ word: first }, { word: second }], 0, 2) ||
+      (cut > 2 &&
+        senseOf(first) &&
+        hasRole(
+          second,
+          'form',
+          'preparation',
+          'additive',
+          'pantry',
+          'class',
+        )) ||
+      (text.length - cut > 3 &&
+        hasRole(first, 'of', 'and') &&
+        entriesOfWord(second).some((entry) => entry.isFood))
+    ) {
+      return [first, second];
+    }
+  }
+  return null;
+}

@@ -1,0 +1,16 @@
+/** Everyday label words of the languages that cannot be read, as the reader folds them. */
+export const OTHER_LANGUAGE_CUES: ReadonlySet<string> = new Set(
+  `składniki cukier sol woda maka mleko olej kwas proszku
+  acucar farinha leite oleo ovo ovos contem amido azeite
+  slozeni zlozenie cukr cukor sul voda mouka muka mlieko
+  ingredienser socker sukker vatten vann vand mjolk maelk vetemjol hvetemel hvedemel
+  zahar sare apa faina lapte ulei
+  osszetevok viz liszt tej olaj etkezesi
+  sastojci sestavine secer sladkor brasno moka mlijeko ulje olje
+  ainekset ainesosat sokeri suola vesi maito koostisosad suhkur sool
+  sudedamosios cukrus druska vanduo sastavdalas cukurs udens
+  icindekiler seker tuz yagi
+  aigua llet blat
+  komposisi bahan gula garam tepung minyak susu
+  đuong muoi nuoc`.split(/\s+/),
+);

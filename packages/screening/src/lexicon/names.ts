@@ -1,0 +1,110 @@
+import type { Sense } from './definitions';
+import { NUMBER, UNKNOWN, type Entry } from './entry';
+import { fold } from './fold';
+import { english } from './languages/en';
+import { namesOf } from './notation';
+import { senseOf, vocabularyOf, type Phrase, type Word } from './vocabulary';
+
+export interface Match {
+  sense: Sense;
+  /** The index after the name's last word. */
+  end: number;
+}
+
+interface Spelt {
+  word: Word | null;
+}
+
+/** The longest name of two or more words that starts at `at` and ends by `limit`. */
+export function longestName(
+  words: readonly Spelt[],
+  at: number,
+  limit: number,
+): Match | null {
+  return longestFrom(null, words, at, limit);
+}
+
+function longestFrom(
+  phrase: Phrase | null,
+  words: readonly Spelt[],
+  at: number,
+  limit: number,
+): Match | null {
+  const word = at < limit ? words[at]?.word : null;
+  if (!word) return null;
+  let best: Match | null = null;
+  for (const form of word.forms) {
+    const longer = phrase ? phrase.next?.get(form) : form;
+    if (!longer) continue;
+    const match =
+      (longer.next && longestFrom(longer, words, at + 1, limit)) ??
+      (phrase && longer.sense && { sense: longer.sense, end: at + 1 });
+    if (match && (!best || match.end > best.end)) best = match;
+  }
+  return best;
+}
+
+/** Reads plain English, as the word files write it. What it cannot read comes back as `UNKNOWN`. */
+export function entriesNamed(wording: string): Entry[] {
+  const vocabulary = vocabularyOf(english);
+  const texts =
+    fold(wording.toLowerCase())
+      .replace(/['’]s\b/g, '')
+      .match(/[a-z0-9]+|&/g) ?? [];
+  const words = texts.map((text) => ({ word: vocabulary.find(text) }));
+  const entries: Entry[] = [];
+  for (let at = 0; at < words.length;) {
+    const match = longestName(words, at, words.length);
+    const sense = match?.sense ?? senseOf(words[at]?.word ?? null);
+    if (sense) entries.push(...entriesOf(sense));
+    else entries.push(/^\d+$/.test(texts[at] ?? '') ? NUMBER : UNKNOWN);
+    at = match?.end ?? at + 1;
+  }
+  return entries;
+}
+
+export function entriesOf(sense: Sense): readonly Entry[] {
+  if (!sense.entries) {
+    // A name that is defined by itself then stays unread.
+    sense.entries = [UNKNOWN];
+    sense.entries = entriesNamed(sense.english);
+  }
+  return sense.entries;
+}
+
+/** The entries that a word stands for alone. */
+export function entriesOfWord(word: Word | null): readonly Entry[] {
+  const sense = senseOf(word);
+  return sense ? entriesOf(sense) : [];
+}
+
+const entrySets = new Map<string, ReadonlySet<Entry | string>>();
+
+/** Whether a list of English names and `@type`s takes in an entry. */
+export function isAmong(entry: Entry, names: string): boolean {
+  let set = entrySets.get(names);
+  if (!set) {
+    set = new Set(
+      namesOf(names).flatMap<Entry | string>((name) => {
+        if (name.startsWith('@')) return name.slice(1);
+        const entries = entriesNamed(name);
+        return entries.length === 1 && entries[0] !== UNKNOWN ? entries : [];
+      }),
+    );
+    entrySets.set(names, set);
+  }
+  return set.has(entry.role) || set.has(entry);
+}
+
+const lineages = new Map<Entry, readonly Entry[]>();
+
+/** An entry, then what it is made of: marzipan, almond. */
+export function lineageOf(entry: Entry): readonly Entry[] {
+  let lineage = lineages.get(entry);
+  if (!lineage) {
+    lineages.set(entry, []);
+    lineage = [entry, ...entriesNamed(entry.madeOf ?? '').flatMap(lineageOf)];
+    lineages.set(entry, lineage);
+  }
+  return lineage;
+}

@@ -1,0 +1,140 @@
+import type { Role } from './entry';
+import { entriesOfWord } from './names';
+import { senseOf, type Vocabulary, type Word } from './vocabulary';
+
+/** Characters that a camera mistakes for one another, each with the one that stands for them all. */
+const SHAPES: Record<string, string> = {
+  0: 'o',
+  1: 'i',
+  l: 'i',
+  5: 's',
+  8: 'b',
+  q: 'g',
+  rn: 'm',
+  vv: 'w',
+  v: 'u',
+};
+const CONFUSABLE = /rn|vv|[0158lqv]/g;
+const SHORTEST_MISREAD = 3;
+/** In a shorter word, one letter's difference is too often another real word. */
+const SHORTEST_MISSPELT = 7;
+const EDGE = 3;
+/** A guess must never be what sets words aside. */
+const NEVER_GUESSED = new Set<Role>([
+  'no',
+  'not',
+  'free',
+  'freeFrom',
+  'maker',
+  'serving',
+  'print',
+  'prose',
+]);
+
+interface SlipIndex {
+  byShape: Map<string, string[]>;
+  /** One slip leaves either the first or the last letters as they were. */
+  byStart: Map<string, string[]>;
+  byEnd: Map<string, string[]>;
+}
+
+const indexes = new Map<Vocabulary, SlipIndex>();
+
+function shapeOf(text: string): string {
+  return text.replace(
+    CONFUSABLE,
+    (characters) => SHAPES[characters] ?? characters,
+  );
+}
+
+function file(index: Map<string, string[]>, key: string, text: string): void {
+  const texts = index.get(key);
+  if (texts) texts.push(text);
+  else index.set(key, [text]);
+}
+
+function indexOf(vocabulary: Vocabulary): SlipIndex {
+  let index = indexes.get(vocabulary);
+  if (!index) {
+    index = { byShape: new Map(), byStart: new Map(), byEnd: new Map() };
+    for (const text of vocabulary.listed.keys()) {
+      if (/\d/.test(text)) continue;
+      file(index.byShape, shapeOf(text), text);
+      if (text.length < SHORTEST_MISSPELT - 1) continue;
+      file(index.byStart, text.slice(0, EDGE), text);
+      file(index.byEnd, text.slice(-EDGE), text);
+    }
+    indexes.set(vocabulary, index);
+  }
+  return index;
+}
+
+/** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
+function differByOneSlip(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let start = 0;
+  while (start < a.length && a[start] === b[start]) start++;
+  let endA = a.length;
+  let endB = b.length;
+  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
+    endA--;
+    endB--;
+  }
+  if (endA - start <= 1 && endB - start <= 1) return true;
+  return (
+    endA - start === 2 &&
+    endB === endA &&
+    a[start] === b[start + 1] &&
+    a[start + 1] === b[start]
+  );
+}
+
+/** The word that the candidates agree on. "Sulfote" could be two things, so it stays unread. */
+function onlyMeaning(
+  candidates: string[],
+  vocabulary: Vocabulary,
+): Word | null {
+  const words = candidates.map((text) => vocabulary.find(text));
+  const first = words[0] ?? null;
+  return words.every(
+    (word) =>
+      word === first || (senseOf(word) && senseOf(word) === senseOf(first)),
+  )
+    ? first
+    : null;
+}
+
+/** The word that an unknown one looks like on camera: "m1lk", "lodised". */
+export function findMisread(text: string, vocabulary: Vocabulary): Word | null {
+  if (text.length < SHORTEST_MISREAD) return null;
+  const { byShape } = indexOf(vocabulary);
+  const candidates = vocabulary
+    .stemsOf(text)
+    .flatMap((stem) => byShape.get(shapeOf(stem)) ?? []);
+  return onlyMeaning(candidates, vocabulary);
+}
+
+/** The one long word that an unknown one is a single letter away from. */
+export function findMisspelt(
+  text: string,
+  vocabulary: Vocabulary,
+): Word | null {
+  if (text.length < SHORTEST_MISSPELT - 1) return null;
+  const { byStart, byEnd } = indexOf(vocabulary);
+  const candidates = vocabulary
+    .stemsOf(text)
+    .flatMap((stem) =>
+      [
+        ...(byStart.get(stem.slice(0, EDGE)) ?? []),
+        ...(byEnd.get(stem.slice(-EDGE)) ?? []),
+      ].filter(
+        (listed) =>
+          Math.max(listed.length, stem.length) >= SHORTEST_MISSPELT &&
+          differByOneSlip(stem, listed),
+      ),
+    );
+  const word = onlyMeaning(candidates, vocabulary);
+  return entriesOfWord(word).some((entry) => NEVER_GUESSED.has(entry.role))
+    ? null
+    : word;
+}

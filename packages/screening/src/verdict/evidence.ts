@@ -1,0 +1,111 @@
+import type { Confidence, Product, Requirement } from '@meercart/shared';
+import { quote } from '../label/markup';
+import { hasUnreadWords, type LabelReading } from '../label/read-label';
+import { unreadSpansOf } from '../label/wording';
+import { setOf } from '../lexicon/effects';
+import type { Kind } from '../lexicon/kinds';
+import type { Finding } from '../screening';
+import { clueOf, gapFinding, quotationOf, type Clue } from './findings';
+import { readTags } from './tags';
+
+/** All that is known of a product, gathered once for the whole household. */
+export interface Evidence {
+  reading: LabelReading;
+  product: Product;
+  clues: Clue[];
+  /** Unread words of the list or of a "Contains" statement. */
+  unread: Finding[];
+  /** What else keeps any allergen from being cleared. */
+  allergenGaps: Finding[];
+  hasAllergenData: boolean;
+  isMostlyRead: boolean;
+  confidence: Confidence;
+}
+
+const MOSTLY_READ = 0.8;
+
+/** A tag or a statement sums the list up, so it says no more than the ingredient behind it. */
+const EXPLAINED: Partial<Record<Kind, { by: Kind[]; settles: Requirement[] }>> =
+  {
+    milk: { by: ['milk', 'low_lactose_milk'], settles: ['lactose'] },
+    wheat: { by: ['wheat_starch'], settles: ['gluten'] },
+    gluten: { by: ['wheat', 'barley_or_rye', 'oats'], settles: ['wheat'] },
+    unnamed_species: { by: ['fish'], settles: ['kosher'] },
+    unnamed_nut: { by: ['tree_nut'], settles: ['tree_nut', 'peanut'] },
+  };
+
+export function gatherEvidence(
+  reading: LabelReading,
+  product: Product,
+): Evidence {
+  const { text, clauses, ingredients } = reading;
+  const tags = readTags(product);
+  const unread: Finding[] = [];
+  const allergenGaps = tags.unread.map((words) =>
+    gapFinding('unread_tag', words),
+  );
+  if (product.isPartial) allergenGaps.push(gapFinding('partial_record'));
+  for (const clause of clauses.filter(hasUnreadWords)) {
+    for (const span of unreadSpansOf(clause)) {
+      (clause.zone === 'traces' ? allergenGaps : unread).push(
+        gapFinding('unread', quote(text.slice(span.start, span.end)), span),
+      );
+    }
+  }
+
+  const readShare =
+    ingredients.filter(({ recognised }) => recognised).length /
+    Math.max(ingredients.length, 1);
+  return {
+    reading,
+    product,
+    clues: cluesOf(reading, tags.clues),
+    unread,
+    allergenGaps,
+    hasAllergenData:
+      product.allergenTags.length > 0 ||
+      product.source === 'reviewed' ||
+      product.labelConfirmed ||
+      clauses.some(({ zone }) => zone === 'statement'),
+    isMostlyRead: readShare >= MOSTLY_READ,
+    confidence: confidenceOf(
+      readShare,
+      product.source === 'reviewed' && ingredients.length > 0,
+    ),
+  };
+}
+
+function confidenceOf(readShare: number, isReviewed: boolean): Confidence {
+  if (isReviewed || readShare === 1) return 'high';
+  return readShare >= MOSTLY_READ ? 'medium' : 'low';
+}
+
+function cluesOf({ text, mentions }: LabelReading, tagClues: Clue[]): Clue[] {
+  const listed = new Set<Kind>();
+  const summaries = tagClues.filter((clue) => clue.cause === 'tag');
+  const clues = mentions.map((mention) => {
+    const { clause, term, kind } = mention;
+    const clue = clueOf(mention, quotationOf(text, clause, term));
+    const isCallOut =
+      kind !== 'milk' &&
+      kind !== 'wheat' &&
+      clause.terms.length === 1 &&
+      clause.parent?.children.length === 1 &&
+      clause.parent.terms.some(({ entry }) =>
+        entry.traits.is.some((own) => EXPLAINED[kind]?.by.includes(own)),
+      );
+    if (
+      clue.cause === 'statement' ||
+      (isCallOut && clue.cause === 'ingredient')
+    )
+      summaries.push(clue);
+    else if (!clue.weakness) listed.add(kind);
+    return clue;
+  });
+  for (const summary of summaries) {
+    const explained = EXPLAINED[summary.kind];
+    if (explained?.by.some((kind) => listed.has(kind)))
+      summary.affects &= ~setOf(explained.settles);
+  }
+  return clues.concat(tagClues);
+}

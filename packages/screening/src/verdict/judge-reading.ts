@@ -1,0 +1,113 @@
+import {
+  isAlertCode,
+  isFaith,
+  requirementsOf,
+  type OverallVerdict,
+  type Product,
+  type Profile,
+  type Verdict,
+} from '@meercart/shared';
+import { readLabel, type LabelReading } from '../label/read-label';
+import type { MemberResult, RequirementResult, Screening } from '../screening';
+import { gatherEvidence, type Evidence } from './evidence';
+import { pollenNotesFor } from './pollen';
+import { judgeRequirement } from './requirement';
+
+export function screenProduct(
+  product: Product,
+  profiles: readonly Profile[],
+): Screening {
+  return judgeReading(
+    readLabel(product.ingredientsText ?? ''),
+    product,
+    profiles,
+  );
+}
+
+/** Judges a reading of the product's label for the active profiles. */
+export function judgeReading(
+  reading: LabelReading,
+  product: Product,
+  profiles: readonly Profile[],
+): Screening {
+  const evidence = gatherEvidence(reading, product);
+  const active = profiles.filter((profile) => profile.isActive);
+  const members = active.map((profile) => ({
+    profileId: profile.id,
+    requirements: requirementsOf(profile).map((requirement) =>
+      judgeRequirement(evidence, profile, requirement),
+    ),
+    pollenNotes: pollenNotesFor(reading, profile),
+  }));
+  const nothingToCheck =
+    active.length === 0 ||
+    active.some(
+      (profile, at) =>
+        profile.oas.length === 0 && members[at]?.requirements.length === 0,
+    );
+  return {
+    verdict: verdictOf(evidence, members, nothingToCheck),
+    members,
+    ingredients: reading.ingredients,
+    nothingToCheck,
+  };
+}
+
+function verdictOf(
+  { product, reading, confidence }: Evidence,
+  members: MemberResult[],
+  nothingToCheck: boolean,
+): Verdict {
+  const hasList =
+    reading.ingredients.length > 0 && reading.problem !== 'no_list';
+  const verdict: Verdict = {
+    productId: product.id,
+    overall: overallOf(members, nothingToCheck || !hasList),
+    confidence,
+    reasons: [],
+    allergenUnconfirmed: [],
+    oasNotes: [],
+  };
+  for (const { profileId, requirements, pollenNotes } of members) {
+    for (const { requirement, status, findings } of requirements) {
+      for (const { ingredient, effect, confidence } of findings) {
+        verdict.reasons.push({
+          ingredient,
+          profileId,
+          requirement,
+          effect,
+          confidence,
+        });
+      }
+      if (
+        status === 'doubt' &&
+        isAlertCode(requirement) &&
+        !verdict.allergenUnconfirmed.includes(requirement)
+      ) {
+        verdict.allergenUnconfirmed.push(requirement);
+      }
+    }
+    for (const { pollen, foods } of pollenNotes) {
+      const note = `${pollen}: ${foods.join(', ')}`;
+      if (!verdict.oasNotes.includes(note)) verdict.oasNotes.push(note);
+    }
+  }
+  return verdict;
+}
+
+function overallOf(
+  members: MemberResult[],
+  lacksData: boolean,
+): OverallVerdict {
+  const any = (test: (result: RequirementResult) => boolean) =>
+    members.some(({ requirements }) => requirements.some(test));
+  if (any(({ status }) => status === 'conflict')) return 'concerns';
+  if (lacksData || any(({ status }) => status === 'doubt'))
+    return 'insufficient';
+  const lacksMark = any(
+    ({ requirement, status }) => isFaith(requirement) && status !== 'certified',
+  );
+  return !lacksMark && any(({ status }) => status === 'certified')
+    ? 'certified'
+    : 'likely_ok';
+}
