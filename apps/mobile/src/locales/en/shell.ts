@@ -24,13 +24,16 @@ export const shell = {
     subjects: {
       member: 'a household member',
       product: 'a product',
+      barcode: 'an attached barcode',
+      cache: 'a list of recent lookups',
       history: 'part of your history',
       saved: 'a saved product',
       settings: 'your settings',
       quota: 'today’s count of checks',
       entitlement: 'your Premium status',
       account: 'your sync status',
-      roadmap: 'your roadmap votes',
+      roadmap: 'the roadmap’s counts',
+      installation: 'your roadmap votes',
     },
   },
 };

@@ -1,6 +1,8 @@
 export const SUBJECTS = [
   'member',
   'product',
+  'barcode',
+  'cache',
   'history',
   'saved',
   'settings',
@@ -8,6 +10,7 @@ export const SUBJECTS = [
   'entitlement',
   'account',
   'roadmap',
+  'installation',
 ] as const;
 export type Subject = (typeof SUBJECTS)[number];
 

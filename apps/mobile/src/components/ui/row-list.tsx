@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { FlatList, ScrollView, type FlatListProps } from 'react-native';
+import { CONTENT_COLUMN } from './app-screen';
+import { Divider } from './rows';
+
+/** The screen in view, and one above and below it. */
+const RENDERED_SCREENS = 3;
+
+const LIST_FRAME = {
+  contentContainerClassName: `${CONTENT_COLUMN} grow pb-6`,
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+/** `Rows` for a list of any length. It goes in an `AppScreen` that has `isList`. */
+export function RowList<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      {...LIST_FRAME}
+      ItemSeparatorComponent={Divider}
+      windowSize={RENDERED_SCREENS}
+      {...props}
+    />
+  );
+}
+
+/** What stands in a `RowList`'s place while it has no rows. */
+export function NoRows({ children }: { children: ReactNode }) {
+  return <ScrollView {...LIST_FRAME}>{children}</ScrollView>;
+}

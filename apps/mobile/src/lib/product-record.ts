@@ -1,0 +1,177 @@
+import { productSchema, type Product } from '@meercart/shared';
+import { z } from 'zod';
+import {
+  joinWarnings,
+  NO_WARNINGS,
+  warningsBeyond,
+  warningsOf,
+  warningsSchema,
+} from './source-warnings';
+
+/** All that the phone knows of one product. */
+export const productRecordSchema = z.object({
+  /** As its source gave it, or as it was captured. */
+  product: productSchema,
+  /** A full check was spent on it. */
+  wasChecked: z.boolean(),
+  correction: z
+    .object({
+      ingredientsText: z.string().optional(),
+      name: z.string().optional(),
+      photoUri: z.string().optional(),
+    })
+    .optional(),
+  /** The text that the shopper found on the pack. */
+  confirmedText: z.string().optional(),
+  /** What the source warned of when the shopper put their own text in its place. */
+  overruledWarnings: warningsSchema.optional(),
+  /** From a later answer whose text was not taken. */
+  laterWarnings: warningsSchema.optional(),
+});
+export type ProductRecord = z.infer<typeof productRecordSchema>;
+
+export interface LabelCorrection {
+  ingredientsText: string;
+  labelConfirmed: boolean;
+  name?: string | undefined;
+  photoUri?: string | null | undefined;
+}
+
+/** The product to judge and show. */
+export function currentProduct(record: ProductRecord): Product {
+  const { product, correction, laterWarnings = NO_WARNINGS } = record;
+  const ingredientsText = textOf(record);
+  const labelConfirmed = record.confirmedText === ingredientsText;
+  // Tags count as allergen data, which a stray warning must not pass for.
+  const hasOnlyStrayTags =
+    laterWarnings.allergenTags.length > 0 && product.allergenTags.length === 0;
+  return {
+    ...product,
+    ...joinWarnings(product, laterWarnings),
+    name: correction?.name ?? product.name,
+    photoUri: correction?.photoUri ?? product.photoUri,
+    ingredientsText,
+    labelConfirmed,
+    isPartial: product.isPartial || (hasOnlyStrayTags && !labelConfirmed),
+  };
+}
+
+function textOf({ product, correction }: ProductRecord): string | null {
+  return correction?.ingredientsText ?? product.ingredientsText;
+}
+
+export function isCorrected(record: ProductRecord): boolean {
+  return record.correction?.ingredientsText !== undefined;
+}
+
+/** Holds something of the shopper's own, which no lookup could bring back. */
+export function holdsShoppersWork(record: ProductRecord): boolean {
+  return (
+    record.product.source === 'label' ||
+    record.correction !== undefined ||
+    record.confirmedText !== undefined
+  );
+}
+
+export function shoppersPhoto({
+  product,
+  correction,
+}: ProductRecord): string | null {
+  if (product.source === 'label') return product.photoUri;
+  return correction?.photoUri ?? null;
+}
+
+export function newRecord(product: Product): ProductRecord {
+  const record = { product, wasChecked: false };
+  return product.labelConfirmed ? withConfirmation(record) : record;
+}
+
+export function withConfirmation(record: ProductRecord): ProductRecord {
+  return { ...record, confirmedText: textOf(record) ?? undefined };
+}
+
+export function withCorrection(
+  record: ProductRecord,
+  { ingredientsText, labelConfirmed, ...edit }: LabelCorrection,
+): ProductRecord {
+  const { product } = record;
+  const shown = currentProduct(record);
+  const name = edit.name || shown.name;
+  const photoUri = edit.photoUri ?? shown.photoUri;
+  const confirmedText = labelConfirmed ? ingredientsText : undefined;
+
+  if (product.source === 'label') {
+    const label = { ...product, ingredientsText, name, photoUri };
+    return { ...record, product: label, confirmedText };
+  }
+  // What the shopper left as it was goes on following the source.
+  const isOwnText = ingredientsText !== product.ingredientsText;
+  return {
+    ...record,
+    confirmedText,
+    correction: {
+      ...(isOwnText && { ingredientsText }),
+      ...(name !== product.name && { name }),
+      ...(photoUri !== null && photoUri !== product.photoUri && { photoUri }),
+    },
+    overruledWarnings: isOwnText
+      ? (record.overruledWarnings ?? warningsOf(product))
+      : undefined,
+  };
+}
+
+/**
+ * Takes in what the databases now say. `isWhole` means that all of them answered for this
+ * barcode; anything less, such as a search hit, can add a warning but never take one away.
+ */
+export function withListing(
+  record: ProductRecord,
+  listing: Product,
+  { isWhole }: { isWhole: boolean },
+): ProductRecord {
+  const product = bestOf(record.product, listing, isWhole);
+  const { laterWarnings: earlier = NO_WARNINGS, ...rest } = record;
+  const next = { ...rest, product };
+  const later = joinWarnings(
+    isWhole ? NO_WARNINGS : earlier,
+    warningsLeftOut(next, listing),
+  );
+  const hasAny = later.allergenTags.length + later.traceTags.length > 0;
+  return hasAny ? { ...next, laterWarnings: later } : next;
+}
+
+function bestOf(kept: Product, listing: Product, isWhole: boolean): Product {
+  if (kept.source === 'label') {
+    return {
+      ...kept,
+      brand: kept.brand ?? listing.brand,
+      category: kept.category ?? listing.category,
+    };
+  }
+  const gain = fullness(listing) - fullness(kept);
+  const isNewer =
+    listing.source === kept.source &&
+    Date.parse(listing.fetchedAt) > Date.parse(kept.fetchedAt);
+  if (gain < 0 || (gain === 0 && !isWhole && !isNewer)) return kept;
+  return {
+    ...listing,
+    ...(!isWhole && joinWarnings(kept, listing)),
+    id: kept.id,
+  };
+}
+
+function fullness({ ingredientsText, isPartial }: Product): number {
+  return (ingredientsText ? 2 : 0) + (isPartial ? 0 : 1);
+}
+
+function warningsLeftOut(record: ProductRecord, listing: Product) {
+  const shown = currentProduct(record);
+  // Reading is the costly part, and equal texts need none.
+  const isSameText = shown.ingredientsText === listing.ingredientsText;
+  const warningsIn = (product: Product) =>
+    warningsOf(isSameText ? { ...product, ingredientsText: null } : product);
+  return warningsBeyond(
+    warningsIn(listing),
+    joinWarnings(warningsIn(shown), record.overruledWarnings ?? NO_WARNINGS),
+  );
+}

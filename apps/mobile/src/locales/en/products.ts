@@ -1,0 +1,40 @@
+export const products = {
+  age: {
+    now: 'Just now',
+    minutes: '{{count}} min ago',
+    hours_one: '{{count}} hour ago',
+    hours_other: '{{count}} hours ago',
+    yesterday: 'Yesterday',
+    days: '{{count}} days ago',
+    months_one: '{{count}} month ago',
+    months_other: '{{count}} months ago',
+    years_one: '{{count}} year ago',
+    years_other: '{{count}} years ago',
+  },
+  recent: 'Recent',
+  damaged: {
+    name: 'the damaged product',
+    title: 'This product couldn’t be opened',
+    lookUp: 'Its record is damaged. Tap to look it up again.',
+    photograph: 'Its record is damaged. Tap to photograph the label again.',
+    retry: 'The phone’s storage didn’t answer. Tap to retry.',
+  },
+  remove: 'Remove',
+  removeNamed: 'Remove {{name}}',
+  removed: 'Removed {{name}}',
+  undo: 'Undo',
+  edit: 'Edit',
+  done: 'Done',
+  scan: 'Scan a barcode',
+  photograph: 'Photograph the label',
+  partlyFailed: {
+    title: 'Some products may be missing',
+    body: 'One of the food databases didn’t answer.',
+  },
+  failure: {
+    title: 'Couldn’t reach the product service',
+    offline: 'You seem to be offline. Check your connection, then retry.',
+    unreachable:
+      'The signal may be weak, or the service may be busy. Retry in a moment.',
+  },
+};
