@@ -6,13 +6,25 @@ import { deviceNetwork } from '@meercart/mobile/src/services/network';
 import type { Services } from '@meercart/mobile/src/services/services';
 import { registerRootComponent } from 'expo';
 import { functionsUrl } from '../addresses';
+import { localBilling } from './billing/local-billing';
+import { StorePanel } from './billing/store-panel';
 import { devHost } from './dev-host';
+import { emulatorAuth } from './emulator-auth';
+import { mediaStore } from './media-store';
+import { textReader } from './text-reader';
 
 const services: Services = {
+  auth: emulatorAuth,
   functions: createFunctionsClient(functionsUrl(devHost)),
   network: deviceNetwork,
-  billing: null,
-  mediaStore: null,
+  billing: localBilling,
+  mediaStore,
+  textReader,
 };
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <>
+    <Root services={services} />
+    <StorePanel />
+  </>
+));

@@ -1,5 +1,6 @@
 import '../locales/i18n';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { PlanRefresh } from '../components/paywall/plan-refresh';
 import { AppFrame } from '../components/shell/app-frame';
 import { AppStack } from '../components/shell/app-stack';
 import { Startup } from '../components/shell/startup';
@@ -15,6 +16,7 @@ export default function RootLayout() {
       <Startup>
         <AppStack />
         <StorageNotices />
+        <PlanRefresh />
       </Startup>
     </AppFrame>
   );

@@ -1,16 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { Mascot } from '../../components/mascot/mascot';
-import { AppScreen } from '../../components/ui/app-screen';
-import { ScreenHeader } from '../../components/ui/screen-header';
+import { Redirect } from 'expo-router';
+import { HomeScreen } from '../../components/home/home-screen';
+import { useSettingsStore } from '../../store/settings-store';
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
-  return (
-    <AppScreen
-      isTab
-      header={<ScreenHeader isTab title={t('common.appName')} />}
-    >
-      <Mascot pose="lookout" height={120} />
-    </AppScreen>
-  );
+  const isOnboarded = useSettingsStore((settings) => settings.onboarded);
+  return isOnboarded ? <HomeScreen /> : <Redirect href="/onboarding" />;
 }

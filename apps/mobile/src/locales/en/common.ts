@@ -11,6 +11,12 @@ export const common = {
   save: 'Save',
   unnamedProduct: 'Unnamed product',
   disclaimer: 'A screening tool, not a religious or medical ruling.',
+  unsaved: {
+    title: 'Discard your changes?',
+    body: 'What you entered here hasn’t been saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+  },
   listPair: '{{first}} and {{last}}',
   listMore: '{{first}} and {{count}} more',
 };

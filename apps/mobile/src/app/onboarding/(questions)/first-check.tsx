@@ -1,0 +1,1 @@
+export { FirstCheckStep as default } from '../../../components/onboarding/first-check-step';

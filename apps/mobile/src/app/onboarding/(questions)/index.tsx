@@ -1,0 +1,1 @@
+export { NeedsStep as default } from '../../../components/onboarding/needs-step';

@@ -1,0 +1,1 @@
+export { HouseholdStep as default } from '../../components/onboarding/household-step';

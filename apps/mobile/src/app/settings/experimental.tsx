@@ -1,0 +1,1 @@
+export { ExperimentalScreen as default } from '../../components/settings/experimental-screen';

@@ -1,0 +1,74 @@
+import { useNavigation } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/services';
+import { useEntitlementStore } from '../../store/entitlement-store';
+import { AppButton } from '../ui/app-button';
+import { AppScreen } from '../ui/app-screen';
+import { PageMessage } from '../ui/page-message';
+import { ScreenHeader } from '../ui/screen-header';
+import { useGoBack } from '../ui/use-go-back';
+import { Checkout } from './checkout';
+import { usePaywallRequest } from './gates';
+import { PlanPicker } from './plan-picker';
+import { PremiumPitch } from './premium-pitch';
+import { usePlans } from './use-plans';
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const { isPremium } = useEntitlementStore();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const request = usePaywallRequest();
+  const offer = usePlans(billing);
+  const freeWay = request?.freeWay;
+
+  function goOnWith(action: () => void) {
+    if (!navigation.isFocused()) return;
+    goBack();
+    action();
+  }
+
+  const onPremium = useEffectEvent(() => request && goOnWith(request.action));
+  useEffect(() => {
+    if (isPremium) onPremium();
+  }, [isPremium]);
+
+  const header = <ScreenHeader title={t('paywall.name')} />;
+  if (isPremium) {
+    return (
+      <AppScreen
+        header={header}
+        footer={<AppButton label={t('common.continue')} onPress={goBack} />}
+      >
+        <PageMessage
+          icon={Sparkles}
+          title={t('paywall.owned.title')}
+          body={t('paywall.owned.body')}
+        />
+      </AppScreen>
+    );
+  }
+  return (
+    <AppScreen
+      header={header}
+      footer={
+        <>
+          {billing && <Checkout billing={billing} plan={offer.chosen} />}
+          {freeWay && (
+            <AppButton
+              variant={billing ? 'secondary' : 'primary'}
+              label={freeWay.label}
+              onPress={() => goOnWith(freeWay.action)}
+            />
+          )}
+        </>
+      }
+    >
+      <PremiumPitch reason={request?.reason ?? 'none'} />
+      <PlanPicker {...offer} />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { AppText } from './app-text';
+
+/** The large line that opens a page, with a quiet one below it. */
+export function PageTitle({
+  title,
+  detail,
+}: {
+  title: string;
+  detail: string;
+}) {
+  return (
+    <View className="shrink gap-2">
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText tone="muted">{detail}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+export const onboarding = {
+  progress: 'Setup progress',
+  skip: 'Skip',
+  ownName: 'Me',
+  privacy: 'No account needed. Your answers stay on this phone.',
+  steps: {
+    needs: {
+      question: 'What should we look out for?',
+      help: 'Pick all that apply.',
+    },
+    faith: { question: 'Which rules do you keep?', help: 'Pick one or both.' },
+    diet: { question: 'Which diet do you follow?', help: 'Pick one.' },
+    allergies: {
+      question: 'What must you avoid?',
+      help: 'Pick all that apply. Allergen alerts are always free.',
+    },
+    pollen: {
+      question: 'Which pollen bothers you?',
+      help: 'We’ll point out foods that can cross-react.',
+    },
+    'first-check': {
+      question: 'Ready for your first verdict?',
+      help: 'Scan any packaged food, or try our sample snack bar.',
+    },
+    household: {
+      question: 'Who do you shop for?',
+      help: 'Each person has their own needs. Tap a name to change it.',
+    },
+  },
+  sample: 'Try a sample',
+  finish: 'Finish',
+};
