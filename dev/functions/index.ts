@@ -1,6 +1,11 @@
 import { createFunctions } from '@meercart/functions/src/create-functions';
 import { connectToFirebase } from '@meercart/functions/src/dependencies';
+import { settingsFromEnvironment } from './lookup-settings';
 
-const functions = createFunctions(connectToFirebase());
+const functions = createFunctions({
+  ...connectToFirebase(),
+  lookupSettings: settingsFromEnvironment,
+});
 
-export const { syncProfiles, deleteAccount, voteOnRoadmap } = functions;
+export const { lookupProduct, syncProfiles, deleteAccount, voteOnRoadmap } =
+  functions;

@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { HttpsOptions } from 'firebase-functions/https';
+import type { LookupSettings } from './modules/lookup/lookup';
 
 export interface FirebaseServices {
   auth: Auth;
@@ -8,7 +10,12 @@ export interface FirebaseServices {
 }
 
 /** What an entry point hands to `createFunctions`. */
-export type Dependencies = FirebaseServices;
+export interface Dependencies extends FirebaseServices {
+  /** Called for each request, because a secret cannot be read while deploying. */
+  lookupSettings: () => LookupSettings;
+  /** The secrets that `lookupSettings` reads. */
+  lookupSecrets?: HttpsOptions['secrets'];
+}
 
 /** Connects to the project, or the emulators, that the environment names. */
 export function connectToFirebase(): FirebaseServices {

@@ -23,6 +23,8 @@ export const productSchema = z.object({
   category: z.string().nullable(),
   photoUri: z.string().nullable(),
   source: z.enum(PRODUCT_SOURCES),
+  /** Other sources whose warnings or photo the record carries, and which are owed credit too. */
+  alsoFrom: z.array(z.enum(PRODUCT_SOURCES)).optional(),
   isSaved: z.boolean(),
   /** When the source last answered for this product. */
   fetchedAt: z.iso.datetime({ offset: true }),

@@ -1,0 +1,160 @@
+import type { AlertCode, Faith } from '@meercart/shared';
+
+// Ids of Open Food Facts' label taxonomy. It adds a label's parents by itself.
+
+/** Labels that name who issued a faith's mark. */
+export const CERTIFIERS: Record<Faith, Record<string, string>> = {
+  halal: {
+    'en:eurohalal': 'Eurohalal',
+    'en:halal-food-authority': 'Halal Food Authority',
+    'en:halal-food-council-of-europe': 'Halal Food Council of Europe',
+    'en:halal-monitoring-committee': 'Halal Monitoring Committee',
+    'en:halal-quality-control': 'Halal Quality Control',
+    'en:islamic-food-and-nutrition-council-of-america': 'IFANCA',
+    'en:islamic-food-and-nutrition-council-of-canada': 'IFANCC',
+    'en:junta-islamica': 'Junta Islámica',
+    'en:muslim-consumer-group': 'Muslim Consumer Group',
+    'en:muslim-council-international': 'Muslim Council International',
+    'en:the-central-islamic-committee-of-thailand':
+      'Central Islamic Committee of Thailand',
+    'fr:a-votre-service': 'AVS',
+    'fr:association-culturelle-musulmane-d-ile-de-france':
+      'Association Culturelle Musulmane d’Île-de-France',
+    'fr:association-rituelle-de-la-grande-mosquee-de-lyon':
+      'Grande Mosquée de Lyon',
+    'fr:centre-islamique-aachen': 'Centre Islamique d’Aachen',
+    'fr:controle-de-la-mosquee-d-evry-courcouronnes':
+      'Mosquée d’Évry-Courcouronnes',
+    'fr:halal-reunion': 'Halal Réunion',
+    'fr:muslim-conseil-international': 'Muslim Conseil International',
+    'fr:societe-francaise-de-controle-de-viande-halal': 'SFCVH',
+  },
+  kosher: {
+    'en:cor-kosher': 'COR',
+    'en:crc-pareve': 'cRc',
+    'en:kashrut-division-of-the-london-beth-din': 'London Beth Din',
+    'en:kof-k': 'KOF-K',
+    'en:kosher-check': 'Kosher Check',
+    'en:kosher-lbd': 'London Beth Din',
+    'en:kosher-supervision-of-america': 'Kosher Supervision of America',
+    'en:kosher-under-supervision-of-rabbi-weitman-tnuva': 'Rabbi Weitman',
+    'en:manchester-beth-din': 'Manchester Beth Din',
+    'en:mk-kosher': 'MK Kosher',
+    'en:organized-kashrut-kosher': 'OK Kosher',
+    'en:orthodox-union-kosher': 'Orthodox Union',
+    'en:sephardi-kashrut-autority': 'Sephardi Kashrut Authority',
+    'en:star-d-kosher': 'Star-D',
+    'en:star-k-kosher': 'Star-K',
+    'en:tablet-k-kosher': 'Tablet-K',
+    'en:union-of-orthodox-synagogues-of-south-africa':
+      'Union of Orthodox Synagogues of South Africa',
+    'fr:rabbi-schlesinger-strasbourg': 'Rabbi Schlesinger, Strasbourg',
+    'hr:chief-rabbi-kotel-da-don': 'Chief Rabbi Kotel Da-Don',
+  },
+};
+
+/** The labels that give each of our marks. */
+export const MARK_LABELS: Record<string, string[]> = {
+  halal: ['en:halal', ...Object.keys(CERTIFIERS.halal)],
+  kosher: ['en:kosher', 'en:kosher-parve', ...Object.keys(CERTIFIERS.kosher)],
+  vegan: [
+    'da:dansk-vegetarisk-forening-vegansk',
+    'en:certified-ivegan',
+    'en:certified-plant-based',
+    'en:ecoveg',
+    'en:european-vegetarian-union-vegan',
+    'en:eve-vegan',
+    'en:i-m-vegan',
+    'en:nz-vegetarian-society-vegan-certification',
+    'en:plamil-foods-vegan',
+    'en:the-vegan-society',
+    'en:v-label-international-vegan',
+    'en:vegan',
+    'en:vegan-action',
+    'en:vegan-australia',
+    'en:veganok',
+    'en:vege-project-vegan',
+    'en:vegecert-certified-vegan',
+    'en:vegetarian-society-approved-vegan',
+    'es:uve-vegano',
+    'it:icea-bio-vegan',
+    'it:icea-vegan',
+    'it:qualita-vegetariana-vegan',
+    'it:vegan-cert',
+    'pl:viva-dla-wegetarian-i-wegan',
+  ],
+  vegetarian: [
+    'da:dansk-vegetarisk-forening',
+    'da:dansk-vegetarisk-forening-vegetarisk',
+    'en:european-vegetarian-union',
+    'en:european-vegetarian-union-lacto-vegetarian',
+    'en:european-vegetarian-union-ovo-lacto-vegetarian',
+    'en:european-vegetarian-union-ovo-vegetarian',
+    'en:european-vegetarian-union-vegetarian',
+    'en:green-dot-india',
+    'en:lacto-vegetarian',
+    'en:nz-vegetarian-society',
+    'en:ovo-lacto-vegetarian',
+    'en:ovo-vegetarian',
+    'en:v-label-international',
+    'en:v-label-international-vegetarian',
+    'en:vege-project',
+    'en:vege-project-vegetarian',
+    'en:vegetarian',
+    'en:vegetarian-society',
+    'en:vegetarian-society-approved',
+    'it:icea-bio-vegetariano',
+    'it:icea-vegetariano',
+  ],
+  gluten_free: [
+    'en:beyond-celiac-gluten-free',
+    'en:canadian-celiac-association-gluten-free',
+    'en:celiac-disease-foundation',
+    'en:certified-gluten-free',
+    'en:ch-043-006',
+    'en:coeliac-australia-new-zealand',
+    'en:coeliac-uk',
+    'en:crossed-grain-trademark',
+    'en:dzg-gluten-free',
+    'en:free-from-dairy-and-gluten',
+    'en:gfco-gluten-free',
+    'en:no-gluten',
+    'en:suitable-for-celiacs',
+    'es:face',
+    'es:sin-tacc',
+    'fr:afdiag',
+    'pt:associacao-portuguesa-de-celiacos',
+  ],
+  lactose_free: ['en:no-lactose'],
+  milk_free: ['en:no-milk', 'en:free-from-dairy-and-gluten'],
+  egg_free: ['en:no-eggs'],
+  tree_nut_free: ['en:no-nuts'],
+  peanut_free: ['en:no-peanuts'],
+  soy_free: ['en:no-soy'],
+  wheat_free: ['en:no-wheat'],
+  sulphite_free: ['en:without-sulfites'],
+};
+
+/** A marketing claim and two ethics seals, with the parents that they bring in unearned. */
+export const WEAK_LABELS: Record<string, string[]> = {
+  'en:plant-based': ['en:vegan', 'en:vegetarian'],
+  'en:magen-tzedek': ['en:kosher'],
+  'en:tav-hayosher': ['en:kosher'],
+};
+
+export const NEGATIVE_LABELS: Record<
+  string,
+  { removes: string[]; allergen?: AlertCode }
+> = {
+  'en:non-vegan': { removes: ['vegan'] },
+  'en:non-vegetarian': { removes: ['vegan', 'vegetarian'] },
+  'en:brown-triangle-india': { removes: ['vegan', 'vegetarian'] },
+  'en:contains-alcohol': { removes: ['halal'] },
+  'en:contains-gluten': { removes: ['gluten_free'], allergen: 'gluten' },
+  'en:contains-lactose': {
+    removes: ['lactose_free', 'milk_free', 'vegan'],
+    allergen: 'milk',
+  },
+  'en:contains-milk': { removes: ['milk_free', 'vegan'], allergen: 'milk' },
+  'en:contains-soy': { removes: ['soy_free'], allergen: 'soy' },
+};

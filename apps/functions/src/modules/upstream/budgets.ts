@@ -1,0 +1,67 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { digest } from '../../lib/digest';
+import { writeIfUnchanged } from '../../lib/firestore';
+import type { BudgetName, Limit } from './limits';
+import { SourceFailure } from './source-failure';
+
+/** Each lost race means that another request got its call, so a crowd drains quickly. */
+const MAX_RACES = 50;
+/** Enough to tell an hour's callers apart, and too little to give an address back. */
+const CALLER_DIGITS = 6;
+
+interface Ledger {
+  calls: { at: number; caller: string }[];
+  pausedUntil: number;
+}
+
+export interface Budget {
+  /** Throws a `SourceFailure` if `spend` would. Writes nothing. */
+  check(address: string): Promise<unknown>;
+  spend(address: string): Promise<void>;
+  /** Sits out one window, because refused calls count against us too. */
+  pause(): Promise<unknown>;
+}
+
+/**
+ * A log of recent calls in one document that every instance shares. A sliding
+ * window satisfies both a source that counts by the clock and one that rolls.
+ */
+export function createBudget(
+  firestore: Firestore,
+  name: BudgetName,
+  limit: Limit,
+): Budget {
+  const document = firestore.collection('upstreamBudgets').doc(name);
+
+  async function check(address: string) {
+    const snapshot = await document.get();
+    const ledger: Ledger = { calls: [], pausedUntil: 0, ...snapshot.data() };
+    const at = Date.now();
+    const caller = digest(address).slice(0, CALLER_DIGITS);
+    const recent = ledger.calls.filter((call) => at - call.at < limit.windowMs);
+    const own = recent.filter((call) => call.caller === caller);
+
+    if (own.length >= limit.perAddress)
+      throw new SourceFailure('address_limit');
+    if (recent.length >= limit.calls || at < ledger.pausedUntil) {
+      throw new SourceFailure('budget_spent');
+    }
+    return { snapshot, calls: [...recent, { at, caller }] };
+  }
+
+  return {
+    check,
+    async spend(address) {
+      for (let race = 0; race < MAX_RACES; race++) {
+        const { snapshot, calls } = await check(address);
+        if (await writeIfUnchanged(snapshot, { calls })) return;
+      }
+      throw new SourceFailure('budget_spent');
+    },
+    pause: () =>
+      document.set(
+        { pausedUntil: Date.now() + limit.windowMs },
+        { merge: true },
+      ),
+  };
+}

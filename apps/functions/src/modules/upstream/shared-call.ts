@@ -1,0 +1,75 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
+import { digest } from '../../lib/digest';
+import { writeIfUnchanged } from '../../lib/firestore';
+import { CALL_DEADLINE } from './limits';
+import { SourceFailure } from './source-failure';
+
+/** After this long, the instance that claimed a call is taken to have died. */
+const CLAIM_LIFE = 2 * CALL_DEADLINE;
+const POLL_INTERVAL = 150;
+
+interface StoredCall<Value> {
+  /** Null while the call is under way. */
+  answer: { value: Value } | null;
+  expiresAt: Timestamp;
+}
+
+export interface SharedCall<Value> {
+  /** Calls with the same key are the same call. Only its digest is stored. */
+  key: string;
+  /** How long its answer serves later requests. A failure is never kept. */
+  keepMs: number;
+  /** Runs before a new call is claimed, and throws to refuse it. */
+  admit: () => Promise<unknown>;
+  run: () => Promise<Value>;
+}
+
+/** Runs a call once for every request that wants it, on whichever instance. */
+export async function shareCall<Value>(
+  firestore: Firestore,
+  { key, keepMs, admit, run }: SharedCall<Value>,
+): Promise<Value> {
+  const document = firestore.collection('upstreamCalls').doc(digest(key));
+  const snapshot = await document.get();
+  const current = liveCall<Value>(snapshot);
+  if (current) return current.answer ? current.answer.value : join(document);
+
+  await admit();
+  const claim = { answer: null, expiresAt: fromNow(CLAIM_LIFE) };
+  if (!(await writeIfUnchanged(snapshot, claim))) return join(document);
+  try {
+    const value = await run();
+    await document.set({ answer: { value }, expiresAt: fromNow(keepMs) });
+    return value;
+  } catch (error) {
+    await document.delete();
+    throw error;
+  }
+}
+
+async function join<Value>(document: DocumentReference): Promise<Value> {
+  const deadline = AbortSignal.timeout(CALL_DEADLINE);
+  while (!deadline.aborted) {
+    await sleep(POLL_INTERVAL);
+    const call = liveCall<Value>(await document.get());
+    if (!call) break;
+    if (call.answer) return call.answer.value;
+  }
+  throw new SourceFailure('shared_call_failed');
+}
+
+/** Firestore deletes expired documents up to a day late. */
+function liveCall<Value>(snapshot: DocumentSnapshot) {
+  const call = snapshot.data() as StoredCall<Value> | undefined;
+  return call && call.expiresAt.toMillis() > Date.now() ? call : null;
+}
+
+function fromNow(ms: number): Date {
+  return new Date(Date.now() + ms);
+}
