@@ -5,6 +5,7 @@ import { createFunctionsClient } from '@meercart/mobile/src/services/functions-c
 import { deviceNetwork } from '@meercart/mobile/src/services/network';
 import type { Services } from '@meercart/mobile/src/services/services';
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 import { functionsUrl } from '../addresses';
 import { localBilling } from './billing/local-billing';
 import { StorePanel } from './billing/store-panel';
@@ -23,8 +24,8 @@ const services: Services = {
 };
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     <Root services={services} />
     <StorePanel />
-  </>
+  </View>
 ));

@@ -1,6 +1,7 @@
 import '../locales/i18n';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { PlanRefresh } from '../components/paywall/plan-refresh';
+import { BackgroundSync } from '../components/account/background-sync';
 import { AppFrame } from '../components/shell/app-frame';
 import { AppStack } from '../components/shell/app-stack';
 import { Startup } from '../components/shell/startup';
@@ -16,6 +17,7 @@ export default function RootLayout() {
       <Startup>
         <AppStack />
         <StorageNotices />
+        <BackgroundSync />
         <PlanRefresh />
       </Startup>
     </AppFrame>

@@ -33,6 +33,8 @@ interface AppButtonProps {
   size?: keyof typeof SIZES;
   icon?: Icon;
   disabled?: boolean;
+  /** For an action that was started elsewhere, such as from the keyboard. */
+  isBusy?: boolean;
   className?: string;
 }
 
@@ -43,6 +45,7 @@ export function AppButton({
   size = 'regular',
   icon,
   disabled = false,
+  isBusy = false,
   className = '',
 }: AppButtonProps) {
   const { run, isRunning } = useSingleFlight(onPress);
@@ -52,12 +55,12 @@ export function AppButton({
   return (
     <Tappable
       label={label}
-      aria-busy={isRunning}
+      aria-busy={isRunning || isBusy}
       disabled={disabled}
       onPress={run}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-full ${box} ${fill} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
-      {isRunning ? (
+      {isRunning || isBusy ? (
         <BusyMark tone={tone} />
       ) : (
         icon && <AppIcon icon={icon} tone={tone} size={iconSize} />

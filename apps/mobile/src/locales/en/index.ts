@@ -1,5 +1,6 @@
 import { account } from './account';
 import { common } from './common';
+import { explanations } from './explanations';
 import { home } from './home';
 import { editor, household, needs, strictness } from './household';
 import { onboarding } from './onboarding';
@@ -19,6 +20,7 @@ export const en = {
   account,
   alternatives,
   common,
+  explanations,
   history,
   editor,
   home,

@@ -1,0 +1,5 @@
+import { CredentialsScreen } from '../../../components/account/credentials-screen';
+
+export default function SignInRoute() {
+  return <CredentialsScreen purpose="signIn" />;
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccountStore } from '../../store/account-store';
+import { AppButton } from '../ui/app-button';
+import { AppScreen } from '../ui/app-screen';
+import { AppText } from '../ui/app-text';
+import { Notice } from '../ui/notice';
+import { ScreenHeader } from '../ui/screen-header';
+import { SyncFacts } from './sync-facts';
+
+export function SignedOutScreen() {
+  const { t } = useTranslation();
+  const hasExpired = useAccountStore((account) => account.hasExpired);
+  return (
+    <AppScreen
+      header={<ScreenHeader title={t('account.title')} />}
+      footer={
+        <>
+          <AppButton
+            label={t('account.signIn')}
+            onPress={() => router.navigate('/settings/account/sign-in')}
+          />
+          <AppButton
+            variant="secondary"
+            label={t('account.createAccount')}
+            onPress={() => router.navigate('/settings/account/create')}
+          />
+        </>
+      }
+    >
+      {hasExpired && (
+        <Notice
+          icon={LogOut}
+          title={t('account.intro.expiredTitle')}
+          body={t('account.intro.expiredBody')}
+        />
+      )}
+      <View className="gap-2">
+        <AppText role="heading" variant="title">
+          {t('account.intro.title')}
+        </AppText>
+        <AppText tone="muted">{t('account.intro.body')}</AppText>
+      </View>
+      <SyncFacts />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { ROADMAP_ITEMS } from '@meercart/shared';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../services/services';
+import { refreshTally, useRoadmapStore } from '../../store/roadmap-store';
+import { AppButton } from '../ui/app-button';
+import { AppScreen } from '../ui/app-screen';
+import { AppText } from '../ui/app-text';
+import { Notice } from '../ui/notice';
+import { Rows } from '../ui/rows';
+import { ScreenHeader } from '../ui/screen-header';
+import { RoadmapRow } from './roadmap-row';
+
+export function RoadmapScreen() {
+  const { t } = useTranslation();
+  const { functions } = useServices();
+  const hasFailed = useRoadmapStore((store) => store.hasFailed);
+  useEffect(() => void refreshTally(functions), [functions]);
+
+  return (
+    <AppScreen header={<ScreenHeader title={t('roadmap.title')} />}>
+      <View className="gap-2">
+        <AppText role="heading" variant="title">
+          {t('roadmap.heading')}
+        </AppText>
+        <AppText tone="muted">{t('roadmap.body')}</AppText>
+      </View>
+      {hasFailed && (
+        <Notice
+          isError
+          icon={CloudOff}
+          title={t('roadmap.failedTitle')}
+          body={t('roadmap.failedBody')}
+        >
+          <AppButton
+            size="small"
+            variant="raised"
+            label={t('common.retry')}
+            onPress={() => refreshTally(functions)}
+          />
+        </Notice>
+      )}
+      <Rows>
+        {ROADMAP_ITEMS.map((item) => (
+          <RoadmapRow key={item} item={item} />
+        ))}
+      </Rows>
+    </AppScreen>
+  );
+}
