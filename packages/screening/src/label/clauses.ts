@@ -30,6 +30,8 @@ export type Zone =
 
 /** The words between two signs. In a list, that is one ingredient. */
 export interface Clause {
+  /** Where it starts in the text, with its opening wording. */
+  start: number;
   terms: Term[];
   /** The wording that it starts with, which is not among its terms. */
   opener: Opener | null;
@@ -111,10 +113,11 @@ export function clausesOf(
   let startsSentence = true;
   let hasOpened = false;
 
-  const begin = (opener: Opener | null): Clause => {
+  const begin = ({ start }: Term, opener: Opener | null = null): Clause => {
     if (opener) level.colonParent = null;
     const parent = level.colonParent ?? level.bracketParent;
     const clause: Clause = {
+      start,
       terms: [],
       opener,
       startsSentence,
@@ -151,7 +154,7 @@ export function clausesOf(
 
     if (sign === 'open' && unclosed.includes(term)) {
       level.colonParent = null;
-      (level.last ?? begin(null)).isUnbalanced = true;
+      (level.last ?? begin(term)).isUnbalanced = true;
     } else if (sign === 'open') {
       outer.push(level);
       level = {
@@ -182,13 +185,13 @@ export function clausesOf(
       if (current) current.endedBy = 'opener';
       if (term.gap === 'break') startsSentence = true;
       if (role === 'heading') hasOpened = true;
-      current = begin(role);
+      current = begin(term, role);
     } else {
       if (current && term.gap === 'break' && current.terms.length > 0) {
         current.endedBy = 'break';
         current = null;
       }
-      current ??= begin(null);
+      current ??= begin(term);
       current.terms.push(term);
       if (isFood) current.foods++;
       else if (role === 'unknown') current.unknowns++;

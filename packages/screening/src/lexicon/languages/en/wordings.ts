@@ -1,46 +1,81 @@
 import type { Wordings } from '../../language';
 
+const MADE =
+  'made/produced/manufactured/processed/packed/packaged/prepared/baked';
+
 export const wordings: Wordings = {
-  heading: 'ingredient, ingredients list, list of ingredients',
-  minor:
-    'less than, or less, one or more, not/no more than, other/inactive ingredients',
-  placeholder:
-    'etc, and more, and others, see pack/package/packaging/label for? ingredients?',
+  heading: 'ingredient, ingredient list/statement, list of ingredients, ingr',
+  minor: `less than/then, or less, one/1 or more, some or all, not/no more than
+    other/inactive ingredient`,
+  placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
+    not available/listed/provided/given/specified/known
+    see pack/package/packaging/label/back/side/individual for? ingredients?`,
 
-  contains:
-    'contain, allergen, allergy/allergen advice/information/statement/declaration/warning',
-  mayContain: 'may/might/can/could also? contain/include, may also? be present',
-  traces: `trace, facility, factory, equipment, premises, machinery, in a plant/bakery/kitchen
-    same/shared/production line, cross contact/contamination`,
-  warning:
-    'not suitable for, unsuitable for, cannot guarantee, not made/produced in',
+  contains: `contain, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning`,
+  mayContain: `may/might/can/could also/occasionally/still? contain/include/have, may also? be present
+    may also? be found, possibly contain, maycontain`,
+  traces: `trace, facility, factory, equipment, premises, machinery, environment
+    in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
+    same/shared/production/processing line, cross contact/contamination/contaminated
+    in/into contact with`,
+  warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
+    cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
+    not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
 
-  freeFrom:
-    'free from/of, does/do not contain/use/process/handle, contains no, made without',
-  no: 'no/without added/artificial?',
+  freeFrom: `free from/of, does/do not contain/use/process/handle/include
+    doesn/don t contain/use/process/handle, contain no/none/neither, made without, made with no`,
+  no: 'no/without any? added? artificial/synthetic/hydrogenated?',
   not: 'non, not',
   free: 'free',
   but: 'but, except, however',
 
-  nutrition:
-    'nutrition, nutritional information/facts/values, typical values, serving size, calories, kcal, kj',
-  maker:
-    'distributed/dist/manufactured/made/packed/produced/marketed/imported/sold by/for',
-  serving:
-    'directions, serving suggestion, cooking/heating instructions, serve',
-  print: `best before, use by, store in, keep refrigerated/frozen, once opened, net wt/weight, www
-    suitable for, for allergens, for allergens including cereals containing gluten`,
-  prose: 'is, are, was, be, this, these, our, we, you, your, please',
+  nutrition: `nutrition, nutritional information/info/fact/value/declaration, supplement fact
+    typical/average value/quantity/analysis, serving size, serving per, amount per serving
+    calories, kcal, kj, daily value/intake, reference intake, of which saturates/sugars
+    total fat/carbohydrate`,
+  maker: `distributed/dist/distr/manufactured/mfd/mfg/made/packed/packaged/produced/marketed/mktd/imported/sold/bottled exclusively? by
+    manufactured/mfd/packed/packaged/produced/imported/distributed exclusively? for
+    certified organic? by, po box, p o box, freepost, registered office/trademark, trademark, trade mark
+    consumer/customer care/service/relations/affairs/helpline, careline, fssai, lic no
+    questions or comments, write to, contact/call/visit/email us, get in touch, all rights reserved`,
+  serving: `directions, serving suggestion, cooking/heating/preparation/baking instructions/guidelines
+    instructions, how to use/cook/prepare/make, to serve, serve/served/enjoy with/over/on
+    great/delicious/perfect/ideal/try with/on, you will need, just add`,
+  print: `best before/by, best if used, use by/within/before, sell by, expiry, exp, bbe, display until
+    batch no/number/code, lot no/number, mfg/mfd date, date of manufacture/packing/packaging, mrp
+    storage, store, refrigerate, keep refrigerated/frozen/cool/chilled/dry/in/away/out/upright/sealed
+    once opened/open/thawed/defrosted, after opening, consume within/immediately, shake well/before
+    best served/enjoyed, serve chilled/cold/hot/warm, do not freeze/refreeze/reheat/exceed/refrigerate/eat/buy/consume/accept
+    do not use if, for best results, net wt/weight/contents/quantity/qty, drained weight/wt
+    www, http, https, tel, find out more, learn more, for more information/info/details, ra org
+    suitable for, dietary advice/information, additional information, warning, caution, safety
+    for allergens, for allergens including cereals/cereal containing gluten, allergens in bold
+    see highlighted/underlined/capitalized? ingredients in? bold/capitals?
+    allergens are highlighted/shown/listed/in, packaged/packed in a? protective/modified atmosphere
+    product/produce of, country of origin, made/packed/produced/manufactured/bottled/packaged in
+    these/this statement have/has not been evaluated, although every/extra/great
+    excess/excessive consumption, may have a laxative, may have an adverse effect, may cause
+    small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
+    sold by weight, this pack contains/serves, portions per pack`,
+  prose: `is, are, was, were, be, been, has, have, will, can, should, do, does, it, its, this, these, our
+    we, us, you, your, they, their, please, when, visit, call, enjoy, ltd, inc, llc, plc, pty, pvt, corp, com`,
 
-  and: 'and, plus',
+  and: 'and, plus, as well as',
   or: 'or, and or, nor',
-  of: 'of, from, derived from',
-  with: 'with, in, for, as, to, on, by, including, containing',
+  of: 'of, from, derived/sourced/obtained/made from',
+  with: `with, w, in, for, as, to, on, by, at, into, per, including, include, incl, containing
+    that/which also? contain, in addition to`,
   article: 'a, an, the',
-  unit: 'g, mg, mcg, kg, ml, oz, lb, iu, ppm, percent',
+  unit: 'g, gm, gr, gram, mg, mcg, ug, kg, ml, cl, oz, lb, iu, ppm, percent, per cent, th, cfu',
 };
 
 /** The small words of allergen statements. */
 export const qualifiers = `
-  that, which, where, also, some, other, handle, handled, process, uses, used, shared, allergy, sufferer
+  that, which, where, who, those, also, some, any, all, other, each, both, either, following, such, if
+  made, produced, produce, manufactured, manufacture, manufacturing, processed, process, processing
+  packed, pack, packaged, package, packing, packaging, prepared, handle, handled, handling, use, used, using
+  shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
+  allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
+  due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
+  unintentional, unavoidable, listed, declared
 `;
