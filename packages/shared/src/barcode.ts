@@ -17,11 +17,16 @@ export type ParsedBarcode =
 const GTIN_LENGTHS = [8, 12, 13, 14];
 const DIGITAL_LINK = /^https?:\/\/[^?#]*\/01\/(\d{8,14})(?:[/?#]|$)/i;
 const SEPARATORS = /[\s\u00ad\u200b-\u2015\u2212-]/g;
+/** Arabic and Persian keypads type these. Each one's value is its code's last hex digit. */
+const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const SHOP_PREFIX = /^(?:02|04|2)/;
 
 /** Reads a scanned or typed code: any GTIN, UPC-E, or a GS1 Digital Link. */
 export function parseBarcode(input: string): ParsedBarcode {
-  const text = input.normalize('NFKC').trim();
+  const text = input
+    .normalize('NFKC')
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .trim();
   const digits = DIGITAL_LINK.exec(text)?.[1] ?? text.replace(SEPARATORS, '');
   if (!/^\d*$/.test(digits)) return { valid: false, problem: 'not_digits' };
   if (!GTIN_LENGTHS.includes(digits.length)) {

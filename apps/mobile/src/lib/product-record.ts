@@ -137,13 +137,18 @@ export function withListing(
     warningsLeftOut(next, listing),
   );
   const hasAny = later.allergenTags.length + later.traceTags.length > 0;
-  return hasAny ? { ...next, laterWarnings: later } : next;
+  if (!hasAny) return next;
+  return {
+    ...next,
+    product: crediting(product, listing),
+    laterWarnings: later,
+  };
 }
 
 function bestOf(kept: Product, listing: Product, isWhole: boolean): Product {
   if (kept.source === 'label') {
     return {
-      ...kept,
+      ...crediting(kept, listing),
       brand: kept.brand ?? listing.brand,
       category: kept.category ?? listing.category,
     };
@@ -158,6 +163,18 @@ function bestOf(kept: Product, listing: Product, isWhole: boolean): Product {
     ...(!isWhole && joinWarnings(kept, listing)),
     id: kept.id,
   };
+}
+
+/** A source must be credited wherever something of its record is shown. */
+function crediting(product: Product, listing: Product): Product {
+  const sources = new Set(
+    [product, listing].flatMap(({ source, alsoFrom = [] }) => [
+      source,
+      ...alsoFrom,
+    ]),
+  );
+  sources.delete(product.source);
+  return { ...product, alsoFrom: [...sources] };
 }
 
 function fullness({ ingredientsText, isPartial }: Product): number {
