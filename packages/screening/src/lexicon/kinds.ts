@@ -40,6 +40,7 @@ export const KINDS = {
 
   // Seafood
   fish: [fails('is_fish', 'fish'), notVegetarianSeafood],
+  sea_creature: [notVegetarianSeafood],
   scaleless: [fails('scaleless', 'kosher')],
   unnamed_species: [maybe('unnamed_species', 'kosher')],
   crustacean: [
@@ -146,6 +147,7 @@ export const KINDS = {
   maybe_animal: [maybe('maybe_animal', ...DIETS, ...FAITHS)],
   maybe_not_vegan: [maybe('maybe_animal', 'vegan')],
   maybe_egg: [maybe('maybe_egg', 'egg', 'vegan')],
+  maybe_fish: [maybe('maybe_fish', 'fish', 'vegan', 'vegetarian', 'kosher')],
   maybe_soy: [maybe('maybe_soy', 'soy')],
   unnamed_seed: [maybe('unnamed_seed', 'sesame', 'mustard')],
   unnamed_spice: [maybe('unnamed_spice', 'celery', 'mustard')],

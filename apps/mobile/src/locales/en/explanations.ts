@@ -71,6 +71,7 @@ export const explanations = {
   unsourced_rennet: 'Cheese is often set with animal rennet.',
   maybe_animal: 'Its source isn’t given, and can be an animal.',
   maybe_egg: 'Its source isn’t given, and can be egg.',
+  maybe_fish: 'Its source isn’t given, and can be fish.',
   maybe_soy: 'Its source isn’t given, and can be soy.',
   natural_flavor: 'A flavouring’s source isn’t given, so Strict flags it.',
 

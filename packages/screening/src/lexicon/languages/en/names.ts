@@ -1,5 +1,17 @@
-/** Single words and abbreviations that stand for several entries. */
+/** Closed compounds, abbreviations and turns of phrase, each with the plain wording that it stands for. */
 export const names = `
-  corn starch: cornstarch, cornflour
-  almond milk: almondmilk
+  almond milk: almondmilk; cashew milk: cashewmilk; coconut milk: coconutmilk; flax milk: flaxmilk
+  hemp milk: hempmilk; oat milk: oatmilk; rice milk: ricemilk; soy milk: soymilk, soyamilk
+  whole milk: wholemilk; skimmed milk: skimmilk; peanut butter: peanutbutter
+  cream cheese: creamcheese; sour cream: sourcream
+
+  corn starch: cornstarch, cornflour; wheat flour: wheatflour; wheat germ: wheatgerm
+  wheat bran: wheatbran; oat bran: oatbran; rice bran: ricebran
+  whole grain rye: wholemeal rye; whole grain oat: wholemeal oat; whole grain barley: wholemeal barley
+  whole grain rice: wholemeal rice; whole grain corn: wholemeal corn/maize
+  sprouted rice: malted brown? rice; sprouted sorghum: malted sorghum/jowar
+  sprouted millet: malted millet/ragi; sprouted corn: malted corn/maize
+  sprouted buckwheat: malted buckwheat
+
+  hydrolyzed vegetable protein: hvp; extra virgin olive oil: evoo
 `;

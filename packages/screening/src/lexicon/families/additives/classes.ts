@@ -1,0 +1,63 @@
+import type { Family } from '../../family';
+
+/** What an additive is for. Left unnamed, it is taken for the most doubtful one that does the job. */
+export const classes: Family = [
+  {
+    type: 'class',
+    is: [],
+    usually: ['maybe_animal', 'maybe_soy'],
+    from: '@origin',
+    entries:
+      'emulsifier, emulsifying agent, emulgator; emulsion; release agent, releasing agent',
+  },
+  {
+    type: 'class',
+    is: [],
+    usually: ['maybe_animal', 'unnamed_cereal'],
+    from: '@origin',
+    entries: 'thickener, thickening agent?; binder, binding agent',
+  },
+  {
+    type: 'class',
+    is: [],
+    usually: ['maybe_animal'],
+    from: '@origin',
+    entries: `
+      additive; agent; gelling agent, gelling, gellant; glazing agent, polishing/coating agent
+      stabilizer, stabilizing agent?; humectant; texturizer; excipient; carrier; processing aid
+      flavor enhancer, flavoring/taste? enhancer; anticaking agent, anticaking, anticake agent?, anti caking/cake agent?, free? flow/flowing agent
+      flour treatment agent, flour treatment, treatment agent; improver, flour/bread/dough improver, improving agent
+      dough conditioner, conditioner, dough strengthener/softener/relaxer, dough? conditioning agent
+      antifoaming agent, antifoaming, antifoam, anti foaming/foam agent?, defoamer, defoaming agent
+      foaming agent, whipping/aerating agent; clouding agent, cloudifier; fining agent, clarifying agent, finings
+      tenderizer, meat tenderizer`,
+  },
+  {
+    type: 'class',
+    is: [],
+    usually: ['sulphited'],
+    entries:
+      'preservative, preserving agent; antioxidant, anti oxidant, antioxidizing agent',
+  },
+  {
+    type: 'class',
+    is: [],
+    usually: ['maybe_not_vegan'],
+    entries: 'vitamin, vitamine, vit; multivitamin',
+  },
+  {
+    type: 'class',
+    is: [],
+    entries: `
+      acid, food acid, acidulant, acidifier, acidifying agent
+      acidity regulator, acid/ph? regulator, acidity corrector, acidity regulating/control agent, ph adjuster, ph control agent?
+      buffer, buffering agent; neutralizer, neutralizing agent
+      color, coloring, colorant, coloring agent/matter, dye, pigment; color retention agent, color fixative/stabilizer
+      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener
+      firming agent; bulking agent; sequestrant, sequestering/chelating agent
+      emulsifying salt, melting salt; mineral salt; propellant, propellent; gas, packaging gas
+      bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor; antimicrobial, antimycotic
+      mineral; nutrient, micronutrient; electrolyte; enrichment, fortification; yeast nutrient, yeast food
+      prebiotic`,
+  },
+];

@@ -1,0 +1,98 @@
+import type { Family } from '../../family';
+
+const MEATLESS = 'vegan, vegetarian';
+
+export const charcuterie: Family = [
+  {
+    type: 'compound',
+    is: ['pork'],
+    entries: `
+      prosciutto, prosciutto crudo/cotto, prosciutto di parma, parma ham < pork; pancetta < pork
+      guanciale < pork; lardon < pork; speck < pork; culatello < pork; lonza, lomo < pork
+      coppa, capicola, capocollo, capicollo, capocolla < pork; porchetta < pork; tasso < pork
+      jamon, jamon serrano/iberico, serrano ham < pork; jambon < pork; kassler < pork; salo < pork`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['pork'],
+    from: `${MEATLESS}, turkey, beef, chicken, duck, lamb`,
+    entries: 'bacon < pork; rasher < pork; ham < pork',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['pork'],
+    may: ['milk', 'unnamed_recipe'],
+    from: `${MEATLESS}, turkey, beef, chicken, venison`,
+    entries: `
+      pepperoni, peperoni; salami, salame, genoa salami/salame; chorizo, chourico; linguica; longaniza
+      soppressata, sopressata, sopressa; nduja; sobrasada; finocchiona; cacciatore; ventricina
+      saucisson; salchichon; fuet; cervelat; landjaeger, landjager; kabanos, cabanossi, kabana
+      kielbasa, kolbasa; kransky; andouille; cotechino; zampone; mettwurst; teewurst
+      lap cheong, lap chong; char siu, chashu; carnitas; lechon; tocino; rillette; spam
+      brawn, head cheese, headcheese, souse`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['pork'],
+    may: ['milk', 'tree_nut', 'unnamed_recipe'],
+    from: 'turkey, beef, chicken',
+    entries: 'mortadella',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['pork'],
+    may: ['wheat', 'milk', 'soy', 'sulphite', 'unnamed_recipe'],
+    from: `${MEATLESS}, turkey, beef, chicken, lamb, venison`,
+    entries: `
+      sausage, sausagemeat, banger; chipolata; saveloy; polony; bologna, baloney; salsiccia
+      hot dog, hotdog, frankfurter, frank, wiener, weiner; corn dog; vienna sausage; boerewors
+      wurst; bratwurst, brat; knockwurst, knackwurst; bockwurst; weisswurst; leberkase
+      liverwurst, braunschweiger; luncheon meat, lunch meat; scrapple; haslet; faggot; stuffing meat
+      white pudding, hog pudding; pig in blanket, pig in a blanket; toad in the hole`,
+  },
+  {
+    type: 'compound',
+    is: ['blood'],
+    usually: ['pork'],
+    may: ['wheat', 'milk', 'unnamed_spice'],
+    entries: `
+      black pudding, blood pudding/sausage, boudin noir?, morcilla, blutwurst, kaszanka, drisheen`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['meat'],
+    may: ['unnamed_spice'],
+    from: `${MEATLESS}, @seafood`,
+    entries: `
+      pastrami; bresaola; cecina; basturma, pastirma; biltong; droewors; pemmican; jerky
+      merguez; sucuk, sujuk; barbacoa; birria; pot roast; ground round; burnt end; cold cut`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['meat'],
+    may: ['wheat', 'egg', 'milk', 'soy', 'unnamed_recipe'],
+    from: `${MEATLESS}, vegetable, bean, mushroom, @seafood`,
+    entries: `
+      burger, hamburger; beefburger; patty; meatball, albondiga; meatloaf; rissole; forcemeat
+      kebab, kabab, kabob; kofta, kofte; kibbeh; doner; shawarma; gyro; souvlaki; schnitzel
+      pate; terrine; galantine; haggis; charcuterie`,
+  },
+  {
+    type: 'form',
+    is: [],
+    usually: ['maybe_animal'],
+    from: '@origin, @meat, cellulose, alginate, sodium alginate, calcium alginate, seaweed',
+    entries: 'casing',
+  },
+  {
+    type: 'form',
+    is: ['animal_part'],
+    entries: 'natural casing',
+  },
+];

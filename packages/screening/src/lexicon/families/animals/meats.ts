@@ -1,0 +1,60 @@
+import type { Family } from '../../family';
+
+export const meats: Family = [
+  {
+    type: 'meat',
+    is: ['pork'],
+    entries: `
+      pork, pig, porcine, swine, hog, pigmeat; piglet < pork; sow < pork; boar < pork
+      lard < pork; lardo < pork; fatback, fat back, backfat, back fat < pork
+      gammon < pork; hock < pork; jowl < pork; trotter < pork; pigskin < pork
+      spare rib, sparerib, baby back rib < pork; chitterling, chitlin < pork
+      crackling, cracklin, scratching, chicharron, chicharrones < pork
+      iberico < pork; kurobuta < pork; duroc < pork`,
+  },
+  {
+    type: 'meat',
+    is: ['meat'],
+    entries: `
+      beef, bovine, cattle, ox, steer, cow meat; angus, aberdeen angus < beef; wagyu < beef
+      hereford < beef; kobe < beef; veal, calf, calves; bison; buffalo, carabeef; yak; zebu
+      lamb; mutton; hogget; sheep, ovine, ewe; goat, caprine, chevon, cabrito
+      venison, deer; elk; moose; reindeer, caribou; antelope; springbok; kudu; game
+      poultry, fowl; chicken, broiler; hen < chicken; capon < chicken; poussin < chicken
+      cockerel, rooster < chicken; murgh < chicken; turkey; duck, duckling; goose, geese
+      quail; pheasant; partridge; grouse; pigeon, squab; guinea fowl
+      keema, qeema, kheema; gosht; carne asada; con carne`,
+  },
+  {
+    type: 'meat',
+    is: ['meat'],
+    entries: `
+      tallow, cow fat; schmaltz; oleostearin, oleo oil/stock, premier jus
+      brisket; sirloin; ribeye, rib eye; chuck; rump; topside; silverside; striploin; porterhouse
+      t bone; flank; skirt steak; oxtail; filet mignon; entrecote; picanha; foie gras; giblet; gizzard
+      dripping; offal; tripe; sweetbread, sweet bread; caul; maw; lights; spleen; lung; brain
+      intestine; stomach; tendon; gristle; sinew; snout`,
+  },
+  {
+    type: 'meat',
+    is: ['unkosher_meat'],
+    entries: `
+      rabbit; hare; horse, horsemeat, equine; camel; llama; alpaca; kangaroo; wallaby; zebra
+      ostrich; emu; guinea pig, cuy; squirrel; whale`,
+  },
+  {
+    type: 'meat',
+    is: ['forbidden_meat'],
+    entries: `
+      frog; turtle, terrapin, tortoise; alligator, gator; crocodile; snake, rattlesnake, python
+      lizard, iguana; donkey, ejiao; mule; bear meat; bear fat; dog meat; cat meat; seal meat; seal oil, blubber
+      raccoon; possum, opossum; beaver; bushmeat, bush meat`,
+  },
+  {
+    type: 'lookalike',
+    is: [],
+    usually: ['meat'],
+    from: '@origin, @meat',
+    entries: 'suet',
+  },
+];

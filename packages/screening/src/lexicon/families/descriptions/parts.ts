@@ -1,0 +1,27 @@
+import type { Family } from '../../family';
+
+export const parts: Family = [
+  {
+    type: 'part',
+    is: [],
+    entries: `
+      leaf, leaves; root; rhizome; tuber; bulb; stem; stalk; shoot; sprout; sprig; spear; tip; top
+      floret; flower; blossom; bud; petal; stigma; bark; sap; needle; pod; husk; hull; nib
+      peel; zest; pith; pulp; pomace; pit; pip; aril; segment; cell; sac; cob; endosperm
+      fiber; grass; greens; vine; aerial part`,
+  },
+  {
+    type: 'part',
+    is: [],
+    usually: ['unnamed_seed'],
+    from: '@seed, @fruit, @vegetable, @herb, @grain, @pulse, @nut, @root, annatto',
+    entries: 'seed, oilseed',
+  },
+  {
+    type: 'part',
+    is: [],
+    usually: ['minor_nut'],
+    from: '@seed, @grain, @pulse, @nut, palm, coconut, cocoa, tamarind, pumpkin, melon, watermelon, nut, seed',
+    entries: 'kernel',
+  },
+];

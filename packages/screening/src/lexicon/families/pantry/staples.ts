@@ -1,0 +1,19 @@
+import type { Family } from '../../family';
+
+export const staples: Family = [
+  {
+    type: 'pantry',
+    is: [],
+    entries: `
+      water, aqua; seawater, sea water; ice; steam; seltzer; soda water, club soda; brine; air
+      salt, sodium chloride; sea salt, seasalt, marine salt, fleur de sel < salt; rock salt < salt
+      kala namak < salt; sendha namak < salt; smoke; woodsmoke; ash; charcoal; clay
+      cider vinegar < apple; acetum`,
+  },
+  {
+    type: 'pantry',
+    is: ['wine_vinegar'],
+    entries:
+      'balsamic, balsamico, aceto balsamico, aceto balsamico di modena < grape',
+  },
+];

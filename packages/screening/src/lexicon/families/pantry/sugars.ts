@@ -1,0 +1,26 @@
+import type { Family } from '../../family';
+
+export const sugars: Family = [
+  {
+    type: 'pantry',
+    is: [],
+    entries: `
+      sugar, sucrose, saccharose; cane, sugarcane; demerara < sugar; muscovado < sugar
+      turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar; jaggery, gur < sugar
+      khandsari, khand < sugar; mishri, rock sugar/candy, candy sugar < sugar
+      icing sugar, confectioner/confectionery/confectionary/fondant sugar < sugar; baker sugar < sugar; castor sugar < sugar
+      molasses, molass, blackstrap; treacle; maple; agave; nectar; caramelized sugar, burnt sugar < sugar
+      caramel sugar, caramel sugar syrup < sugar
+      fructose, levulose; high fructose corn syrup, hfcs < corn; isoglucose; maltose; trehalose
+      isomaltulose, palatinose; allulose, psicose; xylose, d xylose; ribose, d ribose; arabinose
+      mannose, d mannose; saccharide; monosaccharide; disaccharide; polysaccharide; carbohydrate`,
+  },
+  {
+    type: 'additive',
+    is: [],
+    entries: `
+      inulin; oligofructose, fructo oligosaccharide, fructooligosaccharide, fos; fructan
+      oligosaccharide, oligo saccharide; isomalto oligosaccharide, isomaltooligosaccharide, isomalto, imo
+      xylo oligosaccharide, xylooligosaccharide; beta glucan, glucan, betaglucan; arabinogalactan, e409`,
+  },
+];

@@ -1,0 +1,87 @@
+import type { Family } from '../../family';
+
+export const grains: Family = [
+  {
+    type: 'grain',
+    is: ['wheat'],
+    entries: `
+      wheat, wheaten, wholewheat, gehun; wheatberry, wheat berry < wheat; wheatmeal < wheat
+      spelt, dinkel < wheat; durum < wheat; einkorn < wheat; emmer < wheat; farro < wheat
+      khorasan, kamut < wheat; triticale < wheat; tritordeum < wheat; kernza < wheat
+      bulgur, bulgar, bulghur, burghul < wheat; freekeh, frikeh, farik < wheat; trahana < wheat
+      couscous, cous cous < wheat; maftoul, moghrabieh < wheat; ptitim < wheat; farina < wheat
+      cream of wheat < wheat; graham flour < wheat; middlings < wheat; semola < wheat
+      atta < wheat; maida < wheat; sooji, suji, rava, rawa < wheat; dalia, daliya < wheat
+      seitan < wheat; vital gluten < wheat; gluten flour < wheat; mock duck < wheat
+      enriched flour, fortified flour < wheat; bleached flour < wheat; unbleached flour < wheat
+      bread flour, strong flour, baker flour < wheat; cake flour, pastry/biscuit flour < wheat
+      pizza flour, pasta flour < wheat; chapati flour < wheat; patent flour < wheat`,
+  },
+  {
+    type: 'grain',
+    is: ['barley_or_rye'],
+    entries: `
+      barley, jau; barleycorn < barley; bere < barley; tsampa < barley; mugi, mugicha < barley
+      rye; malt flavor, malt flavoring < barley; spent grain, brewer spent? grain < barley; wort < barley; diastatic`,
+  },
+  {
+    type: 'grain',
+    is: ['oats'],
+    entries: 'oat; oatmeal < oat; oaty < oat; porridge < oat',
+  },
+  {
+    type: 'grain',
+    is: [],
+    entries: `
+      rice, paddy, chawal; basmati < rice; arborio < rice; carnaroli < rice; calrose < rice
+      sushi rice; risotto rice; paella rice; pudding rice; brewer rice; cream of rice; wild rice
+      poha, aval < rice; murmura, kurmura < rice; sona masoori < rice; idli rava, rice rava < rice
+      corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn; polenta < corn
+      hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
+      millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
+      kodo < millet; proso < millet; barnyard millet; little millet; browntop < millet
+      sorghum, jowar, milo; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
+      amaranth, rajgira, kiwicha; teff, tef; fonio; job tear, adlay, coix`,
+  },
+  {
+    type: 'vegetable',
+    is: [],
+    may: ['wheat'],
+    entries: 'wheatgrass, wheat grass',
+  },
+  {
+    type: 'vegetable',
+    is: [],
+    may: ['barley_or_rye'],
+    entries: 'barley grass, barleygrass',
+  },
+  {
+    type: 'form',
+    is: [],
+    usually: ['barley_or_rye'],
+    from: 'barley, rye, wheat',
+    entries: 'malted, malty',
+  },
+  {
+    type: 'form',
+    is: [],
+    usually: ['wheat'],
+    from: '@grain',
+    entries: 'wholemeal, whole meal',
+  },
+  {
+    type: 'part',
+    is: [],
+    usually: ['unnamed_cereal'],
+    from: '@grain, @pulse, @seed, @nut, @root, coconut, mustard, cocoa',
+    entries: 'bran; germ; meal; grit; groat; grist; grain',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_cereal'],
+    from: '@grain',
+    entries: `
+      cereal; multigrain, multi grain; whole grains, wholegrains; ancient grain; koji`,
+  },
+];

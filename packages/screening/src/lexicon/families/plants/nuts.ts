@@ -1,0 +1,48 @@
+import type { Family } from '../../family';
+
+export const nuts: Family = [
+  {
+    type: 'nut',
+    is: ['tree_nut'],
+    entries: `
+      tree nut, treenut, shell fruit; almond, almond nut, badam; marcona < almond; mamra < almond
+      hazelnut, hazel nut?, filbert, cobnut, cob nut; cashew, cashew nut, cashewnut, kaju
+      walnut, akhrot; heartnut < walnut; pecan, pecan nut; pistachio, pistachio nut, pista
+      macadamia, macadamia nut, queensland/bush/bauple nut; brazil nut, brazilnut, brazil, para/cream nut
+      pine nut, pinenut, pine kernel/seed, pignoli, pignolia, pinoli, pinon, pinyon, chilgoza, cedar/indian nut`,
+  },
+  {
+    type: 'nut',
+    is: ['peanut'],
+    entries: `
+      peanut, groundnut, arachis, ground/monkey/earth/pea nut, earthnut, goober, goober pea, moongphali, mungfali, shengdana
+      beer nut < peanut; mandelona < peanut; kuli kuli < peanut`,
+  },
+  {
+    type: 'nut',
+    is: ['minor_nut'],
+    entries: `
+      chestnut; marron glace; chinquapin; hickory nut; beechnut, beech nut; pili, pili nut; acorn
+      ginkgo nut; candlenut, candle nut, kukui, kemiri; baru; mongongo; bunya; paradise nut
+      chironji, charoli; argan; apricot kernel; peach kernel; butter nut; lychee nut`,
+  },
+  {
+    type: 'nut',
+    is: ['tree_nut', 'carrier_alcohol'],
+    entries: 'almond extract, almond essence < almond',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_nut'],
+    from: '@nut',
+    entries: 'nut butter; nut milk; nutmeat, nut meat; nutty',
+  },
+  // In South Asia these mean nuts as much as raisins.
+  {
+    type: 'compound',
+    is: [],
+    may: ['tree_nut'],
+    entries: 'dry fruit, dryfruit, mewa',
+  },
+];

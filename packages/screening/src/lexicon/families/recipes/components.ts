@@ -1,0 +1,46 @@
+import type { Family } from '../../family';
+
+/** Words for a part of a product, which say little of what is in it. */
+export const components: Family = [
+  {
+    type: 'compound',
+    is: [],
+    may: ['unnamed_recipe'],
+    entries: `
+      sauce; marinade; dip; spread; filling; topping; coating; base; garnish; decoration, decor
+      inclusion; variegate; ripple; swirl; ribbon; drizzle; center, centre; compound; whip; cure`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['egg', 'milk', 'unnamed_recipe'],
+    entries: 'dressing; vinaigrette; slaw',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['egg', 'shellac', 'unnamed_recipe'],
+    entries: 'glaze, glazing; wash',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['wheat', 'milk', 'soy', 'unnamed_recipe'],
+    entries: 'gravy; jus; soup; predust; filler; extender',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['maybe_animal'],
+    may: ['unnamed_spice'],
+    from: '@origin, @vegetable, @meat, @seafood',
+    entries: 'stock, broth, bouillon; consomme',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_cereal', 'maybe_animal'],
+    from: '@nut, @seafood, cocoa, coconut, chocolate, milk chocolate',
+    entries: 'shell',
+  },
+];

@@ -1,0 +1,57 @@
+import type { Family } from '../../family';
+
+export const snacks: Family = [
+  {
+    type: 'compound',
+    is: [],
+    usually: ['oats'],
+    may: ['wheat', 'tree_nut', 'milk', 'honey'],
+    entries: 'granola; muesli, bircher',
+  },
+  // Nearly always flavored with barley malt.
+  {
+    type: 'compound',
+    is: [],
+    may: ['barley_or_rye'],
+    entries: `
+      cornflake, corn flake < corn
+      crisp rice, crisped/crispy rice, rice crisp/crispy/crispie/krispie/bubble < rice`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_cereal', 'unnamed_recipe'],
+    from: '@grain, @pulse, @root, @vegetable, protein',
+    entries:
+      'crisp, crispie; puff; cluster; crunch, crunchies; pellet; extrudate; snack',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: [
+      'peanut',
+      'tree_nut',
+      'sesame',
+      'wheat',
+      'milk',
+      'soy',
+      'unnamed_spice',
+    ],
+    entries: `
+      trail mix; party mix; bombay mix; namkeen; chivda, chevdo, chiwda; bhel; farsan; arare, senbei`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['peanut', 'wheat', 'sesame', 'unnamed_spice'],
+    entries:
+      'sev; bhujia; boondi; gathiya; murukku, chakli; papdi; pakora, bhaji, bhajji; vada; falafel',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['wheat', 'soy', 'unsourced_fat'],
+    entries:
+      'fries, french fry < potato; hash brown, hashbrown < potato; tater tot, tater < potato; rosti < potato',
+  },
+];
