@@ -38,23 +38,27 @@ export function capturedLabel(fields = {}) {
   });
 }
 
+export function member(needs = {}) {
+  return profileSchema.parse({
+    id: 'maya',
+    name: 'Maya',
+    isActive: true,
+    faith: [],
+    diet: 'none',
+    allergens: [],
+    glutenCeliac: false,
+    lactose: false,
+    oas: [],
+    strictness: 'moderate',
+    avoidList: [],
+    updatedAt: '2027-01-01T00:00:00.000Z',
+    ...needs,
+  });
+}
+
 export function householdOf(...members) {
   const profiles = members.map((needs, at) =>
-    profileSchema.parse({
-      id: `member-${at}`,
-      name: `Member ${at}`,
-      isActive: true,
-      faith: [],
-      diet: 'none',
-      allergens: [],
-      glutenCeliac: false,
-      lactose: false,
-      oas: [],
-      strictness: 'moderate',
-      avoidList: [],
-      updatedAt: '2027-01-01T00:00:00.000Z',
-      ...needs,
-    }),
+    member({ id: `member-${at}`, name: `Member ${at}`, ...needs }),
   );
   return arrangeHousehold(profiles, true, false);
 }

@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { APP_PREFIX, prefixOf, type Subject } from './storage-keys';
 
-/** Changes that the phone has not taken yet; null removes the key. Reads see them first. */
-const unsaved = new Map<string, string | null>();
+/** Null removes the key. */
+type Change = [key: string, text: string | null];
+
+/** What the phone has not taken yet, oldest first. Reads see these over what is stored. */
+let unsaved: Change[] = [];
+const inTurn = pLimit(1);
 
 export const useWriteFailure = create(() => ({ hasFailed: false }));
 
@@ -26,48 +31,49 @@ export async function keysUnder(prefix: string): Promise<string[]> {
 export async function readTexts(keys: string[]): Promise<Map<string, string>> {
   const texts = new Map<string, string>();
   if (keys.length === 0) return texts;
-  for (const [key, stored] of await AsyncStorage.multiGet(keys)) {
-    const text = unsaved.has(key) ? unsaved.get(key) : stored;
+  const unsavedBefore = [...unsaved];
+  const stored = await AsyncStorage.multiGet(keys);
+  const latest = new Map([...stored, ...unsavedBefore, ...unsaved]);
+  for (const key of keys) {
+    const text = latest.get(key);
     if (typeof text === 'string') texts.set(key, text);
   }
   return texts;
 }
 
 /** Never rejects: a change that fails is kept for a retry and shown. Says whether it was stored. */
-export async function writeText(
-  key: string,
-  text: string | null,
-): Promise<boolean> {
-  unsaved.set(key, text);
+export async function writeText(...change: Change): Promise<boolean> {
+  unsaved.push(change);
   listing = null;
-  try {
-    await (text === null
-      ? AsyncStorage.removeItem(key)
-      : AsyncStorage.setItem(key, text));
-  } catch {
-    useWriteFailure.setState({ hasFailed: true });
-    return false;
-  }
-  if (unsaved.get(key) === text) unsaved.delete(key);
-  if (unsaved.size === 0) useWriteFailure.setState({ hasFailed: false });
-  return true;
+  await saveChanges();
+  return !unsaved.includes(change);
 }
 
-export async function retryUnsaved(): Promise<void> {
-  for (const [key, text] of unsaved) {
-    // In order, and no further than a failure: a later change may rely on an earlier one.
-    if (!(await writeText(key, text))) return;
-  }
+/** In order, and no further than a failure, since a later change may point at an earlier one. */
+export function saveChanges(): Promise<void> {
+  return inTurn(async () => {
+    try {
+      for (const [key, text] of [...unsaved]) {
+        if (text === null) await AsyncStorage.removeItem(key);
+        else await AsyncStorage.setItem(key, text);
+        unsaved.shift();
+      }
+      useWriteFailure.setState({ hasFailed: false });
+    } catch {
+      useWriteFailure.setState({ hasFailed: true });
+    }
+  });
 }
 
-/** Removes all that the app has stored, but for one subject. Rejects if the phone refuses. */
-export async function eraseStorageExcept(kept: Subject): Promise<void> {
-  const keys = (await keysUnder(APP_PREFIX)).filter(
-    (key) => !key.startsWith(prefixOf(kept)),
-  );
-  const removals = [...unsaved.keys()].filter((key) => !unsaved.get(key));
-  const erased = [...keys, ...removals];
-  if (erased.length > 0) await AsyncStorage.multiRemove(erased);
-  for (const key of erased) unsaved.delete(key);
-  useWriteFailure.setState({ hasFailed: unsaved.size > 0 });
+/** Removes all that the app has stored, but for these subjects. Rejects if the phone refuses. */
+export function eraseStorageExcept(...kept: Subject[]): Promise<void> {
+  const isKept = (key: string) =>
+    kept.some((subject) => key.startsWith(prefixOf(subject)));
+  return inTurn(async () => {
+    const erased = (await AsyncStorage.getAllKeys()).filter(
+      (key) => key.startsWith(APP_PREFIX) && !isKept(key),
+    );
+    if (erased.length > 0) await AsyncStorage.multiRemove(erased);
+    unsaved = unsaved.filter(([key]) => isKept(key));
+  }).then(saveChanges);
 }

@@ -3,6 +3,7 @@ export const SUBJECTS = [
   'product',
   'barcode',
   'cache',
+  'capture',
   'history',
   'saved',
   'settings',
