@@ -17,15 +17,21 @@ export function arrangeHousehold(
   hasUnreadableMember: boolean,
 ): Household {
   const covered = coveredMembers(members, isPremium);
-  const watched = members
-    .map((member) =>
-      leftOutOf(
-        covered.find(({ id }) => id === member.id),
-        member,
-      ),
-    )
-    .filter((member) => requirementsOf(member).length > 0);
+  const watched = watchedBeside(covered, members);
   return { members, covered, watched, hasUnreadableMember };
+}
+
+/** The same household with nobody in the verdict, so that every allergen raises an alert. */
+export function forAlertsOnly(household: Household): Household {
+  const watched = watchedBeside([], household.members);
+  return { ...household, covered: [], watched };
+}
+
+function watchedBeside(covered: Profile[], members: readonly Profile[]) {
+  const coveredById = new Map(covered.map((member) => [member.id, member]));
+  return members
+    .map((member) => leftOutOf(coveredById.get(member.id), member))
+    .filter((member) => requirementsOf(member).length > 0);
 }
 
 function leftOutOf(covered: Profile | undefined, member: Profile): Profile {

@@ -1,7 +1,12 @@
 import type { Product } from '@meercart/shared';
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { arrangeHousehold, type Household } from '../lib/household';
+import type { CheckScope } from '../lib/check-scope';
+import {
+  arrangeHousehold,
+  forAlertsOnly,
+  type Household,
+} from '../lib/household';
 import { checkForHousehold, type HouseholdCheck } from '../lib/household-check';
 import { useEntitlementStore } from './entitlement-store';
 import { useMemberStore } from './member-store';
@@ -23,10 +28,17 @@ for (const source of [useMemberStore, useEntitlementStore, useDamagedRecords]) {
 }
 
 /** A product's verdict for today's household, so that no verdict outlives a new allergy. */
-export function useHouseholdCheck(product: Product): HouseholdCheck {
+export function useHouseholdCheck(
+  product: Product,
+  { allergensOnly }: CheckScope = { allergensOnly: false },
+): HouseholdCheck {
   const household = useHousehold();
   return useMemo(
-    () => checkForHousehold(product, household),
-    [product, household],
+    () =>
+      checkForHousehold(
+        product,
+        allergensOnly ? forAlertsOnly(household) : household,
+      ),
+    [product, household, allergensOnly],
   );
 }

@@ -10,7 +10,7 @@ import {
   useDamagedRecords,
 } from '../../store/storage/damaged-records';
 import {
-  retryUnsaved,
+  saveChanges,
   useWriteFailure,
 } from '../../store/storage/device-storage';
 import { AppButton } from '../ui/app-button';
@@ -20,7 +20,7 @@ import { Notice } from '../ui/notice';
 /** Stands below every screen for as long as something is unsaved or damaged. */
 export function StorageNotices() {
   const { bottom } = useSafeAreaInsets();
-  const { hasFailed } = useWriteFailure();
+  const hasFailed = useWriteFailure((writes) => writes.hasFailed);
   const { keys } = useDamagedRecords();
   if (!hasFailed && keys.length === 0) return null;
   return (
@@ -48,7 +48,7 @@ function UnsavedNotice() {
         size="small"
         variant="raised"
         label={t('common.retry')}
-        onPress={retryUnsaved}
+        onPress={saveChanges}
       />
     </Notice>
   );

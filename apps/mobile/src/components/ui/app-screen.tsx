@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from './use-is-cramped';
 
 /** Centres and caps a screen's content; a list takes it as its `contentContainerClassName`. */
 export const CONTENT_COLUMN = 'w-full max-w-content self-center px-5';
@@ -24,6 +25,8 @@ export function AppScreen({
   isTab = false,
 }: AppScreenProps) {
   const { top, bottom } = useSafeAreaInsets();
+  // In very large text a fixed footer would take half the screen.
+  const footerScrolls = useIsCramped() && !isList;
   return (
     <View
       className="flex-1 bg-canvas"
@@ -39,9 +42,10 @@ export function AppScreen({
             contentContainerClassName={`${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`}
           >
             {children}
+            {footerScrolls && <View className="mt-auto gap-2">{footer}</View>}
           </ScrollView>
         )}
-        {footer && (
+        {footer && !footerScrolls && (
           <View className={`${CONTENT_COLUMN} gap-2 pb-4 pt-3`}>{footer}</View>
         )}
       </KeyboardAvoidingView>

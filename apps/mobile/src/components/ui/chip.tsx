@@ -33,7 +33,8 @@ export function ChoiceChip({ isChosen, ...props }: ChoiceChipProps) {
   return (
     <Tappable
       aria-checked={isChosen}
-      className={`${PILL} justify-center px-4 ${isChosen ? 'bg-ink' : 'bg-soft'}`}
+      // The tick takes its room from the padding, so that no chip moves under the next tap.
+      className={`${PILL} justify-center ${isChosen ? 'bg-ink pl-2.5 pr-3.5' : 'bg-soft px-[22px]'}`}
       {...props}
     >
       {isChosen && <AppIcon icon={Check} tone="canvas" size={14} />}

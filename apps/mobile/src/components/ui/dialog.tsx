@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppButton } from './app-button';
 import { AppText } from './app-text';
-import { useMotion } from './use-motion';
+import { Overlay } from './overlay';
 import type { Action } from './use-single-flight';
 
 interface DialogProps {
@@ -21,14 +21,7 @@ export function Dialog({
   children,
 }: DialogProps & { children: ReactNode }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useMotion() ? 'fade' : 'none'}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <ScrollView
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center px-5 py-16"
@@ -43,7 +36,7 @@ export function Dialog({
           {children}
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

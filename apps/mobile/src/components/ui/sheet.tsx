@@ -6,13 +6,13 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, RADII } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
 import { useMotion } from './use-motion';
 
 const PAGE_LEFT_IN_VIEW = 56;
@@ -33,52 +33,39 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const close = () => (hasMotion ? sheet.current?.close() : onClose());
 
   return (
-    // The modal keeps a screen reader inside, and takes Android's back button.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
-      <GestureHandlerRootView>
-        <BottomSheet
-          ref={sheet}
-          enablePanDownToClose
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animateOnMount={hasMotion}
-          topInset={top + PAGE_LEFT_IN_VIEW}
-          backdropComponent={Backdrop}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          onClose={onClose}
-          style={{
-            marginHorizontal: Math.max(0, (width - CONTENT_WIDTH) / 2),
-            backgroundColor: usePalette().raised,
-            borderTopLeftRadius: RADII.banner,
-            borderTopRightRadius: RADII.banner,
-          }}
-        >
-          <BottomSheetScrollView>
-            <View className="gap-4 px-5" style={{ paddingBottom: bottom + 20 }}>
-              <View className="flex-row items-center gap-3">
-                <AppText role="heading" variant="heading" className="flex-1">
-                  {title}
-                </AppText>
-                <IconButton
-                  icon={X}
-                  label={t('common.close')}
-                  onPress={close}
-                />
-              </View>
-              {children}
+    <Overlay label={title} onClose={close}>
+      <BottomSheet
+        ref={sheet}
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animateOnMount={hasMotion}
+        topInset={top + PAGE_LEFT_IN_VIEW}
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        onClose={onClose}
+        style={{
+          marginHorizontal: Math.max(0, (width - CONTENT_WIDTH) / 2),
+          backgroundColor: usePalette().raised,
+          borderTopLeftRadius: RADII.banner,
+          borderTopRightRadius: RADII.banner,
+        }}
+      >
+        <BottomSheetScrollView>
+          <View className="gap-4 px-5" style={{ paddingBottom: bottom + 20 }}>
+            <View className="flex-row items-center gap-3">
+              <AppText role="heading" variant="heading" className="flex-1">
+                {title}
+              </AppText>
+              <IconButton icon={X} label={t('common.close')} onPress={close} />
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </Modal>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
   );
 }
 

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { attach, capture } from './capture';
 import { common } from './common';
 import { explanations } from './explanations';
 import { home } from './home';
@@ -19,6 +20,8 @@ export const en = {
   about,
   account,
   alternatives,
+  attach,
+  capture,
   common,
   explanations,
   history,

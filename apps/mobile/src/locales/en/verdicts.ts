@@ -8,6 +8,12 @@ export const verdicts = {
   insufficientShort: 'Insufficient',
   alert: 'Alert',
   withAlert: '{{verdict}}, with a household alert',
+  status: {
+    conflict: 'Conflict',
+    doubt: 'Doubt',
+    certified: 'Certified',
+    clear: 'No conflict',
+  },
   mascot: {
     lookout: 'The meerkat keeps watch',
     certified: 'The meerkat cheers',

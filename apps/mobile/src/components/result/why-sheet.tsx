@@ -1,0 +1,105 @@
+import type { Finding, RequirementStatus } from '@meercart/screening';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { HouseholdCheck } from '../../lib/household-check';
+import { gatherReasons, type VerdictReason } from '../../lib/verdict-reasons';
+import { formatList } from '../../locales/format-list';
+import { AppText } from '../ui/app-text';
+import { RowText } from '../ui/row-text';
+import { Rows } from '../ui/rows';
+import { Section } from '../ui/section';
+import { Sheet } from '../ui/sheet';
+import { StatusIcon } from '../verdict/status-icon';
+import { distinct, MOST_NAMED, needName } from './finding-words';
+import { HighlightedLabel } from './highlighted-label';
+
+interface WhySheetProps {
+  title: string;
+  check: HouseholdCheck;
+  onClose: () => void;
+}
+
+export function WhySheet({ title, check, onClose }: WhySheetProps) {
+  const { t } = useTranslation();
+  const reasons = gatherReasons(check.needs);
+  const { text, ingredients } = check.reading;
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {reasons.length === 0 && (
+        <AppText>
+          {t(check.needs.length > 0 ? 'why.noReasons' : 'why.noNeeds')}
+        </AppText>
+      )}
+      <Rows>
+        {reasons.map((reason) => (
+          <ReasonRow key={reason.key} reason={reason} />
+        ))}
+      </Rows>
+      {text.trim() !== '' && (
+        <Section
+          title={t('why.label', {
+            recognised: ingredients.filter((one) => one.recognised).length,
+            total: ingredients.length,
+          })}
+        >
+          <HighlightedLabel check={check} />
+        </Section>
+      )}
+      <AppText variant="caption" tone="muted">
+        {t('common.disclaimer')}
+      </AppText>
+    </Sheet>
+  );
+}
+
+const STATUSES: Record<Finding['effect'], RequirementStatus> = {
+  concern: 'conflict',
+  unknown: 'doubt',
+  cert: 'certified',
+};
+
+function ReasonRow({ reason: { findings, needs } }: { reason: VerdictReason }) {
+  const { t } = useTranslation();
+  const [{ effect, explanation, confidence }] = findings;
+  const names = distinct(needs.map(({ member }) => member.name));
+  const requirements = distinct(
+    needs.map((need) => needName(t, need.requirement)),
+  );
+  return (
+    <View accessible className="flex-row items-center gap-3 py-3">
+      <StatusIcon status={STATUSES[effect]} />
+      <RowText
+        title={t('why.reason', {
+          subject: subjectOf(t, findings),
+          needs: formatList(t, requirements, MOST_NAMED).toLowerCase(),
+        })}
+        detail={`${formatList(t, names)} · ${t(`explanations.${explanation}`)}`}
+      />
+      <View
+        role="img"
+        aria-label={t(`result.confidence.${confidence}`)}
+        className="rounded-full bg-soft px-2.5 py-1.5"
+      >
+        <AppText variant="caption">{t(`why.confidence.${confidence}`)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+function subjectOf(t: TFunction, findings: VerdictReason['findings']): string {
+  const [{ cause, ingredient, inEnglish }] = findings;
+  if (cause === 'mark' || cause === 'no_mark') return t('why.subjects.mark');
+  if (cause === 'no_allergen_data' || cause === 'partial_record') {
+    return t('why.subjects.allergenData');
+  }
+  if (ingredient === '') return t('why.subjects.list');
+  if (inEnglish !== null && inEnglish !== ingredient) {
+    return t('why.translated', { words: ingredient, inEnglish });
+  }
+  return formatList(
+    t,
+    distinct(findings.map((one) => one.ingredient)),
+    MOST_NAMED,
+  );
+}
