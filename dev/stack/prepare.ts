@@ -14,6 +14,8 @@ export async function prepareStack(host = LOOPBACK): Promise<void> {
   }
   Object.assign(process.env, adminEnvironment(host), {
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // By file: the other way opens a port on every interface.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     no_proxy: `${LOOPBACK},${host}`,
   });
   await copyVendorFiles();

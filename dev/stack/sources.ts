@@ -27,12 +27,10 @@ export async function startStandInSources(
     port: PORTS.foodDatabases,
     listings: [...STOCK, ...extraListings],
   });
-  // With none of these set, the dev functions look for the stand-in on loopback.
-  for (const name of Object.keys(LIVE_SOURCES)) delete process.env[name];
-  if (host === LOOPBACK) return;
-  Object.assign(process.env, LIVE_SOURCES, {
+  Object.assign(process.env, {
     OFF_URL: urls.off,
     OFF_SEARCH_URL: urls.offSearch,
     USDA_URL: urls.usda,
+    USDA_API_KEY: 'any',
   });
 }
