@@ -1,6 +1,6 @@
 import type { Family } from '../family';
 
-const MILLED =
+export const MILLED =
   '@grain, @pulse, @nut, @seed, @root, coconut, banana, plantain, carob';
 const PLANTS = '@grain, @pulse, @nut, @seed, @root, @fruit, @vegetable, @herb';
 
@@ -82,7 +82,7 @@ export const forms: Family = [
     usually: ['maybe_soy', 'unsourced_fat'],
     from: ANY_SOURCE,
     turns: { soy: 'soy_oil', peanut: 'peanut_oil' },
-    entries: 'oil; fat; shortening',
+    entries: 'oil; fat < oil; shortening < oil',
   },
   {
     type: 'form',
