@@ -13,7 +13,7 @@ export const chemicalWords: Family = [
       monohydrochloride; hydroxide; iodate; iodide; lactate; lactone; malate; molybdate; mononitrate
       monophosphate; nitrate; nitrite; orthophosphate; oxide; peroxide; phosphate; picolinate
       polynicotinate, nicotinate; propionate; selenate; selenite; sesquicarbonate; silicate; sorbate
-      succinate; sulfate; tartrate; ammonia; hemicellulose; polyvinyl acetate
+      succinate; sulfate; tartrate; ammonia; hemicellulose; polyvinyl acetate; isobutyrate
       caprylic acid; capric acid; lauric acid; butyric acid; linoleic acid; linolenic acid; ricinoleic acid`,
   },
   // An acid's name is often shared with its neighbour's: "citric and malic acids".
@@ -22,7 +22,8 @@ export const chemicalWords: Family = [
     is: [],
     entries: `
       acetic; adipic; ascorbic; benzoic; citric; folic; fumaric; lactic; malic; pantothenic
-      phosphoric; propionic; sorbic; succinic; tartaric; diacetyltartaric; monoacetyltartaric`,
+      phosphoric; propionic; sorbic; succinic; tartaric; diacetyltartaric; monoacetyltartaric
+      caprylic; capric; butyric`,
   },
   {
     type: 'qualifier',
@@ -34,6 +35,7 @@ export const chemicalWords: Family = [
       dimagnesium; trimagnesium; ammonium; monoammonium; diammonium; dihydrogen
       ferrous; ferric; cupric; chromic; manganous; stannous; elemental; electrolytic; chelated
       monobasic; dibasic; tribasic; anhydrous; hydrate; monohydrate; dihydrate; trihydrate; heptahydrate
+      tetrahydrate; pentahydrate; hexahydrate; decahydrate; benzyl; diol; fructo; gluco; oligo; short chain
       methyl; dimethyl; ethyl; propyl; isopropyl; butyl; acetyl; monoacetyl; ascorbyl; octenyl; propylene
       carboxy; carboxymethyl; hydroxypropyl; polyoxyethylene; ester; microcrystalline; colloidal; amorphous
       acetylated; amidated; ammoniated; brominated; butylated; esterified; ethoxylated; hydroxylated
@@ -43,6 +45,6 @@ export const chemicalWords: Family = [
     type: 'qualifier',
     is: [],
     international: true,
-    entries: 'b; c; d; e; k; l; s',
+    entries: 'b; c; e; k; l; s; vit',
   },
 ];

@@ -24,13 +24,13 @@ export const classes: Family = [
     from: '@origin',
     entries: `
       additive; agent; gelling agent, gelling, gellant; glazing agent, polishing/coating agent
-      stabilizer, stabilizing agent?; humectant; texturizer; excipient; carrier; processing aid
-      flavor enhancer, flavoring/taste? enhancer; anticaking agent, anticaking, anticake agent?, anti caking/cake agent?, free? flow/flowing agent
+      stabilizer, stabilizing agent?; humectant; texturizer; excipient; carrier, diluent, vehicle; dispersing agent; processing aid
+      flavor enhancer, flavoring/taste? enhancer; anticaking agent, anticaking, anticake agent?, anti caking/cake agent?, free? flow/flowing agent/aid
       flour treatment agent, flour treatment, treatment agent; improver, flour/bread/dough improver, improving agent
       dough conditioner, conditioner, dough strengthener/softener/relaxer, dough? conditioning agent
       antifoaming agent, antifoaming, antifoam, anti foaming/foam agent?, defoamer, defoaming agent
       foaming agent, whipping/aerating agent; clouding agent, cloudifier; fining agent, clarifying agent, finings
-      tenderizer, meat tenderizer`,
+      softener; reducing agent; surface finishing agent; tenderizer, meat tenderizer`,
   },
   {
     type: 'class',
@@ -43,21 +43,21 @@ export const classes: Family = [
     type: 'class',
     is: [],
     usually: ['maybe_not_vegan'],
-    entries: 'vitamin, vitamine, vit; multivitamin',
+    entries: 'vitamin, vitamine; multivitamin',
   },
   {
     type: 'class',
     is: [],
     entries: `
-      acid, food acid, acidulant, acidifier, acidifying agent
-      acidity regulator, acid/ph? regulator, acidity corrector, acidity regulating/control agent, ph adjuster, ph control agent?
+      acid, food acid, acidulant, acidifier, acidifying agent?
+      acidity regulator, acid/ph? regulator, acidity? corrector, acidity regulating/control agent, ph adjuster, ph control agent?
       buffer, buffering agent; neutralizer, neutralizing agent
       color, coloring, colorant, coloring agent/matter, dye, pigment; color retention agent, color fixative/stabilizer
-      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener
-      firming agent; bulking agent; sequestrant, sequestering/chelating agent
+      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener, gasifier
+      firming agent, firming; carbonating agent; bulking agent; sequestrant, sequestering/chelating agent
       emulsifying salt, melting salt; mineral salt; propellant, propellent; gas, packaging gas
       bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor; antimicrobial, antimycotic
-      mineral; nutrient, micronutrient; electrolyte; enrichment, fortification; yeast nutrient, yeast food
+      mineral; nutrient, micronutrient; electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
       prebiotic`,
   },
 ];

@@ -46,6 +46,15 @@ export const colors: Family = [
     type: 'qualifier',
     is: [],
     entries:
-      'lake, lk; fcf; fd and c, fd c, fdc, fd, f d and c; pearlescent; colored',
+      'lake, lk; fcf; fd and c, fd c, fdc, fd, f? d and c; pearlescent; colored',
+  },
+  // A red that is called only natural can be carmine.
+  {
+    type: 'compound',
+    is: [],
+    usually: ['maybe_animal'],
+    from: '@fruit, @vegetable, @origin',
+    entries:
+      'natural red color, natural red coloring, natural pink color/coloring',
   },
 ];

@@ -22,7 +22,7 @@ export const emulsifiers: Family = [
       sucroglyceride, e474; polyglycerol ester, polyglycerol, polyglycerol ester of fatty acid, e475
       pgpr, polyglycerol? polyricinoleate, polyglycerol polyricinoleic acid, e476
       propylene glycol ester, propylene glycol monoester/monostearate, propylene glycol mono and? diester, pgme, e477
-      lactylic ester, lactylated, e478; lactylate, stearoyl lactylate, stearoyl
+      lactylic ester, lactylic, lactylated, lacto ester, lactoester, e478; lactylate, stearoyl lactylate, stearoyl
       sodium stearoyl lactylate, sodium stearoyl 2 lactylate, sodium stearyl/steroyl lactylate, ssl, e481
       calcium stearoyl lactylate, calcium stearoyl 2 lactylate, csl, e482; stearyl tartrate, e483
       stearyl citrate, e484; sodium stearoyl fumarate, e485; e486; e488; stearyl, stearyl alcohol
@@ -36,7 +36,7 @@ export const emulsifiers: Family = [
       aluminum stearate, e573; palmitic acid; oleic acid; oleate, monooleate; myristic acid, myristate
       ascorbyl palmitate, e304; ascorbyl stearate, e305; oxystearin, e387; monoester; diester
       monoacetin, e1516; diacetin, glyceryl diacetate, e1517; triacetin, glyceryl/glycerol triacetate, e1518
-      cetyl alcohol; cetearyl alcohol`,
+      cetyl alcohol; cetearyl alcohol; diacylglycerol; esterified propoxylated glycerol, epg`,
   },
   {
     type: 'additive',

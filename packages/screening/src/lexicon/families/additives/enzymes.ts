@@ -32,13 +32,13 @@ export const enzymes: Family = [
     is: [],
     usually: ['unsourced_rennet'],
     from: '@origin',
-    entries: 'coagulant, coagulating agent',
+    entries: 'coagulant, coagulating agent?',
   },
   {
     type: 'additive',
     is: [],
     entries: `
-      amylase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase; invertase, e1103
+      amylase, diastase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase; invertase, e1103
       xylanase; cellulase; hemicellulase; glucanase; pectinase; phytase; maltase; asparaginase
       glucose oxidase, oxidase, e1102; papain < papaya; bromelain, bromelin < pineapple; ficin < fig`,
   },

@@ -5,8 +5,8 @@ export const preservatives: Family = [
     type: 'additive',
     is: ['sulphite'],
     entries: `
-      sulfite, sulfiting agent?, sulfited; sulfur dioxide, sulfurous acid/anhydride, so2, e220 < sulfite
-      sulfured < sulfite; bisulfite, hydrogen sulfite < sulfite; hydrosulfite, dithionite < sulfite
+      sulfite, sulfiting agent?, sulfited; sulfur dioxide, sulfer dioxide, sulfurous acid/anhydride, so2, e220 < sulfite
+      sulfured, sulfurized < sulfite; bisulfite, hydrogen sulfite < sulfite; hydrosulfite, dithionite < sulfite
       metabisulfite, meta bisulfite, disulfite, pyrosulfite < sulfite
       sodium sulfite, e221 < sulfite; sodium bisulfite, sodium hydrogen sulfite, e222 < sulfite
       sodium metabisulfite, e223 < sulfite; potassium metabisulfite, e224 < sulfite
@@ -20,7 +20,7 @@ export const preservatives: Family = [
     entries: `
       sorbic acid, e200; sodium sorbate, e201; potassium sorbate, e202; calcium sorbate, e203
       benzoic acid, e210; sodium benzoate, benzoate of soda, e211; potassium benzoate, e212
-      calcium benzoate, e213; paraben, hydroxybenzoate; heptylparaben, e209; ethylparaben, e214; e215
+      calcium benzoate, e213; paraben, hydroxybenzoate, parahydroxybenzoate; heptylparaben, e209; ethylparaben, e214; e215
       propylparaben, e216; e217; methylparaben, e218; e219; biphenyl, e230; orthophenyl phenol, e231; e232
       thiabendazole, e233; imazalil; nisin, e234; natamycin, pimaricin, e235; formic acid, e236
       sodium formate, e237; calcium formate, e238; hexamine, hexamethylene tetramine, e239

@@ -7,7 +7,8 @@ export const byProducts: Family = [
     is: ['animal_part'],
     entries: `
       animal; mammal, mammalian; cowhide; rawhide; ossein; keratin; elastin; placenta; feather
-      antler, velvet antler; hoof, hooves; bone char, bone black; bone meal, bonemeal`,
+      antler, velvet antler; hoof, hooves; bone char, bone/ivory black; bone meal, bonemeal
+      bird nest, swallow nest`,
   },
   {
     type: 'additive',
@@ -49,8 +50,9 @@ export const byProducts: Family = [
     is: [],
     usually: ['maybe_animal'],
     from: '@origin, olive',
-    entries:
-      'hyaluronic acid, hyaluronate; squalene, squalane; nucleotide; arachidonic acid, ara',
+    entries: `
+      hyaluronic acid, hyaluronate; squalene, squalane; arachidonic acid, ara
+      nucleotide; adenosine; cytidine; guanosine; inosine; uridine`,
   },
   {
     type: 'additive',
@@ -64,7 +66,8 @@ export const byProducts: Family = [
     entries: `
       insect; cricket, house cricket; grasshopper, chapulines; locust; mealworm; silkworm
       buffalo worm; mopane worm; agave worm, maguey worm; larva, larvae; grub, witchetty grub; pupa, pupae
-      ant; escamoles; termite; beetle; cicada; caterpillar; scorpion; kermes; lac dye`,
+      ant; escamoles; termite; beetle; cicada; caterpillar; scorpion; kermes; lac dye
+      silk, sericin`,
   },
   {
     type: 'pantry',

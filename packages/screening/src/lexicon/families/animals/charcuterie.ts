@@ -12,8 +12,18 @@ export const charcuterie: Family = [
       coppa, capicola, capocollo, capicollo, capocolla < pork; porchetta < pork; tasso < pork
       jamon, jamon serrano/iberico, serrano ham < pork; jambon < pork; kassler < pork; salo < pork`,
   },
+  // Not compounds: their brackets often list the cure and leave out the meat.
   {
-    type: 'compound',
+    type: 'meat',
+    is: [],
+    usually: ['meat'],
+    from: `${MEATLESS}, @seafood`,
+    entries: `
+      pastrami; bresaola; cecina; basturma, pastirma; biltong; pemmican; jerky; barbacoa
+      pot roast; ground round; burnt end`,
+  },
+  {
+    type: 'meat',
     is: [],
     usually: ['pork'],
     from: `${MEATLESS}, turkey, beef, chicken, duck, lamb`,
@@ -68,9 +78,7 @@ export const charcuterie: Family = [
     usually: ['meat'],
     may: ['unnamed_spice'],
     from: `${MEATLESS}, @seafood`,
-    entries: `
-      pastrami; bresaola; cecina; basturma, pastirma; biltong; droewors; pemmican; jerky
-      merguez; sucuk, sujuk; barbacoa; birria; pot roast; ground round; burnt end; cold cut`,
+    entries: 'merguez; sucuk, sujuk; droewors; birria; cold cut',
   },
   {
     type: 'compound',
@@ -79,9 +87,9 @@ export const charcuterie: Family = [
     may: ['wheat', 'egg', 'milk', 'soy', 'unnamed_recipe'],
     from: `${MEATLESS}, vegetable, bean, mushroom, @seafood`,
     entries: `
-      burger, hamburger; beefburger; patty; meatball, albondiga; meatloaf; rissole; forcemeat
+      burger, hamburger; beefburger; patty, pattie; meatball, albondiga; meatloaf; rissole; forcemeat
       kebab, kabab, kabob; kofta, kofte; kibbeh; doner; shawarma; gyro; souvlaki; schnitzel
-      pate; terrine; galantine; haggis; charcuterie`,
+      pate; terrine; galantine; haggis; charcuterie; meaty`,
   },
   {
     type: 'form',

@@ -13,7 +13,8 @@ export const cheeses: Family = [
       brie; camembert; neufchatel; reblochon; epoisses; chaource; vacherin; port salut; boursin
       feta, fetta; halloumi, haloumi; manouri; mizithra; anthotyro; akkawi; nabulsi; sirene; bryndza
       queso, queso fresco/blanco; panela cheese; oaxaca; asadero; requeson; quesillo; cambozola
-      limburger; muenster, munster; brunost, gjetost; brick cheese; string cheese; farmer cheese`,
+      limburger; muenster, munster; brunost, gjetost; brick cheese; string cheese; farmer cheese
+      provola; club cheese; velveeta; blue vein, blue crumble; saint agur; saint andre; caboc; crowdie`,
   },
   {
     type: 'compound',
@@ -33,7 +34,8 @@ export const cheeses: Family = [
       gouda; edam; maasdam, maasdammer; leerdammer; mimolette; havarti; jarlsberg; tilsit; esrom
       danbo; samso; butterkase; asiago; provolone; fontina; fontal; caciocavallo; montasio; piave
       romano; regato; cotija; anejo; chihuahua cheese; manchego; mahon; idiazabal; cabrales
-      kasseri; kefalotyri; graviera; kashkaval; cantal; morbier; tomme; sbrinz; parmesan`,
+      kasseri; kefalotyri; graviera; kashkaval; cantal; morbier; tomme; sbrinz; parmesan
+      tasty cheese; sapsago; sage derby; cornish yarg; dubliner`,
   },
   // The rules of these protected names require calf, lamb or kid rennet.
   {

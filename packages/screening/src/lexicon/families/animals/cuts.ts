@@ -12,7 +12,8 @@ export const cuts: Family = [
     entries: `
       breast; thigh; wing, wingette; drumette; leg; shank; shin; knuckle; foot, feet; neck; cheek
       shoulder; belly; loin; tenderloin; tenders; saddle; haunch; butt; chop; cutlet, escalope
-      forequarter; hindquarter; carcass; trimming; liver; kidney; tongue; tail; muscle`,
+      forequarter; hindquarter; carcass; trimming; liver; kidney; tongue; tail; muscle
+      joint; trim; medallion; floss`,
   },
   {
     type: 'part',
@@ -61,6 +62,7 @@ export const cuts: Family = [
     is: [],
     entries: `
       boneless; skinless; deboned; boned; skinned; skin on; rindless; lean; trimmed; filleted
-      deveined; gutted; headless; shucked; tail on; tail off; shell on; mechanically; rendered`,
+      deveined; gutted; headless; shucked; tail on; tail off; shell on; mechanically; rendered
+      streaky; corned; attached; rotisserie; smokehouse`,
   },
 ];

@@ -13,7 +13,8 @@ export const dairy: Family = [
       goat whole milk, ${MILKED} whole/skimmed/raw/pasteurized milk
       goat cream, ${MILKED} cream; goat yogurt, ${MILKED} yogurt/yoghurt/kefir/curd
       half and half, half half, half n half; creme fraiche; creme double; crema; kaymak; smetana
-      colostrum, bovine colostrum, beestings; permeate; retentate; msnf; lactoserum
+      colostrum, bovine colostrum, beestings; permeate; retentate; msnf, snf; lactoserum; smp; clotted cream; chakka
+      skim powder, skim/skimmed/nonfat/lowfat dry? powder/solid; solids not fat; clabber
       kefir; skyr; labneh, labne, labna; laban, leben; ayran; doogh; kumis, koumiss; amasi
       filmjolk; viili; ymer; ryazhenka; matsoni; kashk; jameed; tvorog, twarog
       dahi; lassi; chaas; malai; khoa, khoya, mawa, khova; chhena, chhana, chenna; doodh
@@ -52,7 +53,7 @@ export const dairy: Family = [
     is: ['milk_derived'],
     may: ['low_lactose_milk'],
     entries: `
-      galacto oligosaccharide, galactooligosaccharide, galacto, gos; galactose; lactulose
+      galacto oligosaccharide, galactooligosaccharide, galacto, gos; galactose; lactulose; fucosyllactose
       lactobionic acid, lactobionate; tagatose, d tagatose, e963; starter distillate`,
   },
   {
@@ -106,4 +107,11 @@ export const dairy: Family = [
   },
   // Labels name the cow for its milk; its flesh is "beef".
   { type: 'qualifier', is: [], may: ['milk'], entries: 'cow' },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['milk'],
+    may: ['soy', 'fish'],
+    entries: 'infant formula, baby formula',
+  },
 ];

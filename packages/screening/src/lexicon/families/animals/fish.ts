@@ -25,16 +25,18 @@ export const fish: Family = [
       anchovy; boquerones < anchovy; niboshi, iriko < anchovy; ikan bilis < anchovy; sardine, pilchard
       herring; kipper, kippered < herring; bloater < herring; rollmop < herring; matjes < herring
       sild < herring; sprat, brisling; shad; menhaden; alewife; capelin; smelt; saury; sardinella
-      mackerel, saba; horse mackerel, jack mackerel, scad; kingfish; wahoo; yellowtail, hamachi
-      amberjack; trevally; pompano; pomfret; butterfish; bluefish; cobia; mahi mahi, mahi, dolphinfish
+      mackerel, saba; horse mackerel, jack mackerel, scad; kingfish; wahoo; yellowtail, yellow tail, hamachi
+      amberjack, amber jack; trevally; pompano; pomfret; butterfish; bluefish; cobia; mahi mahi, mahi, dolphinfish
       bass, seabass, sea bass, branzino; bream, seabream, sea bream, dorade, dorado; porgy; snapper
       grouper; barramundi; perch; redfish; rockfish; roughy; orange roughy; tilefish; mullet; gurnard
-      croaker; corvina; red drum; barracuda; john dory, dory; flathead; tarakihi; snoek; kingklip
+      croaker; corvina; red drum; barracuda; john dory, dory; flathead, flat head; tarakihi; snoek; kingklip
       sole, dover/lemon sole; plaice; flounder; halibut; dab; brill; megrim; fluke; garfish
       tilapia; carp; pike; zander, pikeperch; walleye; pickerel; tench; grayling; vendace; cisco
       milkfish, milk fish, bangus; rohu; catla; hilsa, ilish; surmai; bangda; kapenta; omena, dagaa
       bombay duck, bombil; threadfin; itoyori; lizardfish; goatfish; parrotfish; maldive fish
-      sea trout; bottarga; tarama; tobiko; masago; mentaiko; tarako; kazunoko`,
+      sea trout; bottarga; tarama; tobiko; masago; mentaiko; tarako; kazunoko
+      sparling; striper; scup; crappie; sunfish; weakfish
+      muskellunge; sheepshead; sweetlips; moonfish, opah; ayu; sanma`,
   },
   {
     type: 'seafood',

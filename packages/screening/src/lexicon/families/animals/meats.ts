@@ -17,12 +17,13 @@ export const meats: Family = [
     is: ['meat'],
     entries: `
       beef, bovine, cattle, ox, steer, cow meat; angus, aberdeen angus < beef; wagyu < beef
-      hereford < beef; kobe < beef; veal, calf, calves; bison; buffalo, carabeef; yak; zebu
+      hereford < beef; kobe < beef; longhorn < beef; veal, calf, calves; bison; buffalo, carabeef; yak; zebu
       lamb; mutton; hogget; sheep, ovine, ewe; goat, caprine, chevon, cabrito
       venison, deer; elk; moose; reindeer, caribou; antelope; springbok; kudu; game
       poultry, fowl; chicken, broiler; hen < chicken; capon < chicken; poussin < chicken
       cockerel, rooster < chicken; murgh < chicken; turkey; duck, duckling; goose, geese
       quail; pheasant; partridge; grouse; pigeon, squab; guinea fowl
+      pullet < chicken; spatchcock; mallard < duck; eider < duck; woodcock; snipe; wildfowl
       keema, qeema, kheema; gosht; carne asada; con carne`,
   },
   {
@@ -33,13 +34,15 @@ export const meats: Family = [
       brisket; sirloin; ribeye, rib eye; chuck; rump; topside; silverside; striploin; porterhouse
       t bone; flank; skirt steak; oxtail; filet mignon; entrecote; picanha; foie gras; giblet; gizzard
       dripping; offal; tripe; sweetbread, sweet bread; caul; maw; lights; spleen; lung; brain
-      intestine; stomach; tendon; gristle; sinew; snout`,
+      intestine; stomach; tendon; gristle; sinew; snout; connective tissue; thighmeat
+      top round, bottom/inside/outside round, eye of? round; new york strip; tri tip; prime rib
+      sunday roast; mixed grill; beefsteak; chateaubriand; tournedos; prairie oyster, rocky? mountain oyster`,
   },
   {
     type: 'meat',
     is: ['unkosher_meat'],
     entries: `
-      rabbit; hare; horse, horsemeat, equine; camel; llama; alpaca; kangaroo; wallaby; zebra
+      rabbit; hare; horse, horsemeat, equine, stallion; camel; llama; alpaca; kangaroo; wallaby; zebra
       ostrich; emu; guinea pig, cuy; squirrel; whale`,
   },
   {
@@ -48,7 +51,7 @@ export const meats: Family = [
     entries: `
       frog; turtle, terrapin, tortoise; alligator, gator; crocodile; snake, rattlesnake, python
       lizard, iguana; donkey, ejiao; mule; bear meat; bear fat; dog meat; cat meat; seal meat; seal oil, blubber
-      raccoon; possum, opossum; beaver; bushmeat, bush meat`,
+      raccoon; possum, opossum; beaver; vulture; bushmeat, bush meat`,
   },
   {
     type: 'lookalike',

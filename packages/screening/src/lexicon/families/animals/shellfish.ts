@@ -25,10 +25,12 @@ export const shellfish: Family = [
     entries: `
       mollusc, mollusk, molluscan shellfish?; bivalve; cephalopod; gastropod; oyster
       mussel, green lipped mussel, greenshell; clam, surf/razor/sea clam; quahog < clam
-      littleneck < clam; cherrystone < clam; geoduck < clam; vongole < clam; pipi; cockle
+      littleneck, little neck < clam; cherrystone, cherry stone < clam; steamer < clam
+      geoduck < clam; vongole < clam; pipi; cockle
       scallop, sea scallop; conpoy < scallop; squid, calamari, calamar; cuttlefish, cuttle fish, sepia
       squid ink, cuttlefish/sepia ink, nero di seppia; octopus, octopi, pulpo, tako
-      snail, escargot, sea snail; whelk; winkle, periwinkle; conch, scungilli; limpet; abalone, paua`,
+      snail, escargot, sea snail; whelk; winkle, periwinkle; conch, scungilli; limpet; abalone, paua
+      mother of pearl, nacre, pearl powder`,
   },
   {
     type: 'compound',

@@ -34,7 +34,8 @@ export const places: Family = [
       somerset; kent, kentish; norfolk; suffolk; yorkshire; wiltshire; jersey; guernsey; anglesey; maldon
       sicily, sicilian; tuscany, tuscan; calabria, calabrian; piedmont; modena; provence; guerande; brittany
       normandy; seville; valencia; himalaya, himalayan; kashmir, kashmiri; madras; malabar; kerala; bengal
-      punjabi; desi; sichuan, szechuan, szechwan; saigon; sumatra, sumatran; java; kona; tasmania, tasmanian`,
+      punjabi; desi; sichuan, szechuan, szechwan; saigon; sumatra, sumatran; java; kona; tasmania, tasmanian
+      carolina; kentucky; minnesota; tennessee; southwestern; yucatan; puglia; campania; camargue; goa, goan; bali, balinese`,
   },
   {
     type: 'qualifier',

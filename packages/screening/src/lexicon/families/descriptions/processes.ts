@@ -13,18 +13,20 @@ export const processes: Family = [
       juiced; peeled; unpeeled; pitted; stoned, destoned; cored; deseeded; stemmed; shelled; unshelled
       hulled, dehulled; unhulled; husked, dehusked; decorticated; degermed, degerminated; sorted; cleaned
       washed; rinsed; drained; separated; extracted; removed; formed, reformed; shaped; molded, moulded
-      blended; mixed; whipped, whipping; beaten; churned; stirred; compressed; julienned; torn; crinkle`,
+      blended; mixed; whipped, whipping; beaten; churned; stirred; compressed; julienned; torn; crinkle
+      chunked; comminuted; portioned; flattened, bumped; unpolished; unpitted; chakki; premixed; combined`,
   },
   {
     type: 'qualifier',
     is: [],
     entries: `
       cooked, cooking; precooked; uncooked; raw; baked, baking; roasted, roast, roasting; unroasted
-      toasted; untoasted; fried, frying, fry; prefried; stir; sauteed; seared; grilled; broiled
+      toasted; untoasted; fried in, prefried in; frying, fry; stir; sauteed; seared; grilled; broiled
       chargrilled, char grilled; charbroiled, char broiled; charred; browned; burnt; caramelized
       boiled, boiling; parboiled; blanched; unblanched; poached; simmered; stewed; braised; steamed
       scalded; scrambled; melted; heated, heat; smoked; unsmoked; popped, popping; puffed; parched
-      oven; fire; flame; kettle; pan; pulled; brewed; steeped; infused; soaked; tempered; torrefied`,
+      oven; fire; flame; kettle; pan; pulled; brewed; steeped; infused; soaked; tempered; torrefied
+      crisped; fired; smoking; saute; prebrowned; stonebaked, stone baked; ovenbaked; unpopped; melting; softened`,
   },
   {
     type: 'qualifier',
@@ -38,7 +40,9 @@ export const processes: Family = [
       demineralized; reverse osmosis; ozonated; carbonated; sparkling; aerated; irradiated; vacuum
       fermented, fermentation; cultured; soured; acidified; ripened; aged; matured; cured, curing; uncured
       brined; pickled, pickling; salted; unsalted; sweetened; unsweetened; sugared; candied, glace
-      crystallized; sprouted, germinated; activated; deactivated, inactivated; leavened; unleavened`,
+      crystallized; sprouted, germinated; activated; deactivated, inactivated; leavened; unleavened
+      lyophilized; semidried; moistened; diafiltered; fluoridated; mineralized; radurized; pasteurization
+      culturing; ripening; brewing; reconstitution; dehydration; concentration`,
   },
   {
     type: 'qualifier',
@@ -52,7 +56,9 @@ export const processes: Family = [
       stabilized; alkalized, alkalinized, dutched; invert, inverted; converted; bleached; unbleached
       bromated; unbromated; unsulfured, unsulfited; unmalted; unwaxed; enriched; unenriched; fortified; iodized, iodated
       nixtamalized, limed; treated, treatment; untreated; unprocessed; compounded; liquefied; neutralized
-      coated; uncoated; covered; enrobed; dipped; dusted; topped; filled; stuffed; layered; sprinkled
-      drizzled; decorated; glazed; frosted; iced; marinated; basted; wrapped; finished; enhanced; tenderized`,
+      coated; uncoated; covered; enrobed; dipped; dusted; topped; filled; layered; sprinkled
+      drizzled; decorated; iced; wrapped; finished; enhanced; tenderized
+      garnished; encased; injected; sprayed; decorating, decorative; isolated; fractioned; rbd; degreased
+      minimally; spent, exhausted; formulated; composite; micellar`,
   },
 ];

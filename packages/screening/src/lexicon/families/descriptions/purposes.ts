@@ -24,6 +24,8 @@ export const purposes: Family = [
       one; two; three; four; five; six; seven; first; twice; additional; optional; main; remaining; final
       source; origin; based; derived; occurring; consisting, consist, comprising, comprise, composed
       depending; availability; season; variety; species; strain; class; brand; following; below; above
-      denotes, indicates; agriculture, agricultural, farming; outer; inner; surface; then; before; after; during`,
+      denotes, indicates; agriculture, agricultural, farming; outer; inner; surface; then; before; after; during
+      recipe; category; subspecies; constituent; sufficient; required; providing; expressed; corresponding
+      portion; sachet, pouch, packet; material; inside; over; through; day; month; year; million; billion; fold`,
   },
 ];

@@ -11,9 +11,10 @@ export const qualities: Family = [
       long; short; thin, thinly; thick; fine, finely; superfine; coarse, coarsely; roughly; flat; round; curly
       size, sized; bite; whole; soft; hard; firm; silken; tender; smooth; chunky; crunchy; crispy; chewy
       flaky; fluffy; sticky; glutinous; waxy; juicy; moist; wet; liquid; fluid; crystalline; leafy; seedless
-      sweet; semisweet; bittersweet; bitter; sour; tart; tangy; zesty; salty; savory; smoky, smokey; fruity
+      sweet; semisweet; bittersweet; bitter; sour; tangy; zesty; salty; savory; smoky, smokey; fruity
       spicy; hot; fiery; mild; mellow; sharp; strong; aromatic; fragrant; plain; neutral; unflavored
-      cold; cool; warm; fresh, freshly; ripe; unripe; young; mature; vintage; new; old fashioned`,
+      cold; cool; warm; fresh, freshly; ripe; unripe; young; mature; vintage; new; old fashioned
+      pastel; shade; speckled; semisoft; intense; very; mildly; hearty; rustic; fizzy; picante, piccante; umami; loose`,
   },
   {
     type: 'qualifier',
@@ -26,22 +27,28 @@ export const qualities: Family = [
       semi; demi; part, partly, partial, partially; lightly; slightly; gently; slow, slowly; quick; instant; pre; re; de
       active; inactive; live, living; vital; native; resistant; soluble; insoluble; dietary; nutritional
       nutritive; edible; food; culinary; table; essential; functional; simple; assorted; various; multi
-      saturated; unsaturated; monounsaturated; polyunsaturated; oleic; linoleic; mid; erucic acid
+      saturated; unsaturated; monounsaturated; polyunsaturated; oleic; linoleic; mid
       nonfat, non fat; lowfat, low/lower fat; reduced fat, fat reduced; full fat; half fat; high fat; high protein
+      medium fat; reduced protein, low protein
       whole grain, wholegrain; long grain; medium grain; short grain; whole kernel; all purpose
-      self raising, self rising; caster; sanding; mesophilic; thermophilic; free flowing`,
+      self raising, self rising; caster; sanding; mesophilic; thermophilic; free flowing
+      proprietary; complete; balanced; superior; specialty, speciality; artisan, artisanal; farmhouse; bakery; baker
+      ready; drinking, potable; inedible; caloric; nonnutritive; chemical; trans; higher, hi; erucic; mother
+      digestion resistant; beneficial; ancient; ceremonial; breakfast; christmas; carefully`,
   },
   {
     type: 'qualifier',
     is: [],
     entries: `
       organic, organically, org, bio; biodynamic; conventional; certified; verified; approved; permitted
-      fair trade, fairtrade, fair/fairly traded; rainforest alliance; utz; rspo; msc; asc; rspca assured
+      fair trade, fairtrade, fair/fairly traded; rainforest alliance; utz; rspo; msc; asc; rspca, rspca assured
       mass balance; segregated; identity preserved; sustainable, sustainably; responsibly; ethically
       gmo; genetically; engineered; bioengineered; pdo, dop, aop; pgi, igp; kosher; halal; pareve, parve
       wild; farmed, farm; cultivated; grown; raised, reared; bred; caught; harvested; picked; hand; sourced
       free range; cage free; barn; outdoor; pasture, pastured; grass fed, grassfed; grain fed, corn fed; fed
       hormone; antibiotic; rbst, rbgh; local, locally; imported; domestic; seasonal; heirloom; heritage
-      garden; field; orchard; mountain; forest; spring; summer; winter; artesian; solar; homemade, homestyle`,
+      garden; field; orchard; mountain; forest; spring; summer; winter; artesian; solar; homemade, homestyle
+      handmade, handcrafted; handpicked; nonorganic; nongmo; regenerative; upcycled; humane, humanely; passover
+      controlled; cultivation; crop; plantation; aquaculture; fao area?; purse seine; pole and line; woodland`,
   },
 ];

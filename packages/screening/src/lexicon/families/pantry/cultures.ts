@@ -5,8 +5,8 @@ export const cultures: Family = [
     type: 'microbe',
     is: [],
     entries: `
-      yeast, baker yeast; torula; culture; starter; ferment; bacteria, bacterium; probiotic
-      microorganism, micro organism; mold, mould; spore; flora; scoby
+      yeast, baker yeast; torula; culture, starter culture; ferment; bacteria, bacterium; probiotic
+      microorganism, micro organism; mold, mould; spore; flora; scoby; inoculum
       lactic culture, lactic acid? starter/bacteria/ferment`,
   },
   {
@@ -30,7 +30,7 @@ export const cultures: Family = [
     international: true,
     entries: `
       lactobacillus, lactobacilli, lacticaseibacillus, lactiplantibacillus, limosilactobacillus
-      acidophilus; bulgaricus; casei; paracasei; rhamnosus; plantarum; helveticus; reuteri
+      acidophilus; bulgaricus; casei; paracasei; rhamnosus, rhamnosus gg; plantarum; helveticus; reuteri
       delbrueckii; gasseri; brevis; fermentum; salivarius; johnsonii; sakei; curvatus; shirota
       bifidobacterium, bifidobacteria, bifidus, bifido; bifidum; animalis; longum; breve; infantis
       streptococcus; thermophilus; lactococcus; lactis; cremoris; diacetylactis; leuconostoc
@@ -38,7 +38,7 @@ export const cultures: Family = [
       shermanii; brevibacterium, brevibacterium linens; staphylococcus carnosus, staphylococcus xylosus
       bacillus; coagulans; subtilis; clausii; acetobacter; saccharomyces; cerevisiae; boulardii
       kluyveromyces; penicillium; roqueforti; camemberti; candidum; nalgiovense; geotrichum
-      aspergillus, aspergillus niger; oryzae; rhizopus; oligosporus; mucor, rhizomucor; miehei
+      aspergillus, aspergillus niger; oryzae; sojae; enterococcus; faecium; rhizopus; oligosporus; mucor, rhizomucor; miehei
       monascus, monascus purpureus; fusarium venenatum; mortierella, mortierella? alpina
       schizochytrium; crypthecodinium, crypthecodinium? cohnii; blakeslea trispora`,
   },
@@ -46,6 +46,14 @@ export const cultures: Family = [
     type: 'qualifier',
     is: [],
     international: true,
-    entries: 'subsp, ssp; spp, sp; var; biovar',
+    entries:
+      'subsp, ssp; spp, sp; var; biovar; atcc; cncm; dsm; mtcc; gbi; lgg; bb 12, bb12',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_cereal'],
+    from: '@grain, @origin, @dairy, @microbe',
+    entries: 'starter',
   },
 ];

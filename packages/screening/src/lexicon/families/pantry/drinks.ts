@@ -12,7 +12,9 @@ export const drinks: Family = [
       pinot, pinot noir/grigio/gris/blanc < wine; shiraz, syrah < wine; malbec < wine; zinfandel < wine
       riesling < wine; muscat, moscato, muscatel < wine; chablis < wine; sauternes, sauterne < wine
       burgundy < wine; bordeaux, claret < wine; chianti < wine; barolo < wine; rioja < wine
-      beaujolais < wine; sangria < wine; gluhwein < wine; retsina < wine; buck fizz < wine`,
+      beaujolais < wine; sangria < wine; gluhwein < wine; retsina < wine; buck fizz < wine
+      manzanilla < wine; fino < wine; moselle < wine; muscadet < wine; tokay, tokaji < wine; malmsey < wine
+      amarone < wine; valpolicella < wine; soave < wine; sangiovese < wine; tempranillo < wine; dubonnet < wine`,
   },
   {
     type: 'pantry',
@@ -32,7 +34,8 @@ export const drinks: Family = [
       kahlua; tia maria; drambuie; chartreuse; benedictine; campari; aperol; amaro; chambord
       bitters, angostura; creme de cassis; creme de menthe; creme de cacao; southern comfort
       sake, rice wine; mirin; shaoxing, shaoxing/shaohsing wine; huangjiu; shochu; soju; baijiu; awamori
-      makgeolli; umeshu; sake kasu, kasu, lees; toddy; pulque; hard seltzer; hard lemonade`,
+      makgeolli; umeshu; sake kasu, kasu, lees; toddy; pulque; hard seltzer; hard lemonade
+      sour mash; firewater; grog; aperitif; highball; ratafia; kummel; galliano; jagermeister`,
   },
   {
     type: 'pantry',
@@ -58,7 +61,7 @@ export const drinks: Family = [
     type: 'compound',
     is: [],
     may: ['alcohol', 'sulphited'],
-    entries: 'cider < apple',
+    entries: 'cider, cyder < apple',
   },
   {
     type: 'compound',
@@ -84,13 +87,14 @@ export const drinks: Family = [
     type: 'pantry',
     is: ['carrier_alcohol'],
     entries:
-      'alcohol, ethanol, ethyl/grain alcohol, alcoholic, e1510; kombucha',
+      'alcohol, ethanol, ethyl/grain alcohol, alcoholic, e1510; kombucha; amazake',
   },
   {
     type: 'compound',
     is: [],
     entries: `
-      root beer; birch beer; ginger beer; ginger ale; cola; lemonade < lemon; limeade < lime; tonic`,
+      root beer; birch beer; ginger beer; ginger ale; cola; lemonade < lemon; limeade < lime; tonic
+      orangeade < orange; grenadine; tisane`,
   },
   {
     type: 'compound',

@@ -40,7 +40,7 @@ export const fats: Family = [
     type: 'additive',
     is: [],
     usually: ['maybe_soy'],
-    from: '@seed, soy, pine, corn',
+    from: '@seed, soy, pine, pine tree, corn',
     entries: `
       sterol, phytosterol, sterol/phytosterol ester, e499; stanol, phytostanol, stanol ester
       phosphatidylserine; olestra, olean`,

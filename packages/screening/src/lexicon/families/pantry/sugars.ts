@@ -9,7 +9,7 @@ export const sugars: Family = [
       turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar; jaggery, gur < sugar
       khandsari, khand < sugar; mishri, rock sugar/candy, candy sugar < sugar
       icing sugar, confectioner/confectionery/confectionary/fondant sugar < sugar; baker sugar < sugar; castor sugar < sugar
-      molasses, molass, blackstrap; treacle; maple; agave; nectar; caramelized sugar, burnt sugar < sugar
+      molasses, molass, blackstrap; treacle; golden syrup, lyle golden syrup, refiner/refinery syrup; maple; agave; nectar; caramelized sugar, burnt sugar < sugar
       caramel sugar, caramel sugar syrup < sugar
       fructose, levulose; high fructose corn syrup, hfcs < corn; isoglucose; maltose; trehalose
       isomaltulose, palatinose; allulose, psicose; xylose, d xylose; ribose, d ribose; arabinose

@@ -12,7 +12,7 @@ export const fruits: Family = [
     is: ['grape_product'],
     entries: `
       grape must < grape; grape concentrate < grape; grape syrup, grape molasses, pekmez < grape
-      verjuice, verjus < grape; vincotto < grape`,
+      verjuice, verjus < grape; vincotto < grape; raisin juice < raisin`,
   },
   {
     type: 'fruit',
@@ -20,11 +20,13 @@ export const fruits: Family = [
     entries: `
       fruit; apple; crab apple, crabapple < apple; applesauce, apple sauce < apple; bramley < apple
       granny smith < apple; pear; nashi < pear; quince; medlar; loquat; rosehip, rose hip; hawthorn
-      cherry; morello < cherry; montmorency < cherry; amarena < cherry; peach; nectarine; apricot
+      cherry; morello < cherry; montmorency < cherry; amarena < cherry; marasca < cherry
+      tart cherry, tart red/montmorency cherry < cherry; tart apple < apple; peach; nectarine; apricot
       plum; prune < plum; damson < plum; greengage < plum; mirabelle < plum; pluot < plum; sloe
       ume, umeboshi < plum; raisin, kishmish < grape; sultana < grape; currant; zante; fig, anjeer
-      date, khajur; medjool < date; deglet noor, deglet nour < date; olive; kalamata < olive
-      manzanilla < olive; castelvetrano < olive; hojiblanca < olive; halkidiki < olive; nocellara < olive`,
+      date, khajur, khajoor; medjool < date; deglet noor, deglet nour < date; olive; kalamata < olive
+      manzanilla olive; castelvetrano < olive; hojiblanca < olive; halkidiki < olive; nocellara < olive
+      picholine < olive; leccino < olive; kalamon < olive; nicoise olive`,
   },
   {
     type: 'fruit',
@@ -35,7 +37,8 @@ export const fruits: Family = [
       elderberry, elder; mulberry; boysenberry; loganberry; marionberry; tayberry; dewberry
       huckleberry; cloudberry; aronia, chokeberry; chokecherry; barberry; saskatoon; haskap, honeyberry
       salmonberry; rowanberry, rowan; goji, wolfberry; acai; maqui; acerola; camu camu, camu
-      sea buckthorn, seabuckthorn, buckthorn; physalis, goldenberry, cape gooseberry; schisandra`,
+      sea buckthorn, seabuckthorn, buckthorn; physalis, goldenberry, cape gooseberry; schisandra
+      crowberry; yumberry; serviceberry, juneberry; whortleberry; olallieberry; jostaberry`,
   },
   {
     type: 'fruit',
@@ -43,7 +46,7 @@ export const fruits: Family = [
     entries: `
       citrus; orange; blood orange < orange; mandarin, mandarine < orange; tangerine < orange
       clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu; lime; grapefruit
-      pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi; chinotto
+      pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi; chinotto; kinnow
       melon; cantaloupe, rockmelon < melon; muskmelon, musk melon < melon; galia < melon
       honeydew, honey dew < melon; watermelon, water melon`,
   },
@@ -60,6 +63,7 @@ export const fruits: Family = [
       sapodilla, sapota, chikoo; sapote, mamey; lucuma; tamarillo; tamarind, imli; jujube; ackee
       amla, amalaki; jamun; bael; baobab; marula; noni; naranjilla; prickly pear; quandong; kakadu
       monk fruit, monkfruit, luo/lo han guo; genipap, huito, jagua; cashew apple
+      jaboticaba; canistel; sweetsop; buriti; santol; karonda; phalsa; ambarella
       coconut, coco, cocoanut, copra, nariyal; nata de coco < coconut
       cream of coconut, creamed coconut < coconut; palm; palmyra`,
   },

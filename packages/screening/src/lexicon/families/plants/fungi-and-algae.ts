@@ -10,7 +10,7 @@ export const fungiAndAlgae: Family = [
       shiitake, shitake < mushroom; porcini, cep, cepe, bolete < mushroom; morel < mushroom
       chanterelle, girolle < mushroom; enoki < mushroom; shimeji < mushroom; nameko < mushroom
       matsutake < mushroom; maitake, hen of the wood < mushroom; chicken of the wood < mushroom
-      oyster mushroom; trumpet mushroom; chestnut mushroom; lobster mushroom; abalone mushroom
+      oyster mushroom; trumpet < mushroom; chestnut mushroom; lobster mushroom; abalone mushroom
       straw mushroom; wood ear, cloud ear < mushroom; lion mane < mushroom; reishi < mushroom
       turkey tail mushroom; chaga; cordyceps; huitlacoche
       black truffle, summer/winter truffle; truffle oil; truffle salt; truffle juice`,
@@ -19,7 +19,7 @@ export const fungiAndAlgae: Family = [
     type: 'vegetable',
     is: [],
     entries: `
-      seaweed, sea weed, sea vegetable; kelp, sea kelp < seaweed; kombu, konbu < seaweed
+      seaweed, sea weed, sea vegetable; kelp, sea kelp, sea tangle < seaweed; kombu, konbu < seaweed
       nori, laver < seaweed; laverbread < seaweed; wakame < seaweed; dulse < seaweed; arame < seaweed
       hijiki < seaweed; aonori, sea lettuce < seaweed; sea spaghetti < seaweed; bladderwrack, wrack < seaweed
       irish moss, sea moss, carrageen < seaweed; algae, alga, algal, microalgae, marine algae/microalgae

@@ -1,4 +1,5 @@
 import type { Family } from '../../family';
+import { MILLED } from '../forms';
 
 export const grains: Family = [
   {
@@ -6,11 +7,11 @@ export const grains: Family = [
     is: ['wheat'],
     entries: `
       wheat, wheaten, wholewheat, gehun; wheatberry, wheat berry < wheat; wheatmeal < wheat
-      spelt, dinkel < wheat; durum < wheat; einkorn < wheat; emmer < wheat; farro < wheat
+      spelt, spelled, dinkel < wheat; durum, duram < wheat; einkorn < wheat; emmer < wheat; farro < wheat
       khorasan, kamut < wheat; triticale < wheat; tritordeum < wheat; kernza < wheat
       bulgur, bulgar, bulghur, burghul < wheat; freekeh, frikeh, farik < wheat; trahana < wheat
       couscous, cous cous < wheat; maftoul, moghrabieh < wheat; ptitim < wheat; farina < wheat
-      cream of wheat < wheat; graham flour < wheat; middlings < wheat; semola < wheat
+      cream of wheat < wheat; graham flour < wheat; middlings, pollard < wheat; semola < wheat
       atta < wheat; maida < wheat; sooji, suji, rava, rawa < wheat; dalia, daliya < wheat
       seitan < wheat; vital gluten < wheat; gluten flour < wheat; mock duck < wheat
       enriched flour, fortified flour < wheat; bleached flour < wheat; unbleached flour < wheat
@@ -22,7 +23,7 @@ export const grains: Family = [
     is: ['barley_or_rye'],
     entries: `
       barley, jau; barleycorn < barley; bere < barley; tsampa < barley; mugi, mugicha < barley
-      rye; malt flavor, malt flavoring < barley; spent grain, brewer spent? grain < barley; wort < barley; diastatic`,
+      rye; ryemeal < rye; granary; malt flavor, malt flavoring < barley; spent grain, brewer spent? grain < barley; wort < barley; diastatic`,
   },
   {
     type: 'grain',
@@ -34,14 +35,14 @@ export const grains: Family = [
     is: [],
     entries: `
       rice, paddy, chawal; basmati < rice; arborio < rice; carnaroli < rice; calrose < rice
-      sushi rice; risotto rice; paella rice; pudding rice; brewer rice; cream of rice; wild rice
+      sushi rice; japonica < rice; riceberry < rice; risotto rice; paella rice; pudding rice; brewer rice; cream of rice; wild rice
       poha, aval < rice; murmura, kurmura < rice; sona masoori < rice; idli rava, rice rava < rice
       corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn; polenta < corn
       hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
       millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
-      kodo < millet; proso < millet; barnyard millet; little millet; browntop < millet
-      sorghum, jowar, milo; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
-      amaranth, rajgira, kiwicha; teff, tef; fonio; job tear, adlay, coix`,
+      kodo < millet; proso < millet; barnyard < millet; little millet, samai; browntop < millet
+      sorghum, jowar, jawar, milo; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
+      amaranth, rajgira, kiwicha; teff, tef; fonio; job tear, adlay, coix, hatomugi`,
   },
   {
     type: 'vegetable',
@@ -73,7 +74,7 @@ export const grains: Family = [
     type: 'part',
     is: [],
     usually: ['unnamed_cereal'],
-    from: '@grain, @pulse, @seed, @nut, @root, coconut, mustard, cocoa',
+    from: `${MILLED}, mustard, cocoa`,
     entries: 'bran; germ; meal; grit; groat; grist; grain',
   },
   {
@@ -83,5 +84,12 @@ export const grains: Family = [
     from: '@grain',
     entries: `
       cereal; multigrain, multi grain; whole grains, wholegrains; ancient grain; koji`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['wheat'],
+    from: MILLED,
+    entries: 'flour blend, flour mix/base',
   },
 ];

@@ -12,7 +12,7 @@ export const herbsAndSpices: Family = [
     type: 'herb',
     is: [],
     entries: `
-      herb, herbal; basil; tulsi < basil; parsley; coriander, cilantro, dhania, dhaniya; culantro
+      herb, herbal; basil; tulsi, holy basil < basil; parsley; coriander, cilantro, dhania, dhaniya; culantro
       dill, dillweed, dill weed; fennel, saunf; chervil; tarragon; oregano; marjoram; thyme; rosemary
       sage; bay, bayleaf, laurel, tejpatta, tej patta; lovage; mint, pudina; peppermint < mint
       spearmint < mint; cornmint < mint; lemongrass, lemon grass; lemon balm, melissa; lemon myrtle, myrtle
@@ -26,8 +26,8 @@ export const herbsAndSpices: Family = [
     entries: `
       pepper; peppercorn, pepper corn < pepper; kali mirch < pepper; peppered < pepper; pippali, pipal
       cubeb; sansho; grain of paradise; paprika, pimenton; cayenne < chili; gochugaru < chili
-      espelette < chili; aleppo < chili; cumin, jeera, zeera; caraway; anise, aniseed; star anise, badian
-      ajwain, ajowan, carom; nigella, kalonji, black seed; cardamom, cardamon, elaichi; clove, laung
+      espelette < chili; aleppo < chili; cumin, cummin, comino, jeera, zeera; caraway; anise, aniseed; star anise, badian
+      ajwain, ajowan, carom, bishop seed/weed; nigella, kalonji, black seed; cardamom, cardamon, elaichi; clove, laung
       cinnamon, dalchini; cassia; nutmeg, jaiphal; mace, javitri; allspice, all spice; juniper
       ginger, adrak, sonth; galangal, galanga; fingerroot, krachai; zedoary; turmeric, tumeric, haldi, curcuma
       saffron, kesar; sumac, sumach; horseradish, horse radish; stone flower, dagad phool; nagkesar

@@ -24,7 +24,8 @@ export const nuts: Family = [
     entries: `
       chestnut; marron glace; chinquapin; hickory nut; beechnut, beech nut; pili, pili nut; acorn
       ginkgo nut; candlenut, candle nut, kukui, kemiri; baru; mongongo; bunya; paradise nut
-      chironji, charoli; argan; apricot kernel; peach kernel; butter nut; lychee nut`,
+      chironji, charoli; argan; apricot kernel; peach kernel; butter nut; lychee nut
+      apricot seed, apricot stone/pit; pine; beech mast`,
   },
   {
     type: 'nut',

@@ -120,7 +120,7 @@ export const plantSpecies: Family = [
       crocus sativus; nigella sativa; trachyspermum ammi; trigonella, trigonella foenum graecum
       mentha, mentha piperita/arvensis/spicata < mint; ocimum, ocimum sanctum/basilicum/tenuiflorum < basil
       rosmarinus, rosmarinus officinalis; salvia officinalis; thymus vulgaris; origanum, origanum vulgare
-      melissa officinalis; lavandula, lavandula angustifolia; matricaria, matricaria/chamomilla recutita < chamomile
+      melissa officinalis; lavandula, lavandula angustifolia; matricaria, matricaria recutita/chamomilla < chamomile
       echinacea purpurea < echinacea; glycyrrhiza, glycyrrhiza glabra; vanilla planifolia < vanilla
       camellia, camellia sinensis < tea; coffea, coffea arabica/canephora < coffee; paullinia cupana
       ilex paraguariensis; aspalathus linearis; humulus lupulus; hibiscus sabdariffa; stevia rebaudiana, stevia rebaudiana bertoni

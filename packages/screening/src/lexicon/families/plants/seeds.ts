@@ -15,7 +15,7 @@ export const seeds: Family = [
     entries: `
       sunflower, sun flower, sunflower seed, sunflowerseed; safflower, kardi
       rapeseed, rape seed?, canola, colza; cottonseed, cotton seed?; camelina; castor, castor bean
-      flax, flaxseed, flax seed, linseed, alsi; hemp, hempseed, hemp seed; chia, salba
+      flax, flaxseed, flax seed, linseed, alsi; flaxmeal < flax; hemp, hempseed, hemp seed; chia, salba
       pumpkin seed, pumpkinseed, pepita < pumpkin; melon seed, watermelon seed, egusi, magaz
       poppy, poppyseed, khus khus; grapeseed, grape seed; psyllium, ispaghula, isabgol
       sacha inchi; lotus seed, makhana, fox nut, foxnut; wattleseed; ogbono; sabja; niger seed

@@ -16,25 +16,27 @@ export const vegetables: Family = [
       eggplant, egg plant, aubergine, brinjal; okra, bhindi; cucumber; gherkin < cucumber
       zucchini, courgette; squash; pumpkin < squash; butternut, butter nut squash < squash
       acorn squash < squash; spaghetti squash < squash; kabocha < squash; calabaza < squash
+      buttercup squash; delicata < squash
       gourd; calabash, lauki; bitter melon, karela; chayote; luffa; tinda; moringa; nopal, nopales, cactus
-      onion; shallot, eschalot, echalion < onion; scallion < onion; cipollini < onion; leek; chive
+      onion; shallot, eschalot, echalion < onion; scallion < onion; cipollini < onion; silverskin < onion; leek; chive
       garlic, lehsun; ramson; asparagus; artichoke; cardoon; rhubarb; bamboo; fiddlehead; samphire
       heart of palm, palmito; beansprout, bean sprout; caper, caperberry
       carrot; parsnip; turnip; swede, rutabaga; beet, beetroot; sugarbeet; radish; daikon, mooli < radish
-      kohlrabi; salsify, oyster plant; burdock, gobo; jerusalem artichoke, sunchoke; jicama`,
+      kohlrabi; salsify, oyster plant; burdock, gobo; jerusalem artichoke, sunchoke; jicama
+      scorzonera; celtuce; mibuna; ulluco; parwal; tindora; gongura; malunggay`,
   },
   {
     type: 'vegetable',
     is: [],
     entries: `
-      cabbage; savoy < cabbage; napa < cabbage; sauerkraut, kraut < cabbage; kale; cavolo nero < kale
+      cabbage; savoy < cabbage; napa, wombok < cabbage; sauerkraut, kraut < cabbage; kale; cavolo nero < kale
       lacinato < kale; collard; broccoli; broccolini, tenderstem < broccoli; rapini, broccoli rabe
       cauliflower; romanesco; brussels sprout, brussel sprout; bok choy, bok/pak choi/choy; choy sum
       gai lan; tatsoi; mizuna; komatsuna; spinach, palak; chard, swiss chard, silverbeet; callaloo
       lettuce; romaine, cos < lettuce; iceberg < lettuce; butterhead, butter lettuce < lettuce
       batavia < lettuce; lollo, lollo/lolla rosso/rossa/rosa/biondo/bionda < lettuce; little gem < lettuce
       oakleaf < lettuce; tango < lettuce; lamb lettuce, mache, corn salad; arugula, rocket, roquette
-      endive; escarole; frisee; radicchio; chicory; cress; watercress; sorrel; purslane; mesclun
+      endive; escarole; frisee; radicchio; chicory, chickory; cress; watercress; sorrel; purslane; mesclun
       microgreen; molokhia; lamb quarter; salad leaf, salad leaves/green; salad onion`,
   },
   {
@@ -48,7 +50,7 @@ export const vegetables: Family = [
       anaheim < chili; hatch < chili; fresno < chili; scotch bonnet < chili; bird eye, birdseye < chili
       ghost pepper, ghost chili/chilli, bhut? jolokia, naga < chili; carolina reaper < chili
       scorpion pepper < chili; aji, aji amarillo/panca < chili; rocoto < chili; shishito; padron
-      banana pepper; cherry pepper; cubanelle; peppadew`,
+      banana pepper; cherry pepper; cubanelle; peppadew; piquante; piquin < chili; panca < chili`,
   },
   {
     type: 'root',

@@ -11,7 +11,7 @@ export const breads: Family = [
       ciabatta; focaccia; panini; bloomer; boule; pumpernickel; flatbread; pita, pitta; lavash
       khubz; markook; manakish; barbari; sangak; simit; pide; naan, nan; kulcha; bhatura; roti
       chapati, chapatti, phulka; paratha, parotta; poori, puri; thepla; khakhra; mathri; pav
-      bolillo; telera; mantou; bao; bannock; damper; farl; crumpet; pikelet; english muffin; wrap
+      bolillo; telera; mantou; bao; bannock; damper; farl; crumpet; pikelet; english muffin; wrap, wrapper skin; hoagie; sub roll; kaiser roll
       hamburger bun, burger bun; hot dog bun, hot dog roll
       breadcrumb; breading; breaded; breader; crumbed; panko; crouton; crostini; bruschetta
       breadstick, grissini; taralli; pretzel; saltine; crispbread; zwieback; crackermeal, cracker meal
@@ -24,7 +24,7 @@ export const breads: Family = [
     usually: ['wheat'],
     from: '@grain',
     entries: `
-      sourdough, sour dough, levain; poolish, biga; rusk; matzo, matzah, matzoh, matza; floured`,
+      sourdough, sour dough, levain, leaven; poolish, biga, preferment; rusk; matzo, matzah, matzoh, matza; floured`,
   },
   {
     type: 'compound',

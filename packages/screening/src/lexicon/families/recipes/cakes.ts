@@ -13,8 +13,8 @@ export const cakes: Family = [
       cone, ice cream cone; feuilletine; tuile; palmier; maamoul; rugelach; hamantaschen; nankhatai
       cake; cupcake; fruitcake; teacake; shortcake; gateau; torte; muffin; scone; brownie; blondie
       doughnut, donut, dough nut; churro; beignet; cruller; fritter; lamington; parkin; red velvet
-      pie; tartlet; turnover; strudel; cobbler; crumble; streusel; galette; jalebi; mooncake
-      waffle; pancake, hotcake; crepe; blini; blintz`,
+      pie; tart, tartlet; turnover; strudel; cobbler; crumble; streusel; galette; jalebi; mooncake
+      waffle; pancake, hotcake; crepe; blini; blintz; popover; baba; savarin; simnel; roly poly; vol au vent; danish; hardtack`,
   },
   {
     type: 'compound',

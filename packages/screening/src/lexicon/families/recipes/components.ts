@@ -1,4 +1,5 @@
 import type { Family } from '../../family';
+import { ANY_SOURCE } from '../forms';
 
 /** Words for a part of a product, which say little of what is in it. */
 export const components: Family = [
@@ -7,8 +8,8 @@ export const components: Family = [
     is: [],
     may: ['unnamed_recipe'],
     entries: `
-      sauce; marinade; dip; spread; filling; topping; coating; base; garnish; decoration, decor
-      inclusion; variegate; ripple; swirl; ribbon; drizzle; center, centre; compound; whip; cure`,
+      sauce; marinade; dip; spread; filling; topping; coating; base; garnish; decoration, decor, decorette, deco
+      inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon; drizzle; center, centre; compound; whip; cure`,
   },
   {
     type: 'compound',
@@ -42,5 +43,26 @@ export const components: Family = [
     usually: ['unnamed_cereal', 'maybe_animal'],
     from: '@nut, @seafood, cocoa, coconut, chocolate, milk chocolate',
     entries: 'shell',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['maybe_soy', 'unnamed_cereal', 'maybe_animal'],
+    from: ANY_SOURCE,
+    entries: 'protein blend',
+  },
+  // Each says that something was added, and not what.
+  {
+    type: 'compound',
+    is: [],
+    may: ['unnamed_recipe'],
+    entries:
+      'stuffed; marinated; basted; dressed; glazed; frosted; loaded; deviled, devilled',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['unsourced_fat'],
+    entries: 'fried; prefried',
   },
 ];

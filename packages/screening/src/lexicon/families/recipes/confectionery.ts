@@ -38,7 +38,7 @@ export const confectionery: Family = [
     is: [],
     usually: ['tree_nut'],
     may: ['egg'],
-    entries: 'marzipan < almond; orgeat < almond; calisson < almond',
+    entries: 'marzipan, marchpane < almond; orgeat < almond; calisson < almond',
   },
   { type: 'compound', is: ['minor_nut'], entries: 'persipan' },
   {
@@ -92,8 +92,8 @@ export const confectionery: Family = [
     entries: `
       candy; sweets; confection, confectionery, confectionary, confectioner; bonbon; lollipop, lolly
       gummy, gummi; gumdrop; wine gum; jelly bean, jellybean; pastille; lozenge; taffy; chew
-      sprinkle, jimmies, hundreds and thousands; nonpareil, non pareil; fondant, sugarpaste
-      icing; frosting; turkish delight, lokum; bubble gum, bubblegum, chewing gum`,
+      sprinkle, jimmies, hundreds and thousands; nonpareil, non pareil; confetti, quin, sequin; fondant, sugarpaste
+      icing; frosting; turkish delight, lokum; bubble gum, bubblegum, chewing gum; glitter`,
   },
   {
     type: 'compound',
@@ -112,5 +112,12 @@ export const confectionery: Family = [
     is: [],
     may: ['sulphited', 'insect'],
     entries: 'maraschino < cherry; glace cherry < cherry; tutti frutti',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['peanut', 'milk'],
+    may: ['soy', 'egg', 'wheat'],
+    entries: 'snickers; reese; butterfinger; buckeye',
   },
 ];

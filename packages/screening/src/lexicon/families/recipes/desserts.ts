@@ -30,7 +30,7 @@ export const desserts: Family = [
     entries: `
       custard; ice cream, icecream; gelato; semifreddo; soft serve; sundae; parfait; mousse
       buttercream; blancmange; junket; panna cotta; posset; syllabub; bavarois; cheesecake, cheese cake
-      banoffee`,
+      banoffee; banana split; spumoni; cassata; fool; cranachan`,
   },
   {
     type: 'compound',
@@ -40,7 +40,7 @@ export const desserts: Family = [
     from: 'vegan',
     entries: `
       creme brulee, brulee; creme caramel, flan; creme anglaise; creme patissiere, pastry cream
-      eggnog, nog; eton mess; clafoutis`,
+      eggnog, nog; eton mess; clafoutis; baked alaska; floating island`,
   },
   {
     type: 'compound',
@@ -84,5 +84,11 @@ export const desserts: Family = [
     entries: `
       jam; marmalade; conserve; preserves; compote; coulis; membrillo < quince; gulkand; murabba
       granita; mochi < rice; rice cake < rice; anko < adzuki; boba`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['meat', 'alcohol', 'tree_nut', 'wheat', 'sulphited'],
+    entries: 'mincemeat; christmas pudding, plum pudding',
   },
 ];

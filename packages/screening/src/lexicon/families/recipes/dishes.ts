@@ -22,7 +22,8 @@ export const dishes: Family = [
     is: [],
     usually: ['pork', 'wheat'],
     may: ['egg', 'milk', 'unnamed_recipe'],
-    entries: 'cordon bleu; tonkatsu; croque monsieur; tonkotsu',
+    entries:
+      'cordon bleu; tonkatsu; croque monsieur; tonkotsu; blt; full english',
   },
   {
     type: 'compound',
@@ -104,5 +105,20 @@ export const dishes: Family = [
       stew; casserole; hotpot, hot pot; goulash; ragout; fricassee; cassoulet; chasseur; bourguignon
       minestrone; borscht; gazpacho; ratatouille; caponata; dolma, dolmades; jollof; hash; nugget
       enchilada; tamale; taquito; flauta; nacho; pozole; refried; baked bean; confit; salad`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['meat'],
+    may: ['milk', 'wheat', 'wine', 'unnamed_recipe'],
+    entries: `
+      cottage pie, shepherd pie; cheeseburger; reuben; sloppy joe; coq au vin; osso buco; sauerbraten
+      nihari; haleem; ropa vieja; picadillo; bobotie; mulligatawny`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['milk', 'sulphited'],
+    entries: 'mashed potato, potato mash < potato',
   },
 ];

@@ -153,6 +153,7 @@ export const sauces: Family = [
     entries: `
       marinara; arrabbiata, arrabiata; pomodoro; napoletana; barbecue, barbeque, bbq; adobo
       buffalo sauce, buffalo wing sauce; buffalo seasoning, buffalo style; pizza sauce; pasta sauce, spaghetti sauce
-      taco sauce; enchilada sauce; ranchero; cocktail sauce; duck sauce; sweet and sour; escabeche`,
+      taco sauce; enchilada sauce; ranchero; cocktail sauce; duck sauce; sweet and sour; escabeche
+      napoli; schezwan; chamoy; duxelles`,
   },
 ];

@@ -15,7 +15,7 @@ export const snacks: Family = [
     may: ['barley_or_rye'],
     entries: `
       cornflake, corn flake < corn
-      crisp rice, crisped/crispy rice, rice crisp/crispy/crispie/krispie/bubble < rice`,
+      crisp rice, crisp/crisped/crispy brown? rice, rice crisp/crispy/crispie/krispie/bubble < rice`,
   },
   {
     type: 'compound',
@@ -23,7 +23,7 @@ export const snacks: Family = [
     usually: ['unnamed_cereal', 'unnamed_recipe'],
     from: '@grain, @pulse, @root, @vegetable, protein',
     entries:
-      'crisp, crispie; puff; cluster; crunch, crunchies; pellet; extrudate; snack',
+      'crisp, crispie; crackle; hoop; puff; cluster; crunch, crunchies; pellet; extrudate; snack',
   },
   {
     type: 'compound',
@@ -51,7 +51,8 @@ export const snacks: Family = [
     type: 'compound',
     is: [],
     may: ['wheat', 'soy', 'unsourced_fat'],
-    entries:
-      'fries, french fry < potato; hash brown, hashbrown < potato; tater tot, tater < potato; rosti < potato',
+    entries: `
+      fries, french fry < potato; hash brown, hashbrown < potato; tater tot, tater < potato
+      rosti < potato; onion ring < onion`,
   },
 ];

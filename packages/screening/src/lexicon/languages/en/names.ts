@@ -14,4 +14,8 @@ export const names = `
   sprouted buckwheat: malted buckwheat
 
   hydrolyzed vegetable protein: hvp; extra virgin olive oil: evoo
+  non dairy: nondairy; gluten free: gf, glutenfree; sugar free: sugarfree, sugarless
+  non hydrogenated: nonhydrogenated; baby corn: babycorn; red beet: redbeet; black pepper: blackpepper
+  with seeds: seeded, multiseed; with lecithin: lecithinated, relecithinated; with yeast: yeasted
+  candy: candy floss, candyfloss, cotton candy, fairy floss
 `;
