@@ -2,7 +2,7 @@ import { findAdditive } from '../lexicon/additive-codes';
 import { UNKNOWN } from '../lexicon/entry';
 import { entriesOfWord } from '../lexicon/names';
 import { vocabularyOf } from '../lexicon/vocabulary';
-import { hasRole, type Clause } from './clauses';
+import { hasRole, type Clause } from './clause';
 import type { Term } from './terms';
 
 const BARE_CODE = /^[1-9]\d{2,3}$/;

@@ -2,12 +2,15 @@ import { fold } from '../lexicon/fold';
 import type { Language } from '../lexicon/language';
 import { LANGUAGES } from '../lexicon/languages';
 import { english } from '../lexicon/languages/en';
-import { senseOf, vocabularyOf } from '../lexicon/vocabulary';
+import { vocabularyOf } from '../lexicon/vocabulary';
+import { lookUp } from './spelling';
 import { termsOf, type Term } from './terms';
 import { startsWithDigit, type Token } from './tokens';
 
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
 const CUES_FOR_ANOTHER_LANGUAGE = 2;
+
+const LONGEST_UNCUED_TEXT = 14;
 
 let cueLanguages: Map<string, Language[]> | undefined;
 
@@ -25,7 +28,7 @@ function languagesCuedBy(word: string): Language[] {
 
 function unknownIn(language: Language, words: readonly string[]): string[] {
   const vocabulary = vocabularyOf(language);
-  return words.filter((word) => !senseOf(vocabulary.find(word)));
+  return words.filter((word) => !vocabulary.find(word)?.sense);
 }
 
 function readingMost(
@@ -40,8 +43,10 @@ function readingMost(
 }
 
 function mostCued(words: readonly string[], atLeast: number): Language[] {
+  const cues = words.filter((word) => languagesCuedBy(word).length > 0);
+  if (cues.length < atLeast) return [];
   const counts = new Map<Language, number>();
-  for (const word of new Set(words)) {
+  for (const word of new Set(cues)) {
     for (const language of languagesCuedBy(word))
       counts.set(language, (counts.get(language) ?? 0) + 1);
   }
@@ -51,38 +56,42 @@ function mostCued(words: readonly string[], atLeast: number): Language[] {
 
 /** The languages that a text is written in, the main one first. */
 export function languagesOf(tokens: readonly Token[]): Language[] {
-  const words: string[] = [];
-  for (const { sign, text } of tokens)
-    if (!sign && !startsWithDigit(text)) words.push(text);
-  const foreign = unknownIn(english, words);
+  lookUp(tokens, vocabularyOf(english));
+  const foreign: string[] = [];
+  for (const token of tokens)
+    if (!token.word?.sense && isWord(token)) foreign.push(token.text);
   if (foreign.length === 0) return [english];
 
   const cued = mostCued(foreign, 1);
+  if (cued.length === 0 && tokens.length > LONGEST_UNCUED_TEXT)
+    return [english];
+  const words = tokens.filter(isWord).map(({ text }) => text);
   if (cued.length === 0) return [guessWithoutCues(words, foreign)];
+
   const languages: Language[] = [];
   let rest = words;
   let next = readingMost(
-    [english, ...new Set([...cued, ...mostCued(words, 1)])],
+    [...new Set([english, ...cued, ...mostCued(words, 1)])],
     words,
   );
   while (next && !languages.includes(next)) {
     languages.push(next);
-    const vocabulary = vocabularyOf(next);
-    rest = rest.filter((word) => !senseOf(vocabulary.find(word)));
+    rest = unknownIn(next, rest);
     next = readingMost(mostCued(rest, CUES_FOR_ANOTHER_LANGUAGE), rest);
   }
   return languages;
 }
 
-const LONGEST_UNCUED_TEXT = 8;
+function isWord({ sign, text }: Token): boolean {
+  return !sign && !startsWithDigit(text);
+}
 
 /** A list as short as "Lentilles vertes" may hold no cue. A language must then read all of it. */
 function guessWithoutCues(
   words: readonly string[],
   foreign: readonly string[],
 ): Language {
-  if (words.length > LONGEST_UNCUED_TEXT || foreign.length * 2 < words.length)
-    return english;
+  if (foreign.length * 2 < words.length) return english;
   if (mostCued(words, 1).includes(english)) return english;
   return (
     LANGUAGES.find((language) => unknownIn(language, words).length === 0) ??

@@ -7,6 +7,21 @@ const ENTITY = /&(?:amp;)*(#?\w{1,8};)/gi;
 const TAG =
   /<\/?(?:(li)|(p|br|div|ul|ol|tr|td|h\d)|a|b|i|u|em|strong|span|font|su[bp])(?:\s+[\w-]+=(?:"[^"<>]*"|'[^'<>]*'|[^\s"'<>]+))*\s*\/?>/gi;
 
+const GARBLED = /[Ãã][\u0080-\u00bf]|[Ââ]€|_x000D_/;
+
+/** Databases hold UTF-8 that was saved as Windows-1252: "crÃ¨me", "bakerâ€™s". */
+function ungarble(text: string): string {
+  return text
+    .replace(/(?:[Ââ]€|[Ãã]¢(?=[Ââ]))[\u0080-\uffff]*|_x000D_/g, (sign) =>
+      "'".padEnd(sign.length, FILLER),
+    )
+    .replace(
+      /[Ãã]([\u0080-\u00bf])/g,
+      (_, low: string) =>
+        String.fromCharCode(low.charCodeAt(0) + 0x40) + FILLER,
+    );
+}
+
 /** Lower-cases a text and decodes its HTML, leaving every word at its position. */
 export function withoutMarkup(text: string): string {
   let plain = text;
@@ -20,6 +35,7 @@ export function withoutMarkup(text: string): string {
       (item ? '•' : block ? '\n' : '').padEnd(tag.length, FILLER),
     );
   }
+  if (GARBLED.test(plain)) plain = ungarble(plain);
   const lower = plain.toLowerCase();
   // "İ" is the one letter that lower-cases to two characters.
   return lower.length === plain.length

@@ -1,5 +1,5 @@
 import { entriesOfWord, isAmong } from '../lexicon/names';
-import type { Clause } from './clauses';
+import type { Clause } from './clause';
 import type { Term } from './terms';
 
 /** Marks the foods that "no", "non" and "-free" deny. Each reaches only the word beside it. */
@@ -87,9 +87,13 @@ function denyBefore(clause: Clause, at: number): void {
 /** "Milk fat free" may be fat-free milk. */
 function hidesAnotherFood(term: Term): boolean {
   return (
-    term.end > term.token.end &&
+    term.rest.length > 0 &&
     entriesOfWord(term.token.word).some((entry) => entry.hasKinds)
   );
+}
+
+function claimAt({ terms }: Clause, name: string): number {
+  return terms.findIndex((term) => term.denied && isAmong(term.entry, name));
 }
 
 /** Whether a "gluten-free" or the like is said of the term at `at`. */
@@ -99,8 +103,7 @@ export function isDeclaredFreeOf(
   at: number,
 ): boolean {
   const { terms, children, parent } = clause;
-  const isClaim = (term: Term) => term.denied && isAmong(term.entry, name);
-  const claim = terms.findIndex(isClaim);
+  const claim = claimAt(clause, name);
   if (claim >= 0) {
     const between = terms.slice(Math.min(claim, at), Math.max(claim, at));
     const isOfNextFood =
@@ -117,10 +120,10 @@ export function isDeclaredFreeOf(
   }
   if (
     clause.foods <= 2 &&
-    children.some((child) => child.foods === 0 && child.terms.some(isClaim))
+    children.some((child) => child.foods === 0 && claimAt(child, name) >= 0)
   )
     return true;
   return (
-    parent !== null && parent.depth < clause.depth && parent.terms.some(isClaim)
+    parent !== null && parent.depth < clause.depth && claimAt(parent, name) >= 0
   );
 }

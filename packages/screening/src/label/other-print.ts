@@ -1,7 +1,7 @@
 import { isAmong } from '../lexicon/names';
-import { hasRole, type Clause } from './clauses';
+import { hasRole, type Clause } from './clause';
 import { readsAsIngredient } from './passages';
-import { setZone } from './statements';
+import { namesOnlyClasses, setZone } from './statements';
 import type { Term } from './terms';
 
 /** What kind of print a passage is. A title is whatever stands before the list's heading. */
@@ -31,64 +31,72 @@ function isPanelLine(clause: Clause): boolean {
 
 /** A panel's column "with 1/2 cup skim milk". */
 function isPanelColumn(clause: Clause): boolean {
-  return hasRole(clause, 'number') || clause.terms[0]?.entry.role === 'with';
-}
-
-/** The "Orange" of "Orange, CA 92866". */
-function isTown(next: Clause | undefined): boolean {
   return (
-    next !== undefined &&
-    next.foods === 0 &&
-    next.terms.length > 0 &&
-    (next.terms[0]?.token.text.length === 2 || hasRole(next, 'number'))
+    clause.terms[0]?.entry.role === 'with' ||
+    (hasRole(clause, 'with') && hasRole(clause, 'number'))
   );
 }
 
-/** Sets print aside, but only up to where ingredients resume in it. */
+/** The "CA 92866" that shows the "Orange" before it to be a town. */
+function isRegion(clause: Clause | undefined): boolean {
+  return (
+    clause?.foods === 0 &&
+    (clause.terms[0]?.token.text.length === 2 || hasRole(clause, 'number'))
+  );
+}
+
+/** Sets print aside, except for the ingredients that resume in it. */
 export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
   const clauses = passage.filter((clause) => clause.zone !== 'denial');
-  const ingredients = clauses.filter(
-    (clause, at) =>
-      readsAsIngredient(clause) &&
-      !clause.opener &&
-      !hasRole(clause, 'prose') &&
-      !isPanelLine(clause) &&
-      !(
-        kind === 'nutrition' &&
-        hasRole(clause, 'with') &&
-        isPanelColumn(clause)
-      ) &&
-      !(
-        kind === 'maker' &&
-        clause.endedBy === 'comma' &&
-        isTown(clauses[at + 1])
-      ),
-  );
   const hasOpener = Boolean(clauses[0]?.opener);
   const isAddress =
     kind === 'maker' &&
     (hasOpener || clauses.some((clause) => hasRole(clause, 'number')));
-  for (const clause of clauses) {
-    const isExcused =
-      kind === 'title' ||
-      kind === 'serving' ||
-      isAddress ||
-      (kind === 'nutrition' && hasRole(clause, 'with'));
-    clause.zone = isExcused ? 'aside' : 'print';
-  }
-  setZone(ingredients, 'print');
-
-  const first = ingredients[0];
+  const isExcused = kind === 'title' || kind === 'serving' || isAddress;
   const needed = kind === 'serving' && hasOpener ? FOODS_IN_DIRECTIONS + 1 : 1;
-  if (!first || ingredients.length < needed) return;
-  if (
-    kind === 'title' &&
-    !ingredients.some((clause) => clause.endedBy === 'comma')
-  )
-    return;
-  const resumesAt = hasOpener ? clauses.indexOf(first) : 0;
-  setZone(clauses.slice(resumesAt), 'list');
-  // The first ingredient may have run into the print before it.
-  const before = clauses[resumesAt - 1];
-  if (before) before.zone = 'print';
+
+  for (const run of runsOf(clauses)) {
+    for (const clause of run) {
+      clause.zone =
+        isExcused || (kind === 'nutrition' && isPanelColumn(clause))
+          ? 'aside'
+          : 'print';
+    }
+    const ingredients = run.filter((clause, at) =>
+      isIngredient(clause, run[at + 1], kind),
+    );
+    setZone(ingredients, 'print');
+    const isList =
+      kind === 'title'
+        ? ingredients.some(
+            ({ endedBy }) => endedBy === 'comma' || endedBy === 'stop',
+          )
+        : ingredients.length >= needed;
+    // Whatever commas tie to an ingredient is an ingredient too, read or not.
+    if (isList)
+      for (const clause of run) clause.zone = clause.opener ? 'print' : 'list';
+  }
+}
+
+/** Parts clauses at the line ends that no comma carries over. */
+function runsOf(clauses: readonly Clause[]): Clause[][] {
+  const runs: Clause[][] = [[]];
+  for (const clause of clauses) {
+    runs.at(-1)?.push(clause);
+    if (clause.endedBy === 'break') runs.push([]);
+  }
+  return runs;
+}
+
+function isIngredient(
+  clause: Clause,
+  next: Clause | undefined,
+  kind: PrintKind,
+): boolean {
+  if (!readsAsIngredient(clause) || clause.opener || hasRole(clause, 'prose'))
+    return false;
+  if (isPanelLine(clause) || namesOnlyClasses(clause)) return false;
+  if (kind === 'nutrition') return !isPanelColumn(clause);
+  if (kind === 'serving') return clause.terms[0]?.entry.role !== 'number';
+  return kind !== 'maker' || clause.endedBy !== 'comma' || !isRegion(next);
 }

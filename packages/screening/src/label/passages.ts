@@ -1,5 +1,5 @@
 import { namesAllergen } from '../lexicon/effects';
-import type { Clause, Opener } from './clauses';
+import type { Clause, Opener } from './clause';
 
 /** A sentence, or the part of one from an opening wording to the next. */
 export interface Passage {

@@ -1,7 +1,7 @@
 import type { Role } from '../lexicon/entry';
 import { OTHER_LANGUAGE_CUES } from '../lexicon/languages/other';
 import type { LabelProblem } from '../screening';
-import { hasRole, type Clause } from './clauses';
+import { hasRole, type Clause } from './clause';
 import type { Term } from './terms';
 
 const EXPECTS_MORE: readonly Role[] = [
@@ -15,6 +15,8 @@ const EXPECTS_MORE: readonly Role[] = [
 const NOT_LATIN = /[\u0370-\u1dff\u2e80-\ud7ff]/;
 /** Below this share of unknown words, a foreign word or two is just an unread ingredient. */
 const FOREIGN_SHARE = 0.3;
+/** Camera noise can look foreign here and there, but not as often as this. */
+const CUED_SHARE = 0.025;
 
 export function problemOf(
   clauses: readonly Clause[],
@@ -31,15 +33,20 @@ export function problemOf(
 }
 
 function isInOtherLanguage(list: readonly Clause[]): boolean {
-  if (list.every((clause) => clause.unknowns === 0)) return false;
-  const words = list
-    .flatMap((clause) => clause.terms)
-    .filter(({ entry }) => entry.role !== 'number' && entry.role !== 'unit');
-  const unknown = words.filter((term) => term.entry.role === 'unknown');
-  const isForeign = ({ token }: Term) =>
-    OTHER_LANGUAGE_CUES.has(token.text) || NOT_LATIN.test(token.text);
+  const unknown = list.reduce((count, clause) => count + clause.unknowns, 0);
+  const foods = list.reduce((count, clause) => count + clause.foods, 0);
+  if (unknown <= (unknown + foods) * FOREIGN_SHARE) return false;
+  const foreign = list.reduce(
+    (count, clause) => count + clause.terms.filter(isForeign).length,
+    0,
+  );
+  return foreign > unknown * CUED_SHARE;
+}
+
+function isForeign({ entry, token }: Term): boolean {
   return (
-    unknown.length >= words.length * FOREIGN_SHARE && unknown.some(isForeign)
+    entry.role === 'unknown' &&
+    (OTHER_LANGUAGE_CUES.has(token.text) || NOT_LATIN.test(token.text))
   );
 }
 
@@ -86,6 +93,7 @@ function endsListEarly(clause: Clause): boolean {
 function endsTextEarly(clause: Clause, previous: Clause | undefined): boolean {
   const { endedBy, terms, opener } = clause;
   if (endedBy === 'comma' || endedBy === 'colon') return true;
+  if (opener === 'heading' && terms.length === 0) return true;
   const last = terms.at(-1);
   if (!last)
     return (

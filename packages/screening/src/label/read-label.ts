@@ -1,6 +1,7 @@
 import type { Ingredient, LabelProblem, Span } from '../screening';
 import { readBareCodes } from './bare-codes';
-import { clausesOf, surveyBrackets, type Clause } from './clauses';
+import { hasRole, type Clause } from './clause';
+import { clausesOf, surveyBrackets } from './clause-tree';
 import { languagesOf, termsInLanguages } from './languages';
 import { mentionsOf, type Mention } from './mentions';
 import { markDenied } from './negation';
@@ -36,7 +37,8 @@ export function readLabel(text: string): LabelReading {
   const list = clauses.filter(
     ({ zone }) => zone === 'list' || zone === 'optional',
   );
-  list.forEach(readBareCodes);
+  for (const clause of list)
+    if (hasRole(clause, 'number')) readBareCodes(clause);
 
   return {
     text,

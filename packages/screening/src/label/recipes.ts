@@ -1,6 +1,10 @@
 import { namesAllergen } from '../lexicon/effects';
-import type { Clause } from './clauses';
+import { isAmong } from '../lexicon/names';
+import { hasRole, type Clause } from './clause';
 import type { Term } from './terms';
+
+const BODIES =
+  '@grain, @pulse, @root, @nut, @seed, @meat, @seafood, @egg, @dairy, @form, @lookalike, coconut';
 
 function isBaseFood({ entry }: Term): boolean {
   return entry.isFood && entry.role !== 'additive' && entry.role !== 'class';
@@ -8,56 +12,99 @@ function isBaseFood({ entry }: Term): boolean {
 
 /** "Chocolate (milk, soy)" calls out allergens, and says nothing of what else is in it. */
 function isCallOut({ terms }: Clause): boolean {
-  const foods = terms.filter((term) => term.entry.isFood);
+  const foods = terms.filter(isFood);
   return (
     foods.every((term) => namesAllergen(term.entry)) &&
     !(
       foods.length > 1 &&
-      foods.some(
-        (term) => term.entry.id === 'flour' || term.entry.id === 'semolina',
-      )
+      foods.some((term) => isAmong(term.entry, 'flour, semolina'))
     )
   );
 }
 
-/** Whether a compound's bracket lists what it is made of, so that no guess is needed. */
-export function hasSubList({ children }: Clause): boolean {
-  if (children.length === 0) return false;
-  const parts = children.filter(
-    (child) => child.zone === 'list' && child.foods + child.unknowns > 0,
-  );
-  const first = parts[0];
-  if (!first || first.terms[0]?.entry.role === 'with') return false;
-  const count =
-    parts.length +
-    (first.foods > 1 && first.terms.some((term) => term.entry.role === 'and')
-      ? 1
-      : 0);
+function isFood(term: Term): boolean {
+  return term.entry.isFood && !term.denied;
+}
+
+/** "(Coated in rice flour, salt)" lists what was added to it. */
+function listsAdditions({ terms }: Clause): boolean {
   return (
-    count >= (first.opener === 'contains' ? 3 : 2) &&
-    (parts.some((part) => part.terms.some(isBaseFood) && !isCallOut(part)) ||
-      (count > 2 && first.terms.some(isBaseFood) && !parts.every(isCallOut)))
+    terms.find((term) => isFood(term) || term.entry.role === 'with')?.entry
+      .role === 'with'
   );
 }
 
-/** Whether the additive behind a class name is given: beside it, in its bracket, or as its parent. */
-export function namesItsAdditive({ terms, children, parent }: Clause): boolean {
-  const isNamed = (term: Term) =>
-    term.entry.isFood && term.entry.role !== 'class' && !term.denied;
-  const isListed = terms.some(
-    ({ entry }, at) =>
-      entry.role === 'and' &&
-      terms[at + 1]?.entry.role === 'class' &&
-      at + 2 === terms.length,
+/**
+ * The bracket of "sausage with tomato sauce (...)" is the sauce's alone. That of "chocolate with
+ * almonds (sugar, cocoa, almonds)" is for the whole, as it lists the almonds among the rest.
+ */
+function reachesBackTo(
+  at: number,
+  { terms }: Clause,
+  parts: readonly Clause[],
+): boolean {
+  const link = terms.findIndex(
+    ({ entry }, index) =>
+      index > at && (entry.role === 'with' || entry.role === 'and'),
   );
+  if (link < 0) return true;
+  return terms
+    .slice(link)
+    .filter(isFood)
+    .every(
+      ({ entry }) =>
+        parts.findIndex((part) =>
+          part.terms.some((term) => term.entry === entry),
+        ) > 0,
+    );
+}
+
+/** Whether the bracket lists what the compound at `at` is made of, so that no guess is needed. */
+export function hasSubList(clause: Clause, at: number): boolean {
+  if (clause.children.length === 0) return false;
+  const parts = clause.children.filter(
+    (child) => child.zone === 'list' && child.foods + child.unknowns > 0,
+  );
+  const first = parts[0];
+  if (!first || listsAdditions(first) || !reachesBackTo(at, clause, parts))
+    return false;
+  const count =
+    parts.length + (first.foods > 1 && hasRole(first, 'and') ? 1 : 0);
+  if (count < (first.opener === 'contains' ? 3 : 2)) return false;
   return (
-    (terms.some(isNamed) && !isListed) ||
+    parts.some((part) => part.terms.some(isBaseFood) && !isCallOut(part)) ||
+    (count > 2 && first.terms.some(isBaseFood) && !parts.every(isCallOut))
+  );
+}
+
+/** "Pasta (spinach, tomato)" names varieties, and nothing that could be the pasta itself. */
+export function subListHasBody({ children }: Clause): boolean {
+  return children.some(({ terms }) =>
+    terms.some(({ entry }) => isAmong(entry, BODIES)),
+  );
+}
+
+function isSubstance(term: Term): boolean {
+  return isFood(term) && term.entry.role !== 'class';
+}
+
+/** Whether the additive behind the class name at `at` is given: beside it, in its bracket, or as its parent. */
+export function namesItsAdditive(
+  { terms, children, parent, bracket }: Clause,
+  at: number,
+): boolean {
+  const isListedApart =
+    at > 0 && at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
+  return (
+    (!isListedApart && terms.some(isSubstance)) ||
     children.some(
       (child) => child.foods + child.unknowns > 0 && !child.opener,
     ) ||
     (parent !== null &&
       parent.foods > 0 &&
-      parent.children.length <= 2 &&
-      parent.children.every((child) => !child.terms.some(isNamed)))
+      parent.children.length <= 3 &&
+      parent.children.every(
+        (child) => child.bracket !== bracket || !child.terms.some(isSubstance),
+      ))
   );
 }

@@ -1,6 +1,7 @@
 import type { Role } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
-import type { Clause } from './clauses';
+import { vocabularyOf } from '../lexicon/vocabulary';
+import type { Clause } from './clause';
 import type { Term } from './terms';
 
 /** What a label says that a form is made from. */
@@ -85,25 +86,20 @@ function lookBefore(
   sourcing: Sourcing,
 ): void {
   let isApart = false;
-  for (let index = at - 1; index >= at - REACH; index--) {
+  for (let index = at - 1; index >= Math.max(at - REACH, 0); index--) {
     const term = terms[index];
     const isJoined = terms[index + 1]?.gap === 'joined';
     if (!term || (form.language.head === 'first' && !isJoined)) return;
     const { role } = term.entry;
-    // A source is named in the singular: "almonds milk" is two ingredients.
-    const isPlural =
-      !isJoined &&
-      !term.token.word?.sense &&
-      term.end === term.token.end &&
-      term.token.text.endsWith('s');
     if (accepts(form, term) && role === 'origin') {
-      if (!isPlural || form.language.compounding) sourcing.origin = term;
+      if (isJoined || !isPlural(term) || form.language.compounding)
+        sourcing.origin = term;
     } else if (
       accepts(form, term) &&
       !(role === 'part' && terms[index - 1]?.entry.isFood)
     ) {
       sourcing.source = term;
-      sourcing.isShaky = isPlural || isApart;
+      sourcing.isShaky = isApart || (!isJoined && isPlural(term));
       linkAlternatives(terms, index, form);
       return;
     } else if (isConjunction(term) && isTwin(form, terms[index - 1])) {
@@ -120,13 +116,19 @@ function lookBefore(
   }
 }
 
+/** A source is named in the singular: "almonds milk" is two ingredients. */
+function isPlural({ token, rest, language }: Term): boolean {
+  const { text } = rest.at(-1) ?? token;
+  return text.endsWith('s') && !vocabularyOf(language).listed.get(text)?.sense;
+}
+
 /** In "soybean and/or canola oil", the soybean is an oil too. */
 function linkAlternatives(
   terms: readonly Term[],
   sourceAt: number,
   form: Term,
 ): void {
-  for (let at = sourceAt - 1; at >= sourceAt - REACH * 2; at--) {
+  for (let at = sourceAt - 1; at >= Math.max(sourceAt - REACH * 2, 0); at--) {
     const term = terms[at];
     if (isConjunction(term)) continue;
     if (!term || !isConjunction(terms[at + 1]) || !accepts(form, term)) return;
@@ -171,22 +173,22 @@ function lookAfter(
 }
 
 /** The source that a clause names, if it names nothing else: "from palm oil", "non-GMO soy". */
-function soleSource(clause: Clause, form: Term): Term[] {
-  if (
-    clause.opener ||
-    clause.unknowns > 0 ||
-    clause.terms[0]?.entry.role === 'with'
-  )
-    return [];
-  const isOther = ({ entry }: Term) =>
-    entry.isFood &&
-    entry.role !== 'form' &&
-    entry.role !== 'part' &&
-    entry.traits !== form.entry.traits;
-  const sources = clause.terms.filter((term) => accepts(form, term));
-  return clause.terms.some((term) => isOther(term) && !sources.includes(term))
-    ? []
-    : sources;
+function soleSource({ opener, unknowns, terms }: Clause, form: Term): Term[] {
+  const isCallOut =
+    opener !== null && !terms.some(({ entry }) => entry.role === 'minor');
+  if (isCallOut || unknowns > 0 || terms[0]?.entry.role === 'with') return [];
+  const sources = terms.filter((term) => accepts(form, term));
+  const namesMore = terms.some((term) => {
+    const { isFood, role, traits } = term.entry;
+    return (
+      isFood &&
+      role !== 'form' &&
+      role !== 'part' &&
+      traits !== form.entry.traits &&
+      !sources.includes(term)
+    );
+  });
+  return namesMore ? [] : sources;
 }
 
 /** "Lecithin (sunflower)", "oil (contains one or more of: corn, soybean)". */
@@ -215,7 +217,12 @@ function lookInBracket(
   );
   for (const child of named) {
     const sources = soleSource(child, form);
-    if (sources.length === 0) return;
+    if (sources.length === 0) {
+      // "Flour (malted barley, niacin)" lists what was added to a wheat flour.
+      sourcing.isShaky =
+        sourcing.source?.entry.traits.is.includes('barley_or_rye') ?? false;
+      return;
+    }
     for (const source of sources) {
       if (source.entry.role === 'origin') sourcing.origin = source;
       else sourcing.source ??= source;

@@ -3,27 +3,33 @@ import { splitCompound } from '../lexicon/compounds';
 import type { Role } from '../lexicon/entry';
 import { entriesOfWord, longestName } from '../lexicon/names';
 import { findMisread, findMisspelt } from '../lexicon/slips';
-import { senseOf, type Vocabulary, type Word } from '../lexicon/vocabulary';
+import type { Vocabulary, Word } from '../lexicon/vocabulary';
 import { createToken, startsWithDigit, type Token } from './tokens';
 
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
 const AMOUNT = /^[\d.,]+([a-z]*)$/;
-const WORD_WITH_AMOUNT = /^\d*([a-z]{3,})\d*$/;
+const WORD_WITH_AMOUNT = /^[\d.,]*([a-z]{3,}|kj)\d*$/;
 const LONGEST_RUN_TOGETHER = 30;
 
-/** Finds the vocabulary's word for each token, mending what print and cameras break. */
+/** Gives each token the vocabulary's word for it, or none. */
+export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
+  const { language } = vocabulary;
+  for (const token of tokens) {
+    if (token.sign || token.word?.language === language) continue;
+    token.word = vocabulary.find(
+      language.keepsAccents?.includes(token.accented)
+        ? token.accented
+        : token.text,
+    );
+  }
+}
+
+/** Looks the tokens up, and mends what print and cameras break. */
 export function spell(
   tokens: readonly Token[],
   vocabulary: Vocabulary,
 ): Token[] {
-  const { keepsAccents } = vocabulary.language;
-  for (const token of tokens) {
-    if (token.sign) continue;
-    token.word = vocabulary.find(
-      keepsAccents?.includes(token.accented) ? token.accented : token.text,
-    );
-  }
-
+  lookUp(tokens, vocabulary);
   const spelt: Token[] = [];
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
@@ -35,16 +41,15 @@ export function spell(
     } else if (token.sign || isSettled(token, vocabulary)) {
       spelt.push(token);
     } else {
-      const words = mend(token, vocabulary, at === tokens.length - 1) ?? [
+      let { gap } = token;
+      for (const word of mend(token, vocabulary, at === tokens.length - 1) ?? [
         token.word,
-      ];
-      spelt.push(
-        ...words.map((word, index) => ({
-          ...token,
-          word,
-          gap: index === 0 ? token.gap : ('joined' as const),
-        })),
-      );
+      ]) {
+        const part = createToken(null, token.text, token.start, token.end, gap);
+        part.word = word;
+        spelt.push(part);
+        gap = 'joined';
+      }
     }
   }
   return spelt;
@@ -54,16 +59,14 @@ export function spell(
 function isSettled(token: Token, vocabulary: Vocabulary): boolean {
   if (!token.word) return isAmount(token.text, vocabulary);
   return (
-    !vocabulary.language.compounding ||
-    senseOf(token.word) !== null ||
-    token.word.next !== null
+    token.word.sense !== null ||
+    token.word.startsName ||
+    !vocabulary.language.compounding
   );
 }
 
 function hasRole(word: Word | null | undefined, ...roles: Role[]): boolean {
-  return entriesOfWord(word ?? null).some((entry) =>
-    roles.includes(entry.role),
-  );
+  return entriesOfWord(word).some((entry) => roles.includes(entry.role));
 }
 
 /** "12", "7,4" or "30g". */
@@ -99,7 +102,7 @@ function rejoin(
     ? findAdditive(whole.text, vocabulary)
     : vocabulary.find(whole.text);
   // "E 999" must stay whole even though no such additive exists, or it would pass as a number.
-  return senseOf(whole.word) || (isCode && /^\d{3,4}$/.test(second.text))
+  return whole.word?.sense || (isCode && /^\d{3,4}$/.test(second.text))
     ? whole
     : null;
 }
@@ -168,7 +171,7 @@ function splitRunTogether(text: string, vocabulary: Vocabulary): Word[] | null {
     if (
       longestName([{ word: first }, { word: second }], 0, 2) ||
       (cut > 2 &&
-        senseOf(first) &&
+        first.sense &&
         hasRole(
           second,
           'form',

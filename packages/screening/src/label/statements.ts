@@ -1,5 +1,5 @@
 import type { Role } from '../lexicon/entry';
-import { hasRole, type Clause, type Zone } from './clauses';
+import { hasRole, type Clause, type Zone } from './clause';
 import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
 
 /** A warning may name coconut or corn, but sugar, oil or an additive shows a list. */
@@ -70,11 +70,13 @@ export function zoneDenial(
   return clauses.slice(denied.length);
 }
 
-function isAdditiveClass(clause: Clause): boolean {
+/** "Flavors or preservatives": the words of a claim, more often than of a list. */
+export function namesOnlyClasses({ children, terms }: Clause): boolean {
   return (
-    clause.children.length === 0 &&
-    clause.terms.some(
-      ({ entry }) => entry.role === 'class' || entry.traits.imitates,
+    children.length === 0 &&
+    terms.every(
+      ({ entry }) =>
+        entry.role === 'class' || entry.traits.imitates || !entry.isFood,
     )
   );
 }
@@ -97,12 +99,7 @@ export function zoneDeniedSeries(
       followsList && clause.startsSentence && series.at(-1) === clauses.at(-1);
     if (
       isWholeSentence ||
-      series.every(
-        (next) =>
-          isAdditiveClass(next) &&
-          !namesAnAllergen(next) &&
-          next.unknowns === 0,
-      )
+      series.every((next) => readsAsIngredient(next) && namesOnlyClasses(next))
     )
       setZone(series, 'denial');
   });

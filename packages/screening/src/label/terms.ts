@@ -1,5 +1,5 @@
-import type { Sense } from '../lexicon/definitions';
 import { createEntry, NUMBER, UNKNOWN, type Entry } from '../lexicon/entry';
+import type { Kind } from '../lexicon/kinds';
 import type { Language } from '../lexicon/language';
 import {
   entriesOf,
@@ -7,7 +7,7 @@ import {
   longestName,
   type Match,
 } from '../lexicon/names';
-import { senseOf, vocabularyOf } from '../lexicon/vocabulary';
+import { vocabularyOf } from '../lexicon/vocabulary';
 import type { Span } from '../screening';
 import { isAmount, spell } from './spelling';
 import type { Gap, Token } from './tokens';
@@ -18,6 +18,8 @@ export interface Term extends Span {
   gap: Gap;
   /** The first of its tokens. */
   token: Token;
+  /** The others, for a name of several words. */
+  rest: readonly Token[];
   language: Language;
   /** Its English wording, if it needs one. */
   english: string;
@@ -25,6 +27,8 @@ export interface Term extends Span {
   denied: boolean;
   /** The form that this is the stated source of: "oil", for "soybean" in "soybean oil". */
   form: Term | null;
+  /** The kinds that it is sure to be, once its neighbours have been read. */
+  kinds: readonly Kind[];
 }
 
 const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
@@ -40,128 +44,103 @@ const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
 };
 const LONGEST_ABBREVIATION = 3;
 
+const NONE: readonly never[] = [];
+
+function createTerm(entry: Entry, token: Token, language: Language): Term {
+  const { start, end, gap } = token;
+  return {
+    entry,
+    start,
+    end,
+    gap,
+    token,
+    rest: NONE,
+    language,
+    english: '',
+    denied: false,
+    form: null,
+    kinds: NONE,
+  };
+}
+
 /** Cuts tokens into one language's names, from left to right and the longest first. */
 export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
   const vocabulary = vocabularyOf(language);
-  const tokens = withoutInnerSigns(spell(unspelt, vocabulary));
+  const tokens = spell(unspelt, vocabulary);
   const terms: Term[] = [];
 
-  const add = (
-    entry: Entry,
-    token: Token,
-    end: number,
-    english: string,
-    gap: Gap,
-  ) => {
-    terms.push({
-      entry,
-      start: token.start,
-      end,
-      gap,
-      token,
-      language,
-      english,
-      denied: false,
-      form: null,
-    });
-  };
-  const addSense = (sense: Sense, token: Token, end: number) => {
-    let isFirst = true;
-    for (const entry of entriesOf(sense)) {
-      add(
-        entry,
-        token,
-        end,
-        isFirst ? sense.english : '',
-        isFirst ? token.gap : 'joined',
-      );
-      isFirst = false;
-    }
-  };
-
-  for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
-    const match = token.word && nameAt(tokens, at);
-    if (match) {
-      addSense(match.sense, token, tokens[match.end - 1]?.end ?? token.end);
-      at = overlapsRisk(tokens, match) ? match.end - 1 : match.end;
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at];
+    if (!token) continue;
+    const match = nameAt(tokens, at);
+    const sense = match ? match.sense : token.word?.sense;
+    if (!sense) {
+      const entry = token.sign
+        ? SIGNS[token.sign]
+        : isAmount(token.text, vocabulary)
+          ? NUMBER
+          : UNKNOWN;
+      terms.push(createTerm(entry, token, language));
       continue;
     }
-    const sense = senseOf(token.word);
-    if (sense) addSense(sense, token, token.end);
-    else if (token.sign)
-      add(SIGNS[token.sign], token, token.end, '', token.gap);
-    else
-      add(
-        isAmount(token.text, vocabulary) ? NUMBER : UNKNOWN,
-        token,
-        token.end,
-        '',
-        token.gap,
-      );
-    at++;
+
+    const first = terms.length;
+    for (const entry of entriesOf(sense)) {
+      const term = createTerm(entry, token, language);
+      if (terms.length === first) term.english = sense.english;
+      else term.gap = 'joined';
+      if (match) {
+        term.rest = tokens.slice(at + 1, match.end);
+        term.end = tokens[match.end - 1]?.end ?? token.end;
+      }
+      terms.push(term);
+    }
+    if (match) at = match.end - (hidesAnotherName(tokens, match) ? 2 : 1);
   }
   return terms;
 }
 
-/** "Cocoa" and "Butter" on lines of their own are two ingredients: no harmless name spans a break. */
 function nameAt(tokens: readonly Token[], at: number): Match | null {
-  if (!tokens[at + 1]?.word) return null;
-  const match = longestName(tokens, at, tokens.length);
-  for (let inner = at + 1; match && inner < match.end; inner++) {
-    if (tokens[inner]?.gap !== 'break') continue;
-    const entries = entriesOf(match.sense);
-    if (
-      entries.some(
-        (entry) =>
-          (entry.id !== '' && !entry.hasKinds) || entry.role === 'freeFrom',
-      )
-    ) {
-      return longestName(tokens, at, inner);
-    }
+  if (!tokens[at]?.word?.startsName) return null;
+  let match = longestName(tokens, at, tokens.length);
+  for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
+    if (inner < match.end && !maySpan(match, tokens[inner], tokens[inner - 1]))
+      match = longestName(tokens, at, inner);
   }
   return match;
 }
 
-/** A name must not hide a riskier one that starts with its last word, so then both are read. */
-function overlapsRisk(tokens: readonly Token[], match: Match): boolean {
+/** Where a name's last word starts another name that is risky or needed, both are read. */
+function hidesAnotherName(tokens: readonly Token[], match: Match): boolean {
   const next = nameAt(tokens, match.end - 1);
+  if (!next || entriesOf(match.sense)[0]?.role === 'origin') return false;
   return (
-    next !== null &&
+    !tokens[match.end]?.word?.sense ||
     entriesOf(next.sense).some(
-      (entry) => entry.hasKinds || !senseOf(tokens[match.end]?.word ?? null),
+      (entry) => entry.hasKinds || entry.role === 'traces',
     )
   );
 }
 
-/** Drops the signs that part nothing: "vit. C", "for allergens, including...". */
-function withoutInnerSigns(tokens: Token[]): Token[] {
-  return tokens.filter((token, at) => {
-    if (token.sign !== 'stop' && token.sign !== 'comma') return true;
-    const before = tokens[at - 1];
-    if (!before?.word || !tokens[at + 1]?.word) return true;
-    const mayBeInner =
-      token.sign === 'stop'
-        ? before.text.length <= LONGEST_ABBREVIATION &&
-          !entriesOfWord(before.word).some((entry) => entry.hasKinds)
-        : !senseOf(before.word)?.english;
-    if (!mayBeInner) return true;
-    const from = Math.max(0, at - 3);
-    const around = [...tokens.slice(from, at), ...tokens.slice(at + 1, at + 8)];
-    for (let start = 0; start < at - from; start++) {
-      const match = longestName(around, start, around.length);
-      if (
-        match &&
-        match.end > at - from &&
-        entriesOf(match.sense).every(
-          ({ role }) =>
-            role === 'additive' ||
-            role === 'microbe' ||
-            role === 'print' ||
-            role === 'maker',
-        )
-      )
-        return false;
-    }
-    return true;
-  });
+/**
+ * Only abbreviations and set phrases run past a sign: "vit. C", "for allergens, including...".
+ * And "Cocoa" and "Butter" on lines of their own are two ingredients.
+ */
+function maySpan(
+  { sense }: Match,
+  token: Token | undefined,
+  before: Token | undefined,
+): boolean {
+  if (!token?.sign && token?.gap !== 'break') return true;
+  const isAbbreviation =
+    token.sign === 'stop' &&
+    before !== undefined &&
+    (before.text.length <= LONGEST_ABBREVIATION || !before.word?.sense) &&
+    !entriesOfWord(before.word).some((entry) => entry.hasKinds);
+  return entriesOf(sense).every(({ id, role, hasKinds }) =>
+    token.sign
+      ? (role === 'print' && token.sign === 'comma') ||
+        (isAbbreviation && role !== 'no')
+      : (id === '' || hasKinds) && role !== 'freeFrom',
+  );
 }

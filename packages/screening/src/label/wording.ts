@@ -1,5 +1,5 @@
 import type { Span } from '../screening';
-import type { Clause } from './clauses';
+import type { Clause } from './clause';
 import type { Term } from './terms';
 
 function isNamePart({ entry }: Term): boolean {
@@ -15,10 +15,13 @@ function isNamePart({ entry }: Term): boolean {
 
 /** A clause without the amounts and connectives at its edges. */
 export function spanOf({ terms }: Clause): Span {
-  return {
-    start: terms.find(isNamePart)?.start ?? 0,
-    end: terms.findLast(isNamePart)?.end ?? 0,
-  };
+  const span = { start: 0, end: 0 };
+  for (const term of terms) {
+    if (!isNamePart(term)) continue;
+    if (span.end === 0) span.start = term.start;
+    span.end = term.end;
+  }
+  return span;
 }
 
 /** Each run of unknown words in a clause. */

@@ -1,4 +1,4 @@
-import { hasRole, type Clause } from './clauses';
+import { hasRole, type Clause } from './clause';
 import { zonePrint, type PrintKind } from './other-print';
 import {
   namesAnAllergen,

@@ -1,6 +1,6 @@
 import { ALERT_CODES, DIETS, FAITHS, type Requirement } from '@meercart/shared';
 import type { Entry } from './entry';
-import { KINDS, type Kind } from './kinds';
+import { KINDS, type Kind, type KindExplanation, type Ruling } from './kinds';
 
 /** A set of requirements, one bit each: judging tests every ingredient against every requirement. */
 export type RequirementSet = number;
@@ -26,24 +26,28 @@ export function setOf(requirements: readonly Requirement[]): RequirementSet {
 
 export const ALERTS = setOf(ALERT_CODES);
 
-interface Effects {
+/** A kind's rulings, with their requirements as sets. */
+export interface Effects {
   fails: RequirementSet;
   /** Those that it fails or puts in doubt. */
   touches: RequirementSet;
+  reasons: { why: KindExplanation; requirements: RequirementSet }[];
+}
+
+function effectsOf(rulings: readonly Ruling<KindExplanation>[]): Effects {
+  const failing = rulings.filter(({ status }) => status === 'fails');
+  return {
+    fails: setOf(failing.flatMap(({ requirements }) => requirements)),
+    touches: setOf(rulings.flatMap(({ requirements }) => requirements)),
+    reasons: rulings.map(({ why, requirements }) => ({
+      why,
+      requirements: setOf(requirements),
+    })),
+  };
 }
 
 export const EFFECTS = Object.fromEntries(
-  Object.entries(KINDS).map(([kind, rulings]) => [
-    kind,
-    {
-      fails: setOf(
-        rulings.flatMap((ruling) =>
-          ruling.status === 'fails' ? ruling.requirements : [],
-        ),
-      ),
-      touches: setOf(rulings.flatMap((ruling) => ruling.requirements)),
-    },
-  ]),
+  Object.entries(KINDS).map(([kind, rulings]) => [kind, effectsOf(rulings)]),
 ) as Record<Kind, Effects>;
 
 const VAGUE_ALLERGENS: readonly Kind[] = ['unnamed_nut', 'minor_nut', 'oats'];

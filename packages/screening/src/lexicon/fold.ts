@@ -5,7 +5,7 @@ const LIGATURES: Record<string, string> = {
   ı: 'i',
   μ: 'u',
 };
-const NOT_PLAIN = /[^ -^`-~]/g;
+const NOT_PLAIN = /[^ -^`-~]/gu;
 const UNSEEN = /[\u0300-\u036f]|[_\u00ad\u200b-\u200f\u2060\ufeff]/g;
 
 const foldedCharacters = new Map<string, string>();
@@ -22,5 +22,7 @@ export function foldCharacter(character: string): string {
 
 /** Rids lower-case text of accents, ligatures, wide forms and unseen characters. */
 export function fold(text: string): string {
-  return text.replace(NOT_PLAIN, foldCharacter);
+  return text.search(NOT_PLAIN) < 0
+    ? text
+    : text.replace(NOT_PLAIN, foldCharacter);
 }

@@ -76,6 +76,10 @@ export const KINDS = {
   wheat: [fails('is_wheat', 'wheat'), fails('has_gluten', 'gluten')],
   wheat_starch: [fails('is_wheat', 'wheat'), fails('wheat_starch', 'gluten')],
   wheat_sugar: [fails('is_wheat', 'wheat')],
+  declared_wheat_sugar: [
+    fails('is_wheat', 'wheat'),
+    maybe('wheat_sugar', 'gluten'),
+  ],
   barley_or_rye: [fails('has_gluten', 'gluten')],
   gluten: [fails('is_gluten', 'gluten'), maybe('unnamed_gluten', 'wheat')],
   oats: [maybe('oats', 'gluten')],

@@ -3,7 +3,7 @@ import { NUMBER, UNKNOWN, type Entry } from './entry';
 import { fold } from './fold';
 import { english } from './languages/en';
 import { namesOf } from './notation';
-import { senseOf, vocabularyOf, type Phrase, type Word } from './vocabulary';
+import { vocabularyOf, type Phrase, type Word } from './vocabulary';
 
 export interface Match {
   sense: Sense;
@@ -13,9 +13,13 @@ export interface Match {
 
 interface Spelt {
   word: Word | null;
+  sign?: string | null;
 }
 
-/** The longest name of two or more words that starts at `at` and ends by `limit`. */
+/**
+ * The longest name of two or more words that starts at `at` and ends by `limit`. It may run past
+ * a comma or a full stop, which the caller then has to allow or refuse.
+ */
 export function longestName(
   words: readonly Spelt[],
   at: number,
@@ -27,9 +31,11 @@ export function longestName(
 function longestFrom(
   phrase: Phrase | null,
   words: readonly Spelt[],
-  at: number,
+  from: number,
   limit: number,
 ): Match | null {
+  const sign = words[from]?.sign;
+  const at = phrase && (sign === 'comma' || sign === 'stop') ? from + 1 : from;
   const word = at < limit ? words[at]?.word : null;
   if (!word) return null;
   let best: Match | null = null;
@@ -55,7 +61,7 @@ export function entriesNamed(wording: string): Entry[] {
   const entries: Entry[] = [];
   for (let at = 0; at < words.length;) {
     const match = longestName(words, at, words.length);
-    const sense = match?.sense ?? senseOf(words[at]?.word ?? null);
+    const sense = match?.sense ?? words[at]?.word?.sense;
     if (sense) entries.push(...entriesOf(sense));
     else entries.push(/^\d+$/.test(texts[at] ?? '') ? NUMBER : UNKNOWN);
     at = match?.end ?? at + 1;
@@ -73,9 +79,8 @@ export function entriesOf(sense: Sense): readonly Entry[] {
 }
 
 /** The entries that a word stands for alone. */
-export function entriesOfWord(word: Word | null): readonly Entry[] {
-  const sense = senseOf(word);
-  return sense ? entriesOf(sense) : [];
+export function entriesOfWord(word: Word | null | undefined): readonly Entry[] {
+  return word?.sense ? entriesOf(word.sense) : [];
 }
 
 const entrySets = new Map<string, ReadonlySet<Entry | string>>();

@@ -1,6 +1,7 @@
+import { remembered } from '../remembered';
 import type { Role } from './entry';
 import { entriesOfWord } from './names';
-import { senseOf, type Vocabulary, type Word } from './vocabulary';
+import type { Vocabulary, Word } from './vocabulary';
 
 /** Characters that a camera mistakes for one another, each with the one that stands for them all. */
 const SHAPES: Record<string, string> = {
@@ -38,8 +39,6 @@ interface SlipIndex {
   byEnd: Map<string, string[]>;
 }
 
-const indexes = new Map<Vocabulary, SlipIndex>();
-
 function shapeOf(text: string): string {
   return text.replace(
     CONFUSABLE,
@@ -53,25 +52,26 @@ function file(index: Map<string, string[]>, key: string, text: string): void {
   else index.set(key, [text]);
 }
 
-function indexOf(vocabulary: Vocabulary): SlipIndex {
-  let index = indexes.get(vocabulary);
-  if (!index) {
-    index = { byShape: new Map(), byStart: new Map(), byEnd: new Map() };
-    for (const text of vocabulary.listed.keys()) {
-      if (/\d/.test(text)) continue;
-      file(index.byShape, shapeOf(text), text);
-      if (text.length < SHORTEST_MISSPELT - 1) continue;
-      file(index.byStart, text.slice(0, EDGE), text);
-      file(index.byEnd, text.slice(-EDGE), text);
-    }
-    indexes.set(vocabulary, index);
+const indexOf = remembered((vocabulary: Vocabulary) => {
+  const index: SlipIndex = {
+    byShape: new Map(),
+    byStart: new Map(),
+    byEnd: new Map(),
+  };
+  for (const text of vocabulary.listed.keys()) {
+    if (/\d/.test(text)) continue;
+    file(index.byShape, shapeOf(text), text);
+    if (text.length < SHORTEST_MISSPELT - 1) continue;
+    file(index.byStart, text.slice(0, EDGE), text);
+    file(index.byEnd, text.slice(-EDGE), text);
   }
   return index;
-}
+});
 
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
 function differByOneSlip(a: string, b: string): boolean {
   if (Math.abs(a.length - b.length) > 1) return false;
+  if (Math.max(a.length, b.length) < SHORTEST_MISSPELT) return false;
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
   let endA = a.length;
@@ -97,8 +97,7 @@ function onlyMeaning(
   const words = candidates.map((text) => vocabulary.find(text));
   const first = words[0] ?? null;
   return words.every(
-    (word) =>
-      word === first || (senseOf(word) && senseOf(word) === senseOf(first)),
+    (word) => word === first || (word?.sense && word.sense === first?.sense),
   )
     ? first
     : null;
@@ -121,18 +120,16 @@ export function findMisspelt(
 ): Word | null {
   if (text.length < SHORTEST_MISSPELT - 1) return null;
   const { byStart, byEnd } = indexOf(vocabulary);
-  const candidates = vocabulary
-    .stemsOf(text)
-    .flatMap((stem) =>
-      [
-        ...(byStart.get(stem.slice(0, EDGE)) ?? []),
-        ...(byEnd.get(stem.slice(-EDGE)) ?? []),
-      ].filter(
-        (listed) =>
-          Math.max(listed.length, stem.length) >= SHORTEST_MISSPELT &&
-          differByOneSlip(stem, listed),
-      ),
-    );
+  const candidates: string[] = [];
+  for (const stem of vocabulary.stemsOf(text)) {
+    for (const near of [
+      byStart.get(stem.slice(0, EDGE)),
+      byEnd.get(stem.slice(-EDGE)),
+    ]) {
+      for (const listed of near ?? [])
+        if (differByOneSlip(stem, listed)) candidates.push(listed);
+    }
+  }
   const word = onlyMeaning(candidates, vocabulary);
   return entriesOfWord(word).some((entry) => NEVER_GUESSED.has(entry.role))
     ? null

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { definitionsOf, type Sense } from './definitions';
 import { fold } from './fold';
 import type { Language } from './language';
@@ -6,31 +7,43 @@ import { namesOf } from './notation';
 /** A step of the trie of names: what the words so far mean, and the words that can follow. */
 export interface Phrase {
   sense: Sense | null;
-  next: Map<Word, Phrase> | null;
+  next: Map<Phrase, Phrase> | null;
 }
 
-/** A word is also the phrase that starts with it. */
-export interface Word extends Phrase {
+/** A word as a label spells it. */
+export interface Word {
   text: string;
-  /** The word itself, then the words that it may be an inflection of. Filled in on first use. */
-  forms: readonly Word[];
+  /** The listed words that it is, or may be an inflection of. */
+  forms: readonly Phrase[];
+  /** What it means when it stands alone. */
+  sense: Sense | null;
+  startsName: boolean;
+  language: Language;
 }
 
-const PLAIN_WORD = /^[a-z0-9]+$/;
+/** Anything more than words with single spaces between them. */
+const HAS_CHOICES = /[/?&'’-]| {2}/;
 const WORD_BREAK = /['’]s\b|[\s'’-]+/;
-const NO_FORMS: readonly Word[] = [];
+
 const SHORTEST_INFLECTED = 4;
 
 /** One language's words, and the names that they make. */
 export class Vocabulary {
   readonly language: Language;
-  /** The words that names are written with. */
-  readonly listed = new Map<string, Word>();
+  /** The words that names are written with, each as the phrase that starts with it. */
+  readonly listed = new Map<string, Phrase>();
   /** Their spellings and inflections, filled in as they are met. There are only so many. */
-  private readonly spellings = new Map<string, Word>();
+  private readonly words = new Map<string, Word>();
+  private readonly respellings: Map<string, string>;
+  private readonly respellable: RegExp | null;
 
   constructor(language: Language) {
     this.language = language;
+    this.respellings = new Map(language.respellings);
+    this.respellable =
+      this.respellings.size > 0
+        ? new RegExp([...this.respellings.keys()].join('|'), 'g')
+        : null;
     this.listed.set('&', this.intern(namesOf(language.wordings.and)[0] ?? '&'));
     for (const definition of definitionsOf(language)) {
       for (const name of definition.names) this.define(name, definition);
@@ -39,18 +52,22 @@ export class Vocabulary {
 
   /** Finds a word as it is listed, inflected or respelt. */
   find(text: string): Word | null {
-    const known = this.spellings.get(text);
+    const known = this.words.get(text);
     if (known) return known;
-    const forms = this.basesOf(text);
+    const forms: Phrase[] = [];
+    for (const stem of this.stemsOf(text)) {
+      const form = this.listed.get(stem);
+      if (form) forms.push(form);
+    }
     if (forms.length === 0) return null;
-    const word = this.listed.get(this.respell(text)) ?? {
+    const word = {
       text,
-      sense: null,
-      next: null,
       forms,
+      sense: forms.find((form) => form.sense)?.sense ?? null,
+      startsName: forms.some((form) => form.next),
+      language: this.language,
     };
-    word.forms = forms;
-    this.spellings.set(text, word);
+    this.words.set(text, word);
     return word;
   }
 
@@ -61,57 +78,47 @@ export class Vocabulary {
     if (text.length < SHORTEST_INFLECTED) return stems;
     for (const rule of this.language.endings) {
       const length = respelt.length - rule[0].length;
-      if (length > 1 && respelt.endsWith(rule[0]))
+      if (length > 1 && respelt.endsWith(rule[0])) {
         stems.push(respelt.slice(0, length) + rule[1]);
+      }
     }
     return stems;
   }
 
-  private basesOf(text: string): Word[] {
-    const bases: Word[] = [];
-    for (const stem of this.stemsOf(text)) {
-      const base = this.listed.get(stem);
-      if (base) bases.push(base);
-    }
-    return bases;
-  }
-
   respell(text: string): string {
-    let respelt = text;
-    for (const rule of this.language.respellings) {
-      if (respelt.includes(rule[0]))
-        respelt = respelt.replaceAll(rule[0], rule[1]);
-    }
-    return respelt;
+    if (!this.respellable || text.search(this.respellable) < 0) return text;
+    return text.replace(
+      this.respellable,
+      (letters) => this.respellings.get(letters) ?? letters,
+    );
   }
 
-  private intern(spelling: string): Word {
+  private intern(spelling: string): Phrase {
     const known = this.listed.get(spelling);
     if (known) return known;
     const text = this.language.keepsAccents?.includes(spelling)
       ? spelling
       : this.respell(fold(spelling));
-    let word = this.listed.get(text);
-    if (!word) {
-      word = { text, sense: null, next: null, forms: NO_FORMS };
-      this.listed.set(text, word);
-    }
+    const word = this.listed.get(text) ?? { sense: null, next: null };
+    this.listed.set(text, word);
     return word;
   }
 
   private define(name: string, sense: Sense): void {
-    if (PLAIN_WORD.test(name)) {
-      this.intern(name).sense = sense;
+    if (!HAS_CHOICES.test(name)) {
+      let end: Phrase | null = null;
+      for (const word of name.split(' ')) end = extend(end, this.intern(word));
+      if (end) end.sense = sense;
       return;
     }
     let ends: (Phrase | null)[] = [null];
     for (const slot of name.replace('&', ' & ').split(WORD_BREAK)) {
       if (slot === '') continue;
       const isOptional = slot.endsWith('?');
-      const reached = isOptional ? [...ends] : [];
+      const reached = isOptional ? ends.slice() : [];
       for (const choice of (isOptional ? slot.slice(0, -1) : slot).split('/')) {
         const word = this.intern(choice);
-        for (const end of ends) reached.push(end ? extend(end, word) : word);
+        for (const end of ends) reached.push(extend(end, word));
       }
       ends = reached;
     }
@@ -119,7 +126,8 @@ export class Vocabulary {
   }
 }
 
-function extend(phrase: Phrase, word: Word): Phrase {
+function extend(phrase: Phrase | null, word: Phrase): Phrase {
+  if (!phrase) return word;
   phrase.next ??= new Map();
   let longer = phrase.next.get(word);
   if (!longer) {
@@ -129,19 +137,7 @@ function extend(phrase: Phrase, word: Word): Phrase {
   return longer;
 }
 
-const vocabularies = new Map<Language, Vocabulary>();
-
 /** Builds a language's vocabulary the first time that a label needs it. */
-export function vocabularyOf(language: Language): Vocabulary {
-  let vocabulary = vocabularies.get(language);
-  if (!vocabulary) {
-    vocabulary = new Vocabulary(language);
-    vocabularies.set(language, vocabulary);
-  }
-  return vocabulary;
-}
-
-/** What a word means when it stands alone. */
-export function senseOf(word: Word | null): Sense | null {
-  return word?.sense ?? word?.forms.find((form) => form.sense)?.sense ?? null;
-}
+export const vocabularyOf = remembered(
+  (language: Language) => new Vocabulary(language),
+);

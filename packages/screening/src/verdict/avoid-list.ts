@@ -1,133 +1,148 @@
-import type { Clause } from '../label/clauses';
+import type { Clause } from '../label/clause';
 import { languagesOf, termsInLanguages } from '../label/languages';
 import type { LabelReading } from '../label/read-label';
 import type { Term } from '../label/terms';
-import { tokenize } from '../label/tokens';
+import { startsWithDigit, tokenize, type Token } from '../label/tokens';
 import type { Entry } from '../lexicon/entry';
+import type { Kind } from '../lexicon/kinds';
 import { english } from '../lexicon/languages/en';
 import { lineageOf } from '../lexicon/names';
-import { vocabularyOf } from '../lexicon/vocabulary';
+import { vocabularyOf, type Word } from '../lexicon/vocabulary';
+import { remembered } from '../remembered';
 import type { Finding } from '../screening';
 import { quotationOf } from './findings';
 
-/** Each avoided thing as the words that must all be found, filed under the first of them. */
-type AvoidIndex = Map<string, string[][]>;
-
 /** Avoiding "pork" means lard too: these kinds stand for the word that a shopper would type. */
-const KIND_WORDS: Partial<Record<string, string>> = {
-  milk: 'milk dairy',
-  low_lactose_milk: 'milk dairy',
-  cheese: 'cheese',
-  egg: 'egg',
-  fish: 'fish seafood',
-  crustacean: 'crustacean shellfish seafood',
-  mollusc: 'mollusc shellfish seafood',
-  tree_nut: 'tree nut',
-  peanut: 'peanut',
-  soy: 'soy',
-  sesame: 'sesame',
-  celery: 'celery',
-  mustard: 'mustard',
-  lupin: 'lupin',
-  sulphite: 'sulfite',
-  wheat: 'wheat gluten',
-  barley_or_rye: 'gluten',
-  pork: 'pork meat',
-  meat: 'meat',
-  unkosher_meat: 'meat',
-  alcohol: 'alcohol',
-  wine: 'wine alcohol',
+const KIND_WORDS: Partial<Record<Kind, readonly string[]>> = {
+  milk: ['milk', 'dairy'],
+  low_lactose_milk: ['milk', 'dairy'],
+  cheese: ['cheese'],
+  egg: ['egg'],
+  fish: ['fish', 'seafood'],
+  crustacean: ['crustacean', 'shellfish', 'seafood'],
+  mollusc: ['mollusc', 'shellfish', 'seafood'],
+  tree_nut: ['tree', 'nut'],
+  peanut: ['peanut'],
+  soy: ['soy'],
+  sesame: ['sesame'],
+  celery: ['celery'],
+  mustard: ['mustard'],
+  lupin: ['lupin'],
+  sulphite: ['sulfite'],
+  wheat: ['wheat', 'gluten'],
+  barley_or_rye: ['gluten'],
+  pork: ['pork', 'meat'],
+  meat: ['meat'],
+  unkosher_meat: ['meat'],
+  alcohol: ['alcohol'],
+  wine: ['wine', 'alcohol'],
 };
 
-const indexes = new WeakMap<readonly string[], AvoidIndex>();
-const entryWords = new Map<Entry, readonly string[]>();
-
-/** Words without their plural endings, so that either number finds the other. */
-function stemsIn(text: string): string[] {
-  const vocabulary = vocabularyOf(english);
-  return tokenize(text).flatMap((token) =>
-    token.sign ? [] : vocabulary.stemsOf(token.text).slice(-1),
+/** A word without its plural ending, so that either number finds the other. */
+function stemOf(word: string): string {
+  return (
+    vocabularyOf(english).stemsOf(word).at(-1)?.replace(/ie?$/, 'y') ?? word
   );
 }
 
-function wordsOfEntry(entry: Entry): readonly string[] {
-  let words = entryWords.get(entry);
-  if (!words) {
-    words = stemsIn(
-      lineageOf(entry)
-        .map(({ id }) => id)
-        .join(' '),
-    );
-    entryWords.set(entry, words);
-  }
-  return words;
+function stemsIn(text: string): string[] {
+  return tokenize(text).flatMap(({ sign, text }) => (sign ? [] : stemOf(text)));
 }
 
-function compile(avoidList: readonly string[]): AvoidIndex {
-  const index: AvoidIndex = new Map();
+const wordsOfEntry = remembered((entry: Entry) =>
+  stemsIn(
+    lineageOf(entry)
+      .map(({ id }) => id)
+      .join(' '),
+  ),
+);
+
+const stemOfWord = remembered((word: Word) => stemOf(word.text));
+
+function stemOfToken({ word, text }: Token): string {
+  return word ? stemOfWord(word) : startsWithDigit(text) ? text : stemOf(text);
+}
+
+function wordsOfKind(kind: Kind): readonly string[] {
+  return KIND_WORDS[kind] ?? [];
+}
+
+const compile = remembered((avoidList: readonly string[]) => {
+  // Each avoided thing as the words that must all be found, filed under the first of them.
+  const index = new Map<string, string[][]>();
   for (const avoided of avoidList) {
     const tokens = tokenize(avoided);
-    const terms = termsInLanguages(tokens, languagesOf(tokens));
-    const meant = terms.flatMap(({ entry, token }) =>
-      entry.role === 'unknown' || entry.role === 'number'
-        ? token.text
-        : entry.id,
+    const meant = termsInLanguages(tokens, languagesOf(tokens)).map(
+      ({ entry, token }) =>
+        entry.role === 'unknown' || entry.role === 'number'
+          ? token.text
+          : entry.id,
     );
     for (const words of [stemsIn(avoided), stemsIn(meant.join(' '))]) {
       if (words[0])
         index.set(words[0], [...(index.get(words[0]) ?? []), words]);
     }
   }
-  return index;
-}
+  const startsOne = (words: readonly string[]) =>
+    words.some((word) => index.has(word));
+  const isEntryLead = remembered(
+    (entry: Entry) =>
+      startsOne(wordsOfEntry(entry)) ||
+      startsOne(
+        [...entry.traits.is, ...entry.traits.usually].flatMap(wordsOfKind),
+      ),
+  );
+
+  const isTokenLead = (token: Token) => index.has(stemOfToken(token));
+  return {
+    index,
+    /** A quick test that spares nearly every clause the full one. */
+    isLead: ({ entry, token, rest }: Term) =>
+      isEntryLead(entry) ||
+      (token.text !== entry.id &&
+        (isTokenLead(token) || rest.some(isTokenLead))),
+  };
+});
 
 export function findAvoided(
   reading: LabelReading,
   avoidList: readonly string[],
 ): Finding[] {
-  let index = indexes.get(avoidList);
-  if (!index) indexes.set(avoidList, (index = compile(avoidList)));
-
-  const kindWords = new Map<Term, string[]>();
-  for (const { term, kind, certainty } of reading.mentions) {
-    const words = certainty === 'named' ? KIND_WORDS[kind] : undefined;
-    if (words)
-      kindWords.set(term, [
-        ...(kindWords.get(term) ?? []),
-        ...words.split(' '),
-      ]);
-  }
-  const wordsOf = (term: Term) =>
-    term.denied
-      ? []
-      : [
-          ...wordsOfEntry(term.entry),
-          ...stemsIn(reading.text.slice(term.start, term.end)),
-          ...(kindWords.get(term) ?? []),
-        ];
-
+  const { index, isLead } = compile(avoidList);
   const findings: Finding[] = [];
   for (const clause of reading.clauses) {
-    if (
-      clause.zone !== 'list' &&
-      clause.zone !== 'optional' &&
-      clause.zone !== 'statement'
-    )
+    const { zone, terms } = clause;
+    if (zone !== 'list' && zone !== 'optional' && zone !== 'statement')
       continue;
-    const words = new Set(
-      [
-        ...clause.terms,
-        ...clause.terms.flatMap((term) => term.form ?? []),
-      ].flatMap(wordsOf),
+    if (!terms.some((term) => isLead(term) || (term.form && isLead(term.form))))
+      continue;
+    const words = ([] as string[]).concat(...terms.map(wordsOfTerm));
+    const avoided = words.find((word) =>
+      index.get(word)?.some((all) => all.every((one) => words.includes(one))),
     );
-    const term = clause.terms.find((term) =>
-      wordsOf(term).some((word) =>
-        index.get(word)?.some((all) => all.every((one) => words.has(one))),
-      ),
-    );
+    const term =
+      avoided && terms.find((one) => wordsOfTerm(one).includes(avoided));
     if (term) findings.push(avoidFinding(reading.text, clause, term));
   }
   return findings;
+}
+
+/** What the label calls it, what it is, what kind of thing that is, and what form it takes. */
+function wordsOfTerm({
+  entry,
+  token,
+  rest,
+  denied,
+  kinds,
+  form,
+}: Term): string[] {
+  if (denied) return [];
+  return [stemOfToken(token)].concat(
+    rest.map(stemOfToken),
+    wordsOfEntry(entry),
+    ...kinds.map(wordsOfKind),
+    form ? wordsOfEntry(form.entry) : [],
+  );
 }
 
 function avoidFinding(text: string, clause: Clause, term: Term): Finding {

@@ -1,5 +1,6 @@
 import type { Confidence, Product, Requirement } from '@meercart/shared';
 import { quote } from '../label/markup';
+import type { Mention } from '../label/mentions';
 import { hasUnreadWords, type LabelReading } from '../label/read-label';
 import { unreadSpansOf } from '../label/wording';
 import { setOf } from '../lexicon/effects';
@@ -81,31 +82,42 @@ function confidenceOf(readShare: number, isReviewed: boolean): Confidence {
 }
 
 function cluesOf({ text, mentions }: LabelReading, tagClues: Clue[]): Clue[] {
-  const listed = new Set<Kind>();
+  const clues: Clue[] = [];
   const summaries = tagClues.filter((clue) => clue.cause === 'tag');
-  const clues = mentions.map((mention) => {
-    const { clause, term, kind } = mention;
-    const clue = clueOf(mention, quotationOf(text, clause, term));
-    const isCallOut =
-      kind !== 'milk' &&
-      kind !== 'wheat' &&
-      clause.terms.length === 1 &&
-      clause.parent?.children.length === 1 &&
-      clause.parent.terms.some(({ entry }) =>
-        entry.traits.is.some((own) => EXPLAINED[kind]?.by.includes(own)),
-      );
+  mentions.forEach((mention, at) => {
+    const { clause, term } = mention;
+    const known =
+      at > 0 && mentions[at - 1]?.term === term
+        ? clues[at - 1]?.quotation
+        : undefined;
+    const clue = clueOf(mention, known ?? quotationOf(text, clause, term));
+    clues.push(clue);
     if (
       clue.cause === 'statement' ||
-      (isCallOut && clue.cause === 'ingredient')
+      (clue.cause === 'ingredient' && isCallOut(mention))
     )
       summaries.push(clue);
-    else if (!clue.weakness) listed.add(kind);
-    return clue;
   });
+  if (summaries.length > 0) explain(summaries, clues);
+  return tagClues.length > 0 ? clues.concat(tagClues) : clues;
+}
+
+/** The "(gluten)" of "oats (gluten)". */
+function isCallOut({ kind, clause: { terms, parent } }: Mention): boolean {
+  if (terms.length > 1 || parent?.children.length !== 1 || kind === 'milk')
+    return false;
+  return parent.terms.some(({ entry }) =>
+    entry.traits.is.some((own) => EXPLAINED[kind]?.by.includes(own)),
+  );
+}
+
+function explain(summaries: Clue[], clues: Clue[]): void {
+  const listed = new Set<Kind>();
+  for (const clue of clues)
+    if (clue.cause === 'ingredient' && !clue.weakness) listed.add(clue.kind);
   for (const summary of summaries) {
     const explained = EXPLAINED[summary.kind];
     if (explained?.by.some((kind) => listed.has(kind)))
       summary.affects &= ~setOf(explained.settles);
   }
-  return clues.concat(tagClues);
 }

@@ -1,16 +1,16 @@
 import type { Requirement } from '@meercart/shared';
-import type { Clause } from '../label/clauses';
+import type { Clause } from '../label/clause';
 import { quote } from '../label/markup';
 import type { Mention } from '../label/mentions';
 import type { Term } from '../label/terms';
 import { inEnglish, spanOf } from '../label/wording';
-import type { RequirementSet } from '../lexicon/effects';
 import {
-  KINDS,
-  type Kind,
-  type KindExplanation,
-  type Ruling,
-} from '../lexicon/kinds';
+  ALERTS,
+  EFFECTS,
+  type Effects,
+  type RequirementSet,
+} from '../lexicon/effects';
+import type { Kind } from '../lexicon/kinds';
 import type { ExplanationKey, Finding, FindingCause, Span } from '../screening';
 
 /** The label's words that a finding points to. */
@@ -19,6 +19,7 @@ export type Quotation = Pick<Finding, 'ingredient' | 'inEnglish' | 'span'>;
 /** A kind of thing that the label or the record's tags put in the food, or may. */
 export interface Clue {
   kind: Kind;
+  effects: Effects;
   affects: RequirementSet;
   cause: 'ingredient' | 'statement' | 'tag' | 'may_contain';
   /** Why it is no more than a doubt, if so. */
@@ -64,6 +65,7 @@ export function clueOf(
   else if (zone === 'print') weakness = 'elsewhere';
   return {
     kind,
+    effects: EFFECTS[kind],
     affects,
     cause,
     weakness,
@@ -72,32 +74,30 @@ export function clueOf(
   };
 }
 
-export function findingOf(clue: Clue, requirement: Requirement): Finding {
-  const rulings: readonly Ruling<KindExplanation>[] = KINDS[clue.kind];
-  const ruling = rulings.find(({ requirements }) =>
-    requirements.includes(requirement),
-  );
-  const fails = ruling?.status === 'fails';
-  const isConflict = fails && !clue.weakness;
+export function findingOf(clue: Clue, requirement: RequirementSet): Finding {
+  const { cause, weakness, effects, quotation } = clue;
+  const fails = (effects.fails & requirement) !== 0;
+  const isConflict = fails && !weakness;
 
-  let explanation: ExplanationKey = ruling?.why ?? clue.cause;
-  if (clue.weakness && (fails || clue.cause === 'may_contain'))
-    explanation = clue.weakness;
-  else if (
-    explanation.startsWith('is_') &&
-    (clue.isPlain || clue.cause !== 'ingredient')
-  )
-    explanation = clue.cause;
-
-  const { ingredient, inEnglish, span } = clue.quotation;
+  let explanation: ExplanationKey = cause;
+  if (weakness && (fails || cause === 'may_contain')) {
+    explanation = weakness;
+  } else if (!(
+    fails &&
+    requirement & ALERTS &&
+    (clue.isPlain || cause !== 'ingredient')
+  )) {
+    for (const reason of effects.reasons)
+      if (reason.requirements & requirement) explanation = reason.why;
+  }
   return {
     effect: isConflict ? 'concern' : 'unknown',
-    cause: clue.cause,
-    ingredient,
-    inEnglish,
+    cause,
+    ingredient: quotation.ingredient,
+    inEnglish: quotation.inEnglish,
     explanation,
     confidence: isConflict ? 'high' : 'medium',
-    span,
+    span: quotation.span,
   };
 }
 
@@ -119,7 +119,11 @@ export function gapFinding(
 }
 
 export const MARK_FINDING: Finding = {
-  ...gapFinding('mark'),
   effect: 'cert',
+  cause: 'mark',
+  ingredient: '',
+  inEnglish: null,
+  explanation: 'mark',
   confidence: 'high',
+  span: null,
 };

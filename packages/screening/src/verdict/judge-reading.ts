@@ -10,7 +10,7 @@ import {
 import { readLabel, type LabelReading } from '../label/read-label';
 import type { MemberResult, RequirementResult, Screening } from '../screening';
 import { gatherEvidence, type Evidence } from './evidence';
-import { pollenNotesFor } from './pollen';
+import { pollenFoodsOf, pollenNotesFor } from './pollen';
 import { judgeRequirement } from './requirement';
 
 export function screenProduct(
@@ -32,12 +32,15 @@ export function judgeReading(
 ): Screening {
   const evidence = gatherEvidence(reading, product);
   const active = profiles.filter((profile) => profile.isActive);
+  const pollenFoods = active.some(({ oas }) => oas.length > 0)
+    ? pollenFoodsOf(reading)
+    : [];
   const members = active.map((profile) => ({
     profileId: profile.id,
     requirements: requirementsOf(profile).map((requirement) =>
       judgeRequirement(evidence, profile, requirement),
     ),
-    pollenNotes: pollenNotesFor(reading, profile),
+    pollenNotes: pollenNotesFor(pollenFoods, profile),
   }));
   const nothingToCheck =
     active.length === 0 ||
@@ -99,15 +102,15 @@ function overallOf(
   members: MemberResult[],
   lacksData: boolean,
 ): OverallVerdict {
-  const any = (test: (result: RequirementResult) => boolean) =>
-    members.some(({ requirements }) => requirements.some(test));
-  if (any(({ status }) => status === 'conflict')) return 'concerns';
-  if (lacksData || any(({ status }) => status === 'doubt'))
-    return 'insufficient';
-  const lacksMark = any(
-    ({ requirement, status }) => isFaith(requirement) && status !== 'certified',
+  const results = ([] as RequirementResult[]).concat(
+    ...members.map(({ requirements }) => requirements),
   );
-  return !lacksMark && any(({ status }) => status === 'certified')
+  if (results.some(({ status }) => status === 'conflict')) return 'concerns';
+  if (lacksData || results.some(({ status }) => status === 'doubt'))
+    return 'insufficient';
+  const faiths = results.filter(({ requirement }) => isFaith(requirement));
+  return faiths.length > 0 &&
+    faiths.every(({ status }) => status === 'certified')
     ? 'certified'
     : 'likely_ok';
 }

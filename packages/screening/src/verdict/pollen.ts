@@ -1,34 +1,67 @@
-import { alertCodesOf, type Profile } from '@meercart/shared';
+import {
+  alertCodesOf,
+  POLLENS,
+  type Pollen,
+  type Profile,
+} from '@meercart/shared';
 import type { LabelReading } from '../label/read-label';
 import { EFFECTS, setOf } from '../lexicon/effects';
+import type { Entry } from '../lexicon/entry';
 import { isAmong, lineageOf } from '../lexicon/names';
 import { POLLEN_FOODS } from '../lexicon/pollen-foods';
+import { remembered } from '../remembered';
 import type { PollenNote } from '../screening';
 
-/** A food that the member is allergic to gets an alert, so a mild note about it would mislead. */
-export function pollenNotesFor(
-  { clauses }: LabelReading,
-  profile: Profile,
-): PollenNote[] {
-  if (profile.oas.length === 0) return [];
-  const allergies = setOf(alertCodesOf(profile));
-  const notes = profile.oas.map((pollen): PollenNote => ({
-    pollen,
-    foods: [],
-  }));
+interface PollenFood {
+  pollen: Pollen;
+  food: Entry;
+}
+
+const crossReactionsOf = remembered((entry: Entry) =>
+  POLLENS.flatMap((pollen): PollenFood[] => {
+    const food = lineageOf(entry).find((one) =>
+      isAmong(one, POLLEN_FOODS[pollen]),
+    );
+    return food ? [{ pollen, food }] : [];
+  }),
+);
+
+/** The label's foods that can cross-react. A refined oil or starch no longer does. */
+export function pollenFoodsOf({ clauses }: LabelReading): PollenFood[] {
+  const found: PollenFood[] = [];
   for (const { zone, terms } of clauses) {
-    if (zone !== 'list' && zone !== 'statement') continue;
-    for (const { entry, denied } of terms) {
+    if (zone !== 'list') continue;
+    for (const { entry, denied, form } of terms) {
       if (!entry.isFood || entry.role === 'additive' || denied) continue;
-      for (const { pollen, foods } of notes) {
-        const food = lineageOf(entry).find((candidate) =>
-          isAmong(candidate, POLLEN_FOODS[pollen]),
-        );
-        if (!food || foods.includes(food.id)) continue;
-        if (!food.traits.is.some((kind) => EFFECTS[kind].fails & allergies))
-          foods.push(food.id);
+      for (const reaction of crossReactionsOf(entry)) {
+        if (!form || !isAmong(form.entry, 'oil, fat, lecithin, starch'))
+          found.push(reaction);
       }
     }
   }
-  return notes.filter(({ foods }) => foods.length > 0);
+  return found;
+}
+
+/** A food that the member is allergic to gets an alert, so a mild note about it would mislead. */
+export function pollenNotesFor(
+  found: readonly PollenFood[],
+  profile: Profile,
+): PollenNote[] {
+  const notes: PollenNote[] = [];
+  for (const pollen of profile.oas) {
+    const foods: string[] = [];
+    for (const reaction of found) {
+      if (reaction.pollen !== pollen || foods.includes(reaction.food.id))
+        continue;
+      if (!isAllergicTo(reaction.food, profile)) foods.push(reaction.food.id);
+    }
+    if (foods.length > 0) notes.push({ pollen, foods });
+  }
+  return notes;
+}
+
+function isAllergicTo({ traits }: Entry, profile: Profile): boolean {
+  return traits.is.some(
+    (kind) => EFFECTS[kind].fails & setOf(alertCodesOf(profile)),
+  );
 }

@@ -16,6 +16,8 @@ import { findingOf, gapFinding, MARK_FINDING } from './findings';
 import { findMixtures } from './kosher-mixtures';
 import { hasFreeFromMark, hasSourceMark, markSettles } from './marks';
 
+const NO_ALLERGEN_DATA = gapFinding('no_allergen_data');
+
 export function judgeRequirement(
   evidence: Evidence,
   profile: Profile,
@@ -34,12 +36,13 @@ export function judgeRequirement(
   if (reading.problem) findings.push(gapFinding(reading.problem));
   const isVouchedFor =
     hasMark && evidence.isMostlyRead && !isAlert && requirement !== 'lactose';
-  if (!isVouchedFor && reading.problem !== 'unsupported_language')
-    findings.push(...evidence.unread);
+  if (!isVouchedFor && reading.problem !== 'unsupported_language') {
+    for (const finding of evidence.unread) findings.push(finding);
+  }
   if (isAlert) {
-    findings.push(...evidence.allergenGaps);
+    for (const finding of evidence.allergenGaps) findings.push(finding);
     if (!evidence.hasAllergenData && !hasFreeFromMark(product, requirement))
-      findings.push(gapFinding('no_allergen_data'));
+      findings.push(NO_ALLERGEN_DATA);
   } else if (isFaith(requirement)) {
     if (hasMark) findings.push(MARK_FINDING);
     else if (profile.certifiedOnly) findings.push(gapFinding('no_mark'));
@@ -59,7 +62,7 @@ function weighClues(
     if (!(clue.affects & bit)) continue;
     if (clue.kind === 'natural_flavor' && profile.strictness !== 'strict')
       continue;
-    const finding = findingOf(clue, requirement);
+    const finding = findingOf(clue, bit);
     if (!hasMark || !markSettles(clue, finding, requirement))
       findings.push(finding);
   }
@@ -72,21 +75,26 @@ const STATUSES: Record<Finding['effect'], RequirementStatus> = {
   cert: 'certified',
 };
 
-/** Keeps only the findings that decide: a conflict leaves nothing to doubt. */
-function resultOf(
-  requirement: Requirement,
-  findings: Finding[],
-): RequirementResult {
-  const gravest =
-    findings.find(({ effect }) => effect === 'concern') ?? findings[0];
-  if (!gravest) return { requirement, status: 'clear', findings };
-  const deciding: Finding[] = [];
-  for (const finding of findings) {
-    const isRepeat =
-      finding.span !== null &&
-      finding.span.start === deciding.at(-1)?.span?.start &&
-      finding.cause === deciding.at(-1)?.cause;
-    if (finding.effect === gravest.effect && !isRepeat) deciding.push(finding);
-  }
-  return { requirement, status: STATUSES[gravest.effect], findings: deciding };
+function resultOf(requirement: Requirement, all: Finding[]): RequirementResult {
+  const findings = all.length > 1 ? deciding(all) : all;
+  return {
+    requirement,
+    status: findings[0] ? STATUSES[findings[0].effect] : 'clear',
+    findings,
+  };
+}
+
+/** A conflict leaves nothing to doubt, and an ingredient is named once. */
+function deciding(findings: Finding[]): Finding[] {
+  const gravest = findings.some(({ effect }) => effect === 'concern')
+    ? 'concern'
+    : 'unknown';
+  let lastStart = -1;
+  return findings.filter(({ effect, span, cause }) => {
+    if (effect !== gravest) return false;
+    if (!span || cause === 'unread') return true;
+    const isRepeat = span.start === lastStart;
+    lastStart = span.start;
+    return !isRepeat;
+  });
 }

@@ -1,4 +1,5 @@
 import { isAlertCode, type AlertCode, type Product } from '@meercart/shared';
+import { hasRole } from '../label/clause';
 import { readLabel } from '../label/read-label';
 import { ALERTS, EFFECTS } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
@@ -50,6 +51,7 @@ function readTag(
   const add = (kind: Kind, isTrace: boolean, isGuess: boolean) =>
     clues.push({
       kind,
+      effects: EFFECTS[kind],
       affects: EFFECTS[kind].touches & (isTrace ? ALERTS : ~0),
       cause: isTrace ? 'may_contain' : 'tag',
       weakness: isTrace ? 'may_contain' : isGuess ? 'recipe' : null,
@@ -67,7 +69,12 @@ function readTag(
   }
   if (
     clauses.length === 0 ||
-    clauses.some(({ unknowns, zone }) => unknowns > 0 || zone === 'aside')
+    clauses.some(
+      (clause) =>
+        clause.unknowns > 0 ||
+        clause.zone === 'aside' ||
+        hasRole(clause, 'placeholder'),
+    )
   )
     unread.push(words);
 }

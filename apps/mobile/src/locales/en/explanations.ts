@@ -47,6 +47,8 @@ export const explanations = {
   little_lactose: 'This has little lactose, but may have some.',
   wheat_starch:
     'Wheat starch has gluten unless the food is marked gluten-free.',
+  wheat_sugar:
+    'Refining leaves next to no gluten, but the label declares wheat.',
   oats: 'Oats often pick up gluten, unless they are labelled gluten-free.',
   brewing_yeast: 'This can come from brewing, and carry barley with it.',
   minor_nut: 'Not a listed tree nut, but some people react to it.',

@@ -17,7 +17,8 @@ export const wordings: Wordings = {
   traces: `trace, facility, factory, equipment, premises, machinery, environment
     in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
     same/shared/production/processing line, cross contact/contamination/contaminated
-    in/into contact with`,
+    in/into contact with, workshop, also handle/process/manufacture
+    that/which also? handle/process/use/manufacture/produce/pack, suitable for people/those with`,
   warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
     not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
@@ -32,7 +33,7 @@ export const wordings: Wordings = {
   nutrition: `nutrition, nutritional information/info/fact/value/declaration, supplement fact
     typical/average value/quantity/analysis, serving size, serving per, amount per serving
     calories, kcal, kj, daily value/intake, reference intake, of which saturates/sugars
-    total fat/carbohydrate`,
+    total fat/carbohydrate, energy kj/kcal/value, approximate values`,
   maker: `distributed/dist/distr/manufactured/mfd/mfg/made/packed/packaged/produced/marketed/mktd/imported/sold/bottled exclusively? by
     manufactured/mfd/packed/packaged/produced/imported/distributed exclusively? for
     certified organic? by, po box, p o box, freepost, registered office/trademark, trademark, trade mark
@@ -43,7 +44,8 @@ export const wordings: Wordings = {
     great/delicious/perfect/ideal/try with/on, you will need, just add`,
   print: `best before/by, best if used, use by/within/before, sell by, expiry, exp, bbe, display until
     batch no/number/code, lot no/number, mfg/mfd date, date of manufacture/packing/packaging, mrp
-    storage, store, refrigerate, keep refrigerated/frozen/cool/chilled/dry/in/away/out/upright/sealed
+    storage, store in/at/below/away/between/under/cool/upright/refrigerated/frozen, refrigerate
+    keep refrigerated/frozen/cool/chilled/dry/in/away/out/upright/sealed
     once opened/open/thawed/defrosted, after opening, consume within/immediately, shake well/before
     best served/enjoyed, serve chilled/cold/hot/warm, do not freeze/refreeze/reheat/exceed/refrigerate/eat/buy/consume/accept
     do not use if, for best results, net wt/weight/contents/quantity/qty, drained weight/wt
@@ -56,6 +58,8 @@ export const wordings: Wordings = {
     these/this statement have/has not been evaluated, although every/extra/great
     excess/excessive consumption, may have a laxative, may have an adverse effect, may cause
     small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
+    phenylketonurics, traded in compliance, numbers referred, international numbering system
+    proprietary food, adds a dietarily? trivial/negligible/insignificant, for feedback
     sold by weight, this pack contains/serves, portions per pack`,
   prose: `is, are, was, were, be, been, has, have, will, can, should, do, does, it, its, this, these, our
     we, us, you, your, they, their, please, when, visit, call, enjoy, ltd, inc, llc, plc, pty, pvt, corp, com`,
@@ -77,5 +81,5 @@ export const qualifiers = `
   shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
   allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
   due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
-  unintentional, unavoidable, listed, declared
+  quot, unintentional, unavoidable, listed, declared
 `;

@@ -1,0 +1,56 @@
+import type { Punctuation, Role } from '../lexicon/entry';
+import type { Term } from './terms';
+
+export const OPENERS = [
+  'heading',
+  'contains',
+  'mayContain',
+  'traces',
+  'warning',
+  'freeFrom',
+  'nutrition',
+  'maker',
+  'serving',
+  'print',
+] as const;
+export type Opener = (typeof OPENERS)[number];
+
+/** What part of the label a clause belongs to. */
+export type Zone =
+  | 'list'
+  /** Ingredients that the maker may or may not have used. */
+  | 'optional'
+  | 'statement'
+  | 'traces'
+  | 'denial'
+  /** Print in which a food word is worth a doubt. */
+  | 'print'
+  /** Print whose food words are places, brands or serving ideas. */
+  | 'aside';
+
+/** The words between two signs. In a list, that is one ingredient. */
+export interface Clause {
+  /** Where it starts in the text, with its opening wording. */
+  start: number;
+  terms: Term[];
+  /** The wording that it starts with, which is not among its terms. */
+  opener: Opener | null;
+  startsSentence: boolean;
+  endedBy: Punctuation | 'break' | 'opener' | 'end';
+  /** How many brackets are open round it. */
+  depth: number;
+  /** Where the innermost of them opens. */
+  bracket: number;
+  /** The clause whose bracket or colon it follows. */
+  parent: Clause | null;
+  children: Clause[];
+  /** A bracket that opens after it never closes, or one that never opened closes. */
+  isUnbalanced: boolean;
+  foods: number;
+  unknowns: number;
+  zone: Zone;
+}
+
+export function hasRole(clause: Clause, role: Role): boolean {
+  return clause.terms.some((term) => term.entry.role === role);
+}
