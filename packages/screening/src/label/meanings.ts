@@ -2,7 +2,7 @@ import { bitOf, EFFECTS } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import { isAmong } from '../lexicon/names';
 import type { Clause } from './clause';
-import { hasSubList, namesItsAdditive } from './recipes';
+import { hasSubList, namesItsAdditive, subListHasBody } from './recipes';
 import type { Sourcing } from './sources';
 import type { Term } from './terms';
 
