@@ -1,0 +1,55 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppButton } from '../ui/app-button';
+import { AppText } from '../ui/app-text';
+import { PhotoRow } from './photo-row';
+import { PickerNotice } from './picker-parts';
+import type { LabelPhotos } from './use-label-photos';
+import type { PhotoPicker } from './use-photo-picker';
+
+interface PhotoListProps {
+  photos: LabelPhotos;
+  picker: PhotoPicker;
+}
+
+export function PhotoList({ photos, picker }: PhotoListProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-3">
+      {photos.all.map((photo, at) => (
+        <PhotoRow
+          key={photo.uri}
+          photo={photo}
+          number={at + 1}
+          onRemove={() => photos.remove(photo)}
+        />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        <AppButton
+          variant="secondary"
+          size="small"
+          icon={Camera}
+          label={t('capture.photos.take')}
+          onPress={() => picker.pick('camera')}
+          className="grow"
+        />
+        <AppButton
+          variant="secondary"
+          size="small"
+          icon={ImageIcon}
+          label={t('capture.photos.choose')}
+          onPress={() => picker.pick('library')}
+          className="grow"
+        />
+      </View>
+      {photos.readings.length === 1 && (
+        <AppText variant="detail" tone="muted">
+          {t('capture.photos.more')}
+        </AppText>
+      )}
+      <PickerNotice picker={picker} />
+    </View>
+  );
+}

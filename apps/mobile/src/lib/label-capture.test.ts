@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { captureTargetIn, photoToKeep } from './label-capture';
+
+it('keeps a scanned barcode in its one stored form', () => {
+  expect(captureTargetIn({ barcode: '071234567898' }).barcode).toBe(
+    '0071234567898',
+  );
+});
+
+it.each(['212345003992', '071234567890', 'abc', [['1', '2']]])(
+  'leaves out %j, which names no product',
+  (barcode) => {
+    expect(captureTargetIn({ barcode })).toEqual({ allergensOnly: false });
+  },
+);
+
+it('keeps the first photo that could be read', () => {
+  const photos = [
+    { uri: 'blurred', state: 'blank', text: '' },
+    { uri: 'sharp', state: 'read', text: 'Oats' },
+  ];
+  expect(photoToKeep(photos)).toBe('sharp');
+  expect(photoToKeep(photos.slice(0, 1))).toBe('blurred');
+});

@@ -1,0 +1,1 @@
+export { mlKitTextReader as textReader } from '@meercart/mobile/src/services/text-reader';
