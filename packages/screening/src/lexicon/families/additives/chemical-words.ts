@@ -37,7 +37,7 @@ export const chemicalWords: Family = [
       monobasic; dibasic; tribasic; anhydrous; hydrate; monohydrate; dihydrate; trihydrate; heptahydrate
       tetrahydrate; pentahydrate; hexahydrate; decahydrate; benzyl; diol; fructo; gluco; oligo; short chain
       methyl; dimethyl; ethyl; propyl; isopropyl; butyl; acetyl; monoacetyl; ascorbyl; octenyl; propylene
-      carboxy; carboxymethyl; hydroxypropyl; polyoxyethylene; ester; microcrystalline; colloidal; amorphous
+      carboxy; carboxymethyl; hydroxypropyl; polyoxyethylene; microcrystalline; colloidal; amorphous
       acetylated; amidated; ammoniated; brominated; butylated; esterified; ethoxylated; hydroxylated
       oxidized; phosphated; glacial; acidic; alkaline; ionic; buffered; crosslinked, cross linked; ph; usp`,
   },

@@ -8,7 +8,7 @@ export const classes: Family = [
     usually: ['maybe_animal', 'maybe_soy'],
     from: '@origin',
     entries:
-      'emulsifier, emulsifying agent, emulgator; emulsion; release agent, releasing agent',
+      'emulsifier, emulsifying agent, emulgator, emulgent; solubilizer; solvent; emulsion; release agent, releasing agent',
   },
   {
     type: 'class',
@@ -49,15 +49,15 @@ export const classes: Family = [
     type: 'class',
     is: [],
     entries: `
-      acid, food acid, acidulant, acidifier, acidifying agent?
+      acid, food acid, acidulant, acidificant, souring agent, acidifier, acidifying agent?
       acidity regulator, acid/ph? regulator, acidity? corrector, acidity regulating/control agent, ph adjuster, ph control agent?
       buffer, buffering agent; neutralizer, neutralizing agent
       color, coloring, colorant, coloring agent/matter, dye, pigment; color retention agent, color fixative/stabilizer
-      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener, gasifier
-      firming agent, firming; carbonating agent; bulking agent; sequestrant, sequestering/chelating agent
+      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener, gasifier, gasifying agent
+      firming agent, firming; carbonating agent; bulking agent, bulking; sequestrant, sequestering/chelating agent
       emulsifying salt, melting salt; mineral salt; propellant, propellent; gas, packaging gas
       bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor; antimicrobial, antimycotic
       mineral; nutrient, micronutrient; electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
-      prebiotic`,
+      prebiotic; ins, ins no, e no/number`,
   },
 ];

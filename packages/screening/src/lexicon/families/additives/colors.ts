@@ -26,7 +26,7 @@ export const colors: Family = [
       annatto, anatto, annato, achiote, bixin, norbixin, e160b; capsanthin, capsorubin, e160c < paprika
       lycopene, e160d; apocarotenal, carotenal, apo 8? carotenal, e160e; apocarotenoic ester, e160f
       xanthophyll, e161; lutein, e161b; canthaxanthin, e161g; zeaxanthin, e161h; astaxanthin, e161j
-      betanin, beetroot/beet red, e162 < beet; anthocyanin, e163; enocianina < grape; crocin, e164; e165
+      betanin, beetroot/beet red, e162 < beet; anthocyanin, e163; crocin, e164; e165
       phycocyanin; titanium dioxide, ci 77891, e171; iron oxide, iron hydroxide, e172
       aluminum, e173; silver, e174; gold, e175; tannin, tannic acid, e181; mica`,
   },

@@ -23,18 +23,18 @@ export const emulsifiers: Family = [
       pgpr, polyglycerol? polyricinoleate, polyglycerol polyricinoleic acid, e476
       propylene glycol ester, propylene glycol monoester/monostearate, propylene glycol mono and? diester, pgme, e477
       lactylic ester, lactylic, lactylated, lacto ester, lactoester, e478; lactylate, stearoyl lactylate, stearoyl
-      sodium stearoyl lactylate, sodium stearoyl 2 lactylate, sodium stearyl/steroyl lactylate, ssl, e481
+      sodium stearoyl lactylate, sodium stearoyl 2 lactylate, sodium stearyl/steroyl/steoroyl lactylate, ssl, e481
       calcium stearoyl lactylate, calcium stearoyl 2 lactylate, csl, e482; stearyl tartrate, e483
       stearyl citrate, e484; sodium stearoyl fumarate, e485; e486; e488; stearyl, stearyl alcohol
       sorbitan; sorbitan monostearate, e491; sorbitan tristearate, e492; sorbitan monolaurate, e493
       sorbitan monooleate, e494; sorbitan monopalmitate, e495; sorbitan trioleate, e496
       polyoxyethylene stearate, e430, e431; polysorbate; polysorbate 20, e432; polysorbate 80, e433
       polysorbate 40, e434; polysorbate 60, e435; polysorbate 65, e436
-      ammonium phosphatide, e442; ester gum, glycerol/glyceryl ester of wood/gum? rosin/resin, e445
+      ammonium phosphatide, e442; ester gum, glyceryl abietate, glycerol/glyceryl ester of wood/gum? rosin/resin, e445
       salt of fatty acid, e470; stearic acid, stearic; stearate; monostearate; distearate; tristearate
       calcium stearate; sodium stearate; ammonium stearate, e571; magnesium stearate, e470b, e572
       aluminum stearate, e573; palmitic acid; oleic acid; oleate, monooleate; myristic acid, myristate
-      ascorbyl palmitate, e304; ascorbyl stearate, e305; oxystearin, e387; monoester; diester
+      ascorbyl palmitate, e304; ascorbyl stearate, e305; oxystearin, e387; ester; monoester; diester
       monoacetin, e1516; diacetin, glyceryl diacetate, e1517; triacetin, glyceryl/glycerol triacetate, e1518
       cetyl alcohol; cetearyl alcohol; diacylglycerol; esterified propoxylated glycerol, epg`,
   },

@@ -11,8 +11,8 @@ export const nutrients: Family = [
       pantothenic acid, pantothenate, d calcium? pantothenate, vitamin b5; panthenol, d panthenol
       pyridoxine, pyridoxin, pyridoxal, vitamin b6; biotin, d biotin, vitamin b7/h
       folic acid, folate, folacin, vitamin b9; methylfolate, methyltetrahydrofolate; pteroylmonoglutamic acid
-      cobalamin, cyanocobalamin, methylcobalamin, hydroxocobalamin, vitamin b12
-      ascorbic acid, vitamin/vit c, e300; ergocalciferol, vitamin/vit d2, vitamin d 2
+      cobalamin, cyanocobalamin, methylcobalamin, mecobalamin, hydroxocobalamin, vitamin b12
+      ascorbic acid, absorbic/asorbic acid, vitamin/vit c, e300; ergocalciferol, vitamin/vit d2, vitamin d 2
       vitamin e, vit e, tocopheryl, d/dl alpha tocopheryl; tocotrienol
       vitamin k, vit k, phylloquinone, phytonadione, phytomenadione, vitamin k1; menaquinone, vitamin k2
       choline, e1001; inositol, myo inositol; paba; betaine; citicoline; menadione`,

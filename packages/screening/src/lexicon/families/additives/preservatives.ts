@@ -7,7 +7,7 @@ export const preservatives: Family = [
     entries: `
       sulfite, sulfiting agent?, sulfited; sulfur dioxide, sulfer dioxide, sulfurous acid/anhydride, so2, e220 < sulfite
       sulfured, sulfurized < sulfite; bisulfite, hydrogen sulfite < sulfite; hydrosulfite, dithionite < sulfite
-      metabisulfite, meta bisulfite, disulfite, pyrosulfite < sulfite
+      metabisulfite, meta bisulfite, disulfite, pyrosulfite, campden < sulfite
       sodium sulfite, e221 < sulfite; sodium bisulfite, sodium hydrogen sulfite, e222 < sulfite
       sodium metabisulfite, e223 < sulfite; potassium metabisulfite, e224 < sulfite
       potassium sulfite, e225 < sulfite; calcium sulfite, e226 < sulfite
@@ -45,4 +45,5 @@ export const preservatives: Family = [
       isopropyl citrate, e384; edta, ethylenediaminetetraacetate; calcium disodium edta, e385
       disodium edta, e386; thiodipropionic acid, e388; e392 < rosemary; hexylresorcinol, e586`,
   },
+  { type: 'additive', is: ['sulphited'], entries: 'sulfur' },
 ];

@@ -67,7 +67,7 @@ export const byProducts: Family = [
       insect; cricket, house cricket; grasshopper, chapulines; locust; mealworm; silkworm
       buffalo worm; mopane worm; agave worm, maguey worm; larva, larvae; grub, witchetty grub; pupa, pupae
       ant; escamoles; termite; beetle; cicada; caterpillar; scorpion; kermes; lac dye
-      silk, sericin`,
+      silk protein, silk powder, sericin`,
   },
   {
     type: 'pantry',

@@ -103,4 +103,19 @@ export const charcuterie: Family = [
     is: ['animal_part'],
     entries: 'natural casing',
   },
+  {
+    type: 'compound',
+    is: [],
+    may: ['soy', 'wheat', 'unnamed_spice'],
+    entries: `
+      vegan meat, plant based meat, vegan bacon/ham/beef/chicken/duck/mince/steak/fish/tuna, plant based bacon/beef/chicken/mince
+      vegan egg, plant based egg`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['soy', 'wheat', 'egg', 'milk', 'unnamed_spice'],
+    entries:
+      'meat substitute, meat alternative/analog/analogue, mock meat/chicken, vegetarian/veggie meat/bacon/ham/mince',
+  },
 ];

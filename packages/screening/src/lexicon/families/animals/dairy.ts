@@ -82,7 +82,8 @@ export const dairy: Family = [
     usually: ['milk'],
     may: ['soy', 'unsourced_fat'],
     from: 'vegan',
-    entries: 'creamer; whitener; creme; whipped topping',
+    entries:
+      'creamer, coffee mate, creaming powder; whitener; creme; whipped topping, cool whip',
   },
   {
     type: 'compound',
@@ -91,7 +92,8 @@ export const dairy: Family = [
     entries: `
       vegan cheese, plant based cheese, cheeze; vegan mozzarella; vegan cheddar; vegan parmesan
       vegan yogurt, vegan yoghurt, plant based yogurt/yoghurt
-      plant milk, plant based milk`,
+      plant milk, vegan milk, plant based milk; vegan cream, plant based cream
+      vegan butter, plant based? butter`,
   },
   {
     type: 'compound',

@@ -9,7 +9,7 @@ export const fish: Family = [
     entries: `
       fish, finfish; whitefish; flatfish; roe, fish egg; milt; caviar; whitebait; fishmeal; fish maw
       marine oil, marine lipid/fat; marine collagen, marine gelatin/gelatine/protein/peptide
-      isinglass, swim bladder`,
+      isinglass, swim bladder; liver oil`,
   },
   {
     type: 'seafood',

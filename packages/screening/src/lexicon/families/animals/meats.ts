@@ -34,8 +34,8 @@ export const meats: Family = [
       brisket; sirloin; ribeye, rib eye; chuck; rump; topside; silverside; striploin; porterhouse
       t bone; flank; skirt steak; oxtail; filet mignon; entrecote; picanha; foie gras; giblet; gizzard
       dripping; offal; tripe; sweetbread, sweet bread; caul; maw; lights; spleen; lung; brain
-      intestine; stomach; tendon; gristle; sinew; snout; connective tissue; thighmeat
-      top round, bottom/inside/outside round, eye of? round; new york strip; tri tip; prime rib
+      intestine; stomach; tendon; gristle; sinew; snout; connective tissue; thighmeat; whitemeat
+      top round, bottom/inside/outside round, eye of? round; new york strip; tri tip; prime rib; flat iron
       sunday roast; mixed grill; beefsteak; chateaubriand; tournedos; prairie oyster, rocky? mountain oyster`,
   },
   {

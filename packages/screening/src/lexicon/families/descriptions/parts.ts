@@ -22,6 +22,6 @@ export const parts: Family = [
     is: [],
     usually: ['minor_nut'],
     from: '@seed, @grain, @pulse, @nut, palm, coconut, cocoa, tamarind, pumpkin, melon, watermelon, nut, seed',
-    entries: 'kernel',
+    entries: 'kernel, kernal',
   },
 ];

@@ -35,7 +35,8 @@ export const places: Family = [
       sicily, sicilian; tuscany, tuscan; calabria, calabrian; piedmont; modena; provence; guerande; brittany
       normandy; seville; valencia; himalaya, himalayan; kashmir, kashmiri; madras; malabar; kerala; bengal
       punjabi; desi; sichuan, szechuan, szechwan; saigon; sumatra, sumatran; java; kona; tasmania, tasmanian
-      carolina; kentucky; minnesota; tennessee; southwestern; yucatan; puglia; campania; camargue; goa, goan; bali, balinese`,
+      carolina; kentucky; minnesota; tennessee; southwestern; yucatan; puglia; campania; camargue; goa, goan; bali, balinese
+      kalahari; cotswold; nova scotia; santo domingo; sao tome; piemonte; ratnagiri; siberian; arabian; cypriot`,
   },
   {
     type: 'qualifier',
@@ -44,6 +45,7 @@ export const places: Family = [
       roma; hass; fuji; gala; braeburn; cox; honeycrisp; mcintosh; pink lady; delicious; bartlett; williams
       anjou; bosc; conference; bing; rainier; navel; meyer; key; thompson; mission; calimyrna; cavendish
       vidalia; walla walla; tellicherry; byadgi; guntur; koroneiki; arbequina; picual
-      queen; king; royal; chantenay; senga sengana; hom mali; koshihikari`,
+      queen; king; royal; chantenay; senga sengana; hom mali; koshihikari
+      gravenstein; smyrna; vostizza; arriba; criollo; trinitario; sharbati; nendran; hispi; jonagold; zahidi`,
   },
 ];

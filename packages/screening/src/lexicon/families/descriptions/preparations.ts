@@ -18,6 +18,7 @@ export const preparations: Family = [
       piece; bit; chunk; chip; flake; granule; crystal; slice; sliver; dice; cube; strip; shred; shaving
       half, halves; quarter; wedge; ring; stick; baton; julienne; curl; strand; thread; sheet; disc
       drop; morsel; button; pearl; bead; ball; bar; block; square; layer; fleck; particle; fines; kibble
-      tidbit; section; straw; matchstick; shape; star; twist; spiral; cup; tablet; dash, pinch, splash, hint`,
+      tidbit; section; straw; matchstick; shape; star; twist; spiral; cup; tablet; dash, pinch, splash, hint, touch
+      combination; admixture; dilution; concasse; pop`,
   },
 ];

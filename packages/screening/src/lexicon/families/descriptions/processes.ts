@@ -24,7 +24,7 @@ export const processes: Family = [
       toasted; untoasted; fried in, prefried in; frying, fry; stir; sauteed; seared; grilled; broiled
       chargrilled, char grilled; charbroiled, char broiled; charred; browned; burnt; caramelized
       boiled, boiling; parboiled; blanched; unblanched; poached; simmered; stewed; braised; steamed
-      scalded; scrambled; melted; heated, heat; smoked; unsmoked; popped, popping; puffed; parched
+      scalded; scrambled; melted; heated; heat treated, heat treatment; smoked; unsmoked; popped, popping; puffed; parched
       oven; fire; flame; kettle; pan; pulled; brewed; steeped; infused; soaked; tempered; torrefied
       crisped; fired; smoking; saute; prebrowned; stonebaked, stone baked; ovenbaked; unpopped; melting; softened`,
   },
@@ -59,6 +59,7 @@ export const processes: Family = [
       coated; uncoated; covered; enrobed; dipped; dusted; topped; filled; layered; sprinkled
       drizzled; decorated; iced; wrapped; finished; enhanced; tenderized
       garnished; encased; injected; sprayed; decorating, decorative; isolated; fractioned; rbd; degreased
-      minimally; spent, exhausted; formulated; composite; micellar`,
+      minimally; spent, exhausted; formulated; composite; micellar
+      individually; heavily; purely; wholly; vapor; pressure; micron; topical; crafted; marked; sunblush; powderized`,
   },
 ];

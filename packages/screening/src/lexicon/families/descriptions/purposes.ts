@@ -21,11 +21,12 @@ export const purposes: Family = [
       minimum, min; maximum, max; least; approx, approximately, approximate; about; total; content; level
       percentage; proportion; ratio; weight, wt; volume, vol; basis; equivalent; equal; varying, variable, vary
       trivial; negligible; insignificant; significant; dietarily; only; just; more; than; up; mainly, mostly
-      one; two; three; four; five; six; seven; first; twice; additional; optional; main; remaining; final
+      one; two; three; five; six; seven; first; twice; additional; optional; main; remaining; final
       source; origin; based; derived; occurring; consisting, consist, comprising, comprise, composed
       depending; availability; season; variety; species; strain; class; brand; following; below; above
       denotes, indicates; agriculture, agricultural, farming; outer; inner; surface; then; before; after; during
       recipe; category; subspecies; constituent; sufficient; required; providing; expressed; corresponding
-      portion; sachet, pouch, packet; material; inside; over; through; day; month; year; million; billion; fold`,
+      portion; sachet, pouch, packet; material; inside; over; through; day; month; year; million; billion; fold
+      strength; purity; potency; formation; production; certification; prior; together; make; stop; colony forming unit`,
   },
 ];

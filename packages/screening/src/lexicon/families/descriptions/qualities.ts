@@ -34,7 +34,8 @@ export const qualities: Family = [
       self raising, self rising; caster; sanding; mesophilic; thermophilic; free flowing
       proprietary; complete; balanced; superior; specialty, speciality; artisan, artisanal; farmhouse; bakery; baker
       ready; drinking, potable; inedible; caloric; nonnutritive; chemical; trans; higher, hi; erucic; mother
-      digestion resistant; beneficial; ancient; ceremonial; breakfast; christmas; carefully`,
+      digestion resistant; beneficial; ancient; ceremonial; breakfast; christmas; carefully
+      supersweet; supreme; custom; direct; linolenic; polyfloral, multifloral; statutory; seasonally; genetic; engineering`,
   },
   {
     type: 'qualifier',

@@ -33,7 +33,7 @@ export const drinks: Family = [
       absinthe; pastis, pernod; sambuca; anisette; cointreau; triple sec; curacao; limoncello
       kahlua; tia maria; drambuie; chartreuse; benedictine; campari; aperol; amaro; chambord
       bitters, angostura; creme de cassis; creme de menthe; creme de cacao; southern comfort
-      sake, rice wine; mirin; shaoxing, shaoxing/shaohsing wine; huangjiu; shochu; soju; baijiu; awamori
+      sake, rice wine; mirin; shaoxing, shaoxing/shaohsing wine, shao hsing wine?; huangjiu; shochu; soju; baijiu; awamori
       makgeolli; umeshu; sake kasu, kasu, lees; toddy; pulque; hard seltzer; hard lemonade
       sour mash; firewater; grog; aperitif; highball; ratafia; kummel; galliano; jagermeister`,
   },
@@ -107,6 +107,6 @@ export const drinks: Family = [
     is: [],
     usually: ['milk', 'barley_or_rye'],
     may: ['wheat', 'soy'],
-    entries: 'horlicks; ovaltine',
+    entries: 'horlicks; ovaltine, ovomaltine; milo; bournvita',
   },
 ];

@@ -52,4 +52,10 @@ export const fats: Family = [
     from: '@origin, @seed, @egg, soy',
     entries: 'phospholipid, phosphatide; phosphatidylcholine; lysolecithin',
   },
+  {
+    type: 'compound',
+    is: [],
+    may: ['soy', 'wheat', 'unsourced_fat'],
+    entries: 'cooking spray, baking/pan spray',
+  },
 ];

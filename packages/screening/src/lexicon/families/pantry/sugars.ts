@@ -6,7 +6,7 @@ export const sugars: Family = [
     is: [],
     entries: `
       sugar, sucrose, saccharose; cane, sugarcane; demerara < sugar; muscovado < sugar
-      turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar; jaggery, gur < sugar
+      turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar; jaggery, gur, gula melaka < sugar
       khandsari, khand < sugar; mishri, rock sugar/candy, candy sugar < sugar
       icing sugar, confectioner/confectionery/confectionary/fondant sugar < sugar; baker sugar < sugar; castor sugar < sugar
       molasses, molass, blackstrap; treacle; golden syrup, lyle golden syrup, refiner/refinery syrup; maple; agave; nectar; caramelized sugar, burnt sugar < sugar

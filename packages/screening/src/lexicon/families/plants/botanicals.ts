@@ -7,7 +7,7 @@ export const botanicals: Family = [
     is: [],
     entries: `
       cocoa, cacao, cocoa/cacao bean; cocoa butter, cacao butter < cocoa
-      cocoa mass, cocoamass, cocoa/cacao/chocolate liquor, unsweetened chocolate < cocoa
+      cocoa mass, cocoamass, cocoa/cacao bean paste, cocoa/cacao/chocolate liquor, unsweetened chocolate < cocoa
       coffee, coffee bean; espresso < coffee; arabica < coffee; robusta < coffee; cascara, coffeefruit, coffeeberry < coffee
       kola, kola/cola nut; guarana; yerba mate, yerba, mate; guayusa; yaupon
       tea; matcha < tea; sencha < tea; oolong < tea; hojicha < tea; darjeeling < tea; assam < tea
@@ -33,7 +33,7 @@ export const botanicals: Family = [
       gymnema; boswellia, frankincense; myrrh; tribulus, gokshura; garcinia; dandelion; nettle; thistle
       milk thistle; valerian; hop; lupulin; gentian; wormwood; mugwort; horehound; horsetail; mullein
       st john wort; skullcap; damiana; kava; feverfew; goldenseal; eyebright; catnip; burnet; cowslip
-      speedwell; lady mantle; sarsaparilla; sassafras; cinchona; quassia; quillaia, quillaja, e999
+      speedwell; lady mantle; sarsaparilla; sassafras; cinchona; quassia; quillaia, quillaja, saponaria, e999
       yucca; saw palmetto; slippery elm; cat claw; devil claw; horny goat weed; dong quai; coltsfoot
       comfrey; rue; woodruff; agrimony; chickweed; cleavers; motherwort; cohosh; vitex, chasteberry; uva ursi
       andrographis; mucuna; safed musli; arjuna; guggul; manjistha; shankhpushpi; punarnava; vasaka; pau d arco

@@ -12,7 +12,8 @@ export const fruits: Family = [
     is: ['grape_product'],
     entries: `
       grape must < grape; grape concentrate < grape; grape syrup, grape molasses, pekmez < grape
-      verjuice, verjus < grape; vincotto < grape; raisin juice < raisin`,
+      verjuice, verjus < grape; vincotto < grape; raisin juice < raisin
+      grape skin extract, grape color? extract, grapeskin extract, enocianina < grape`,
   },
   {
     type: 'fruit',
@@ -23,7 +24,7 @@ export const fruits: Family = [
       cherry; morello < cherry; montmorency < cherry; amarena < cherry; marasca < cherry
       tart cherry, tart red/montmorency cherry < cherry; tart apple < apple; peach; nectarine; apricot
       plum; prune < plum; damson < plum; greengage < plum; mirabelle < plum; pluot < plum; sloe
-      ume, umeboshi < plum; raisin, kishmish < grape; sultana < grape; currant; zante; fig, anjeer
+      ume, umeboshi < plum; raisin, kishmish, munakka < grape; sultana < grape; currant; zante; fig, anjeer
       date, khajur, khajoor; medjool < date; deglet noor, deglet nour < date; olive; kalamata < olive
       manzanilla olive; castelvetrano < olive; hojiblanca < olive; halkidiki < olive; nocellara < olive
       picholine < olive; leccino < olive; kalamon < olive; nicoise olive`,
@@ -46,7 +47,7 @@ export const fruits: Family = [
     entries: `
       citrus; orange; blood orange < orange; mandarin, mandarine < orange; tangerine < orange
       clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu; lime; grapefruit
-      pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi; chinotto; kinnow
+      pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi; chinotto; kinnow; dalandan
       melon; cantaloupe, rockmelon < melon; muskmelon, musk melon < melon; galia < melon
       honeydew, honey dew < melon; watermelon, water melon`,
   },

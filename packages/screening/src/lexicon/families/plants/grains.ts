@@ -41,7 +41,7 @@ export const grains: Family = [
       hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
       millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
       kodo < millet; proso < millet; barnyard < millet; little millet, samai; browntop < millet
-      sorghum, jowar, jawar, milo; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
+      sorghum, jowar, jawar, milo flour/starch; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
       amaranth, rajgira, kiwicha; teff, tef; fonio; job tear, adlay, coix, hatomugi`,
   },
   {
@@ -82,8 +82,16 @@ export const grains: Family = [
     is: [],
     usually: ['unnamed_cereal'],
     from: '@grain',
-    entries: `
-      cereal; multigrain, multi grain; whole grains, wholegrains; ancient grain; koji`,
+    entries:
+      'multigrain, multi grain; whole grains, wholegrains; ancient grain; koji',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['unnamed_cereal'],
+    may: ['barley_or_rye'],
+    from: '@grain',
+    entries: 'cereal',
   },
   {
     type: 'compound',

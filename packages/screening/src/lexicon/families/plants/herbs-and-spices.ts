@@ -29,7 +29,7 @@ export const herbsAndSpices: Family = [
       espelette < chili; aleppo < chili; cumin, cummin, comino, jeera, zeera; caraway; anise, aniseed; star anise, badian
       ajwain, ajowan, carom, bishop seed/weed; nigella, kalonji, black seed; cardamom, cardamon, elaichi; clove, laung
       cinnamon, dalchini; cassia; nutmeg, jaiphal; mace, javitri; allspice, all spice; juniper
-      ginger, adrak, sonth; galangal, galanga; fingerroot, krachai; zedoary; turmeric, tumeric, haldi, curcuma
+      ginger, adrak, sonth; galangal, galanga; fingerroot, krachai; zedoary; kencur; turmeric, tumeric, haldi, curcuma
       saffron, kesar; sumac, sumach; horseradish, horse radish; stone flower, dagad phool; nagkesar
       vanilla, vanilla bean/pod, bourbon vanilla, vanilla bourbon; tonka
       vanilla speck, vanilla bean speck, vanilla bean? caviar < vanilla
@@ -44,12 +44,16 @@ export const herbsAndSpices: Family = [
     entries: 'asafoetida, asafetida, hing',
   },
   { type: 'compound', is: [], may: ['mustard'], entries: 'wasabi' },
-  { type: 'herb', is: ['minor_nut'], entries: 'mahlab, mahleb' },
+  {
+    type: 'herb',
+    is: ['minor_nut'],
+    entries: 'mahlab, mahleb; pink peppercorn, pink pepper',
+  },
   {
     type: 'pantry',
     is: ['carrier_alcohol'],
     entries: `
       vanilla extract, bourbon? vanilla bean/pod? extract/essence/extractive, vanilla bourbon/natural/pure extract, extract/essence/extractive of vanilla < vanilla
-      tincture`,
+      vanilla paste, vanilla bean paste < vanilla; tincture`,
   },
 ];

@@ -7,8 +7,8 @@ export const pulses: Family = [
     entries: `
       soy, soya, soja, soybean, soyabean, soy/soya bean; edamame, mukimame < soy; soynut < soy
       tofu, bean curd, beancurd, soybean curd, doufu, tahu < soy; tempeh, tempe < soy; natto < soy
-      yuba, tofu/beancurd skin, bean curd skin < soy; aburaage < soy; okara < soy; kinako < soy
-      kuromame < soy; daizu < soy; douchi, fermented/salted/preserved black bean < soy
+      yuba, tofu/beancurd skin, bean curd? skin/stick < soy; aburaage < soy; okara < soy; kinako < soy
+      kuromame < soy; daizu < soy; douchi, fermented/salted/preserved black bean, preserved bean < soy
       textured vegetable protein, texturized vegetable protein, tvp < soy`,
   },
   {
@@ -36,7 +36,8 @@ export const pulses: Family = [
       chickpea, chick pea, garbanzo, chana, channa, kabuli, bengal gram
       besan, gram flour < chickpea; aquafaba < chickpea; black gram, urad, urid, urd, udad, matpe; green gram
       horse gram, horsegram, kulthi; lentil, masoor, masur; puy < lentil; beluga lentil; coral lentil
-      dal, dhal, daal, dahl, dhall; carob, locust bean, carob bean; guar; mesquite; alfalfa; vetch`,
+      dal, dhal, daal, dahl, dhall; carob, locust bean, carob bean; guar; mesquite; alfalfa; vetch
+      red bean paste; mung bean paste; white bean paste`,
   },
   {
     type: 'compound',

@@ -11,13 +11,13 @@ export const vegetables: Family = [
     type: 'vegetable',
     is: [],
     entries: `
-      tomato; passata < tomato; san marzano < tomato; beef tomato, beefsteak tomato < tomato
+      tomato; passata < tomato; san marzano < tomato; datterini < tomato; beef tomato, beefsteak tomato < tomato
       cherry tomato < tomato; plum tomato < tomato; grape tomato < tomato; tomatillo
       eggplant, egg plant, aubergine, brinjal; okra, bhindi; cucumber; gherkin < cucumber
       zucchini, courgette; squash; pumpkin < squash; butternut, butter nut squash < squash
       acorn squash < squash; spaghetti squash < squash; kabocha < squash; calabaza < squash
       buttercup squash; delicata < squash
-      gourd; calabash, lauki; bitter melon, karela; chayote; luffa; tinda; moringa; nopal, nopales, cactus
+      gourd; calabash, lauki; bitter melon, karela; chayote; luffa; tinda; moringa; nopal, nopales, cactus, opuntia
       onion; shallot, eschalot, echalion < onion; scallion < onion; cipollini < onion; silverskin < onion; leek; chive
       garlic, lehsun; ramson; asparagus; artichoke; cardoon; rhubarb; bamboo; fiddlehead; samphire
       heart of palm, palmito; beansprout, bean sprout; caper, caperberry

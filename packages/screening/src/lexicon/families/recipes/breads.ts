@@ -16,7 +16,8 @@ export const breads: Family = [
       breadcrumb; breading; breaded; breader; crumbed; panko; crouton; crostini; bruschetta
       breadstick, grissini; taralli; pretzel; saltine; crispbread; zwieback; crackermeal, cracker meal
       dough; batter; battered; tempura; crust; piecrust; pastry; shortcrust; phyllo, filo, fillo
-      kataifi, kadaif; wonton wrapper; stuffing`,
+      kataifi, kadaif; wonton wrapper; stuffing; baking mix; frying mix, fry mix, frying powder
+      french stick; animal cracker; oyster cracker; panade`,
   },
   {
     type: 'compound',

@@ -9,7 +9,7 @@ export const cakes: Family = [
     from: 'vegan',
     entries: `
       cookie; biscuit; digestive, digestive biscuit; graham; wafer; gingerbread; gingersnap, ginger snap/nut
-      speculoos, speculaas, biscoff; oreo; lebkuchen; snickerdoodle; pizzelle; stroopwafel; anzac
+      speculoos, speculaas, biscoff; oreo; lebkuchen; snickerdoodle; pizzelle; stroopwafel; anzac; rich tea
       cone, ice cream cone; feuilletine; tuile; palmier; maamoul; rugelach; hamantaschen; nankhatai
       cake; cupcake; fruitcake; teacake; shortcake; gateau; torte; muffin; scone; brownie; blondie
       doughnut, donut, dough nut; churro; beignet; cruller; fritter; lamington; parkin; red velvet

@@ -7,9 +7,15 @@ export const components: Family = [
     type: 'compound',
     is: [],
     may: ['unnamed_recipe'],
+    entries: 'sauce; marinade; base; garnish; cure',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['milk', 'egg', 'soy', 'wheat', 'unnamed_recipe'],
     entries: `
-      sauce; marinade; dip; spread; filling; topping; coating; base; garnish; decoration, decor, decorette, deco
-      inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon; drizzle; center, centre; compound; whip; cure`,
+      dip; spread; filling; topping; coating; decoration, decor, decorette, deco
+      inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon; drizzle; center, centre; compound; whip`,
   },
   {
     type: 'compound',
@@ -35,7 +41,8 @@ export const components: Family = [
     usually: ['maybe_animal'],
     may: ['unnamed_spice'],
     from: '@origin, @vegetable, @meat, @seafood',
-    entries: 'stock, broth, bouillon; consomme',
+    entries:
+      'stock, broth, bouillon; consomme; cooking juice, pan/roasting juice',
   },
   {
     type: 'compound',

@@ -7,7 +7,8 @@ export const confectionery: Family = [
     may: ['milk', 'soy'],
     entries: `
       chocolate, choc, choco < cocoa; chocolatey, chocolaty < cocoa; couverture < chocolate
-      stracciatella < chocolate`,
+      stracciatella < chocolate; cocoa mix, hot cocoa < cocoa; carob chip < carob
+      baking chip, white/vanilla/mint/cinnamon chip, white morsel/drop`,
   },
   {
     type: 'compound',

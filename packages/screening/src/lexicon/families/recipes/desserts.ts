@@ -68,7 +68,8 @@ export const desserts: Family = [
     type: 'compound',
     is: [],
     may: ['milk', 'egg', 'wheat', 'maybe_animal'],
-    entries: 'pudding; dessert; sherbet, sherbert',
+    entries:
+      'pudding; dessert; custard powder; black forest; sherbet, sherbert',
   },
   { type: 'compound', is: [], may: ['egg'], entries: 'sorbet' },
   {

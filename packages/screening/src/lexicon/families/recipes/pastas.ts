@@ -15,7 +15,7 @@ export const pastas: Family = [
       vermicelli; penne, penne rigate; rigatoni; ziti; mostaccioli; paccheri; tortiglioni; ditalini
       fusilli; rotini; spirali; gemelli; cavatappi; cavatelli; casarecce; trofie; strozzapreti
       farfalle, bow tie, bowtie; conchiglie; conchiglioni; orecchiette; campanelle; radiatori; rotelle
-      elbow; orzo, risoni; pastina; stelline; acini di pepe; anellini; fregola; mafalda; gigli; fideo
+      elbow; orzo, risoni; pastina; stelline; acini di pepe; anellini; fregola; mafalda; gigli; fideo; tubetti
       noodle; ramen; udon; somen; soba; yakisoba; lo mein; mee; sevai, seviyan, semiya`,
   },
   {

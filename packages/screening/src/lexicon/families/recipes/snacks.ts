@@ -55,4 +55,16 @@ export const snacks: Family = [
       fries, french fry < potato; hash brown, hashbrown < potato; tater tot, tater < potato
       rosti < potato; onion ring < onion`,
   },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['wheat', 'barley_or_rye'],
+    entries: 'grape nuts; weetabix, weet bix; special k',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['unsourced_fat'],
+    entries: 'potato chip < potato; corn chip < corn',
+  },
 ];

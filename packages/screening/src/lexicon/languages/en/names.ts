@@ -18,4 +18,5 @@ export const names = `
   non hydrogenated: nonhydrogenated; baby corn: babycorn; red beet: redbeet; black pepper: blackpepper
   with seeds: seeded, multiseed; with lecithin: lecithinated, relecithinated; with yeast: yeasted
   candy: candy floss, candyfloss, cotton candy, fairy floss
+  soybean oil: soy/soya bean oil; mixed cheese: four cheese; syrup: pancake/waffle syrup
 `;
