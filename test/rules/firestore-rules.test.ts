@@ -44,11 +44,11 @@ const OWNER_MAY = {
   'reviewedProducts/maya': [],
   'openProducts/maya': [],
   'usdaProducts/maya': [],
-  'reviewedListings/maya/entries/0': [],
-  'openListings/maya/entries/0': [],
-  'usdaListings/maya/entries/0': [],
-  'upstreamSearches/maya': [],
-  'rateWindows/maya': [],
+  'reviewedIndex/maya': [],
+  'openIndex/maya': [],
+  'usdaIndex/maya': [],
+  'upstreamCalls/maya': [],
+  'upstreamBudgets/maya': [],
   'anythingElse/maya': [],
 };
 

@@ -3,16 +3,19 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountStore } from '../../store/account-store';
+import { Mascot } from '../mascot/mascot';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
 import { AppText } from '../ui/app-text';
 import { Notice } from '../ui/notice';
 import { ScreenHeader } from '../ui/screen-header';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { SyncFacts } from './sync-facts';
 
 export function SignedOutScreen() {
   const { t } = useTranslation();
   const hasExpired = useAccountStore((account) => account.hasExpired);
+  const isCramped = useIsCramped();
   return (
     <AppScreen
       header={<ScreenHeader title={t('account.title')} />}
@@ -37,11 +40,14 @@ export function SignedOutScreen() {
           body={t('account.intro.expiredBody')}
         />
       )}
-      <View className="gap-2">
-        <AppText role="heading" variant="title">
-          {t('account.intro.title')}
-        </AppText>
-        <AppText tone="muted">{t('account.intro.body')}</AppText>
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1 gap-2">
+          <AppText role="heading" variant="title">
+            {t('account.intro.title')}
+          </AppText>
+          <AppText tone="muted">{t('account.intro.body')}</AppText>
+        </View>
+        {!isCramped && <Mascot pose="lookout" height={120} />}
       </View>
       <SyncFacts />
     </AppScreen>

@@ -19,29 +19,34 @@ export function RoadmapScreen() {
   const hasFailed = useRoadmapStore((store) => store.hasFailed);
   useEffect(() => void refreshTally(functions), [functions]);
 
+  // Below the list, so that its arrival moves no button from under a thumb.
+  const failure = hasFailed && (
+    <Notice
+      isError
+      icon={CloudOff}
+      title={t('roadmap.failedTitle')}
+      body={t('roadmap.failedBody')}
+    >
+      <AppButton
+        size="small"
+        variant="raised"
+        label={t('common.retry')}
+        onPress={() => refreshTally(functions)}
+      />
+    </Notice>
+  );
+
   return (
-    <AppScreen header={<ScreenHeader title={t('roadmap.title')} />}>
+    <AppScreen
+      header={<ScreenHeader title={t('roadmap.title')} />}
+      footer={failure}
+    >
       <View className="gap-2">
         <AppText role="heading" variant="title">
           {t('roadmap.heading')}
         </AppText>
         <AppText tone="muted">{t('roadmap.body')}</AppText>
       </View>
-      {hasFailed && (
-        <Notice
-          isError
-          icon={CloudOff}
-          title={t('roadmap.failedTitle')}
-          body={t('roadmap.failedBody')}
-        >
-          <AppButton
-            size="small"
-            variant="raised"
-            label={t('common.retry')}
-            onPress={() => refreshTally(functions)}
-          />
-        </Notice>
-      )}
       <Rows>
         {ROADMAP_ITEMS.map((item) => (
           <RoadmapRow key={item} item={item} />

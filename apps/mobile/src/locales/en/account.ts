@@ -9,7 +9,7 @@ export const account = {
   rowDetail: 'Optional. Syncs your household between phones.',
   rowExpired: 'You were signed out, so nothing is syncing.',
   intro: {
-    title: 'One household, on every phone',
+    title: 'Keep watch on every phone',
     body: 'An account is optional. Meercart works the same without one.',
     expiredTitle: 'You were signed out',
     expiredBody:
@@ -88,7 +88,7 @@ export const account = {
     cancel: 'Cancel and sign out',
     confirmTitle: 'Remove {{names}} from this phone?',
     confirmBody:
-      'This phone will hold the account’s household only, and stop checking for:\n\n{{members}}',
+      'Their needs will no longer be checked, and their allergens will raise no alerts.\n\n{{members}}',
     confirmLine: '{{name}}: {{needs}}',
     confirm: 'Remove from this phone',
   },

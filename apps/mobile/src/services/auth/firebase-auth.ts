@@ -18,6 +18,7 @@ export function createFirebaseAuth(
   configure?: (firebase: Firebase) => void,
 ): Auth {
   let firebase: Firebase | undefined;
+  let latestStart: object | undefined;
 
   async function open(): Promise<Firebase> {
     const sdk = await import('./firebase-sdk');
@@ -43,17 +44,30 @@ export function createFirebaseAuth(
     }
   }
 
-  const startSession =
-    (method: 'signInWithEmailAndPassword' | 'createUserWithEmailAndPassword') =>
-    ({ email, password }: Credentials) =>
-      attempt(async ({ sdk, auth }) => {
-        const { user } = await sdk[method](auth, email, password);
-        return { uid: user.uid, email: user.email ?? email };
-      });
+  async function startSession(
+    method: 'signInWithEmailAndPassword' | 'createUserWithEmailAndPassword',
+    { email, password }: Credentials,
+  ) {
+    const start = { hasFailed: false };
+    latestStart = start;
+    const result = await attempt(async ({ sdk, auth }) => {
+      const wasSignedOut = auth.currentUser === null;
+      const { user } = await sdk[method](auth, email, password);
+      // Firebase cannot cancel a sign-in, so one that was reported as failed is undone.
+      if (wasSignedOut && start.hasFailed && start === latestStart) {
+        await auth.signOut();
+      }
+      return { uid: user.uid, email: user.email ?? email };
+    });
+    start.hasFailed = !result.ok;
+    return result;
+  }
 
   return {
-    signIn: startSession('signInWithEmailAndPassword'),
-    createAccount: startSession('createUserWithEmailAndPassword'),
+    signIn: (credentials) =>
+      startSession('signInWithEmailAndPassword', credentials),
+    createAccount: (credentials) =>
+      startSession('createUserWithEmailAndPassword', credentials),
 
     sendPasswordReset: (email) =>
       attempt(({ sdk, auth }) =>
