@@ -54,7 +54,6 @@ export const colors: Family = [
     is: [],
     usually: ['maybe_animal'],
     from: '@fruit, @vegetable, @origin',
-    entries:
-      'natural red color, natural red coloring, natural pink color/coloring',
+    entries: 'natural red color, natural red/pink color/coloring/dye/pigment',
   },
 ];

@@ -8,7 +8,8 @@ export const dairy: Family = [
     is: ['milk'],
     entries: `
       dairy; buttermilk, butter milk; sweetcream; milk protein; lactose, milk sugar
-      goat milk, goatmilk; sheep milk, ewe milk; buffalo milk; yak milk
+      goat milk, goatmilk, milk of/from goat; sheep milk, ewe milk, milk of/from sheep/ewe
+      buffalo milk; yak milk
       cow and goat milk, cow/${MILKED} and/or cow/${MILKED} milk
       goat whole milk, ${MILKED} whole/skimmed/raw/pasteurized milk
       goat cream, ${MILKED} cream; goat yogurt, ${MILKED} yogurt/yoghurt/kefir/curd

@@ -9,7 +9,7 @@ export const fish: Family = [
     entries: `
       fish, finfish; whitefish; flatfish; roe, fish egg; milt; caviar; whitebait; fishmeal; fish maw
       marine oil, marine lipid/fat; marine collagen, marine gelatin/gelatine/protein/peptide
-      isinglass, swim bladder; liver oil`,
+      isinglass, swim bladder; liver oil; pearl essence, guanine`,
   },
   {
     type: 'seafood',
@@ -28,7 +28,7 @@ export const fish: Family = [
       mackerel, saba; horse mackerel, jack mackerel, scad; kingfish; wahoo; yellowtail, yellow tail, hamachi
       amberjack, amber jack; trevally; pompano; pomfret; butterfish; bluefish; cobia; mahi mahi, mahi, dolphinfish
       bass, seabass, sea bass, branzino; bream, seabream, sea bream, dorade, dorado; porgy; snapper
-      grouper; barramundi; perch; redfish; rockfish; roughy; orange roughy; tilefish; mullet; gurnard
+      grouper; barramundi; perch; redfish; rockfish; roughy; orange roughy; tilefish; mullet; gurnard, sea robin; redfin
       croaker; corvina; red drum; barracuda; john dory, dory; flathead, flat head; tarakihi; snoek; kingklip
       sole, dover/lemon sole; plaice; flounder; halibut; dab; brill; megrim; fluke; garfish
       tilapia; carp; pike; zander, pikeperch; walleye; pickerel; tench; grayling; vendace; cisco
@@ -64,7 +64,8 @@ export const fish: Family = [
     may: ['crustacean', 'egg', 'wheat', 'soy', 'milk', 'unnamed_recipe'],
     entries: `
       surimi; kamaboko; narutomaki; chikuwa; hanpen; fishcake; fishball; gefilte; brandade
-      crab stick, crabstick, seafood/ocean stick, kanikama, krab; taramasalata, taramosalata
+      crab stick, crabstick, seafood/ocean stick, kanikama, krab, crab flavor/flavored stick
+      imitation crab, imitation crab/lobster/seafood meat?, imitation crabmeat; taramasalata, taramosalata
       kedgeree; gentleman relish; bagna cauda; anchoiade; tonnato; cullen skink`,
   },
   {

@@ -5,7 +5,7 @@ export const shellfish: Family = [
     type: 'seafood',
     is: ['crustacean'],
     entries: `
-      crustacean, crustacea, crustacean shellfish; shrimp, prawn, tiger shrimp/prawn; krill
+      crustacean, crustacea, crustacean shellfish; shrimp, prawn, tiger shrimp/prawn, black tiger; krill
       ebi < shrimp; gamba < shrimp; camaron < shrimp; crevette < shrimp; jhinga < shrimp
       crab, crabmeat, snow/spider/mud/swimming/swimmer crab; dungeness < crab; kani < crab
       lobster, rock/spiny/slipper lobster; tomalley < lobster; langoustine, scampi; langostino
@@ -61,5 +61,12 @@ export const shellfish: Family = [
     usually: ['sea_creature'],
     may: ['fish', 'crustacean', 'mollusc', 'unnamed_recipe'],
     entries: 'bouillabaisse; cioppino; ceviche; sashimi; xo sauce; fumet',
+  },
+  {
+    type: 'additive',
+    is: [],
+    may: ['crustacean', 'mollusc'],
+    entries:
+      'shell calcium, shell extract, seashell, sea shell, marine calcium',
   },
 ];

@@ -5,7 +5,7 @@ export const drinks: Family = [
     type: 'pantry',
     is: ['wine'],
     entries: `
-      wine, vino; sherry, jerez < wine; amontillado < wine; oloroso < wine; pedro ximenez < wine
+      wine, vino, fermented grape juice?; sherry, jerez < wine; amontillado < wine; oloroso < wine; pedro ximenez < wine
       port, porto, tawny port < wine; madeira < wine; marsala < wine; vermouth < wine; vin santo < wine
       champagne < wine; prosecco < wine; cava < wine; spumante < wine; lambrusco < wine
       chardonnay < wine; sauvignon, sauvignon blanc < wine; cabernet < wine; merlot < wine

@@ -11,7 +11,7 @@ export const fruits: Family = [
     type: 'fruit',
     is: ['grape_product'],
     entries: `
-      grape must < grape; grape concentrate < grape; grape syrup, grape molasses, pekmez < grape
+      grape puree < grape; grape concentrate < grape; grape syrup, grape molasses, pekmez < grape
       verjuice, verjus < grape; vincotto < grape; raisin juice < raisin
       grape skin extract, grape color? extract, grapeskin extract, enocianina < grape`,
   },
@@ -67,5 +67,10 @@ export const fruits: Family = [
       jaboticaba; canistel; sweetsop; buriti; santol; karonda; phalsa; ambarella
       coconut, coco, cocoanut, copra, nariyal; nata de coco < coconut
       cream of coconut, creamed coconut < coconut; palm; palmyra`,
+  },
+  {
+    type: 'fruit',
+    is: ['grape_product', 'sulphited'],
+    entries: 'grape must, cooked must < grape',
   },
 ];

@@ -9,6 +9,7 @@ export const grains: Family = [
       wheat, wheaten, wholewheat, gehun; wheatberry, wheat berry < wheat; wheatmeal < wheat
       spelt, spelled, dinkel < wheat; durum, duram < wheat; einkorn < wheat; emmer < wheat; farro < wheat
       khorasan, kamut < wheat; triticale < wheat; tritordeum < wheat; kernza < wheat
+      red fife < wheat; hard red winter, hard red spring < wheat
       bulgur, bulgar, bulghur, burghul < wheat; freekeh, frikeh, farik < wheat; trahana < wheat
       couscous, cous cous < wheat; maftoul, moghrabieh < wheat; ptitim < wheat; farina < wheat
       cream of wheat < wheat; graham flour < wheat; middlings, pollard < wheat; semola < wheat

@@ -5,7 +5,7 @@ export const seeds: Family = [
     type: 'seed',
     is: ['sesame'],
     entries: `
-      sesame, sesame seed, sesameseed, til, teel, gingelly, gingili, benne, benniseed, beniseed, simsim, sim sim, ajonjoli, ellu
+      sesame, sesame seed, sesameseed, til, teel, gingelly, gingili, benne, benniseed, beniseed, simsim, sim sim, ajonjoli, ellu, goma
       tahini, tahina, tehina, tahin < sesame; gomasio, gomashio < sesame; nerigoma < sesame
       sesamol < sesame; sesamin < sesame; sesamolin < sesame`,
   },

@@ -62,4 +62,12 @@ export const vegetables: Family = [
       konjac, konjak, konnyaku; shirataki; kudzu, kuzu; lotus; maca; yacon; oca; canna
       tiger nut, tigernut, chufa; water chestnut, waterchestnut, singhara`,
   },
+  // Celery is among the commonest, and a US label need not single it out.
+  {
+    type: 'compound',
+    is: [],
+    may: ['celery'],
+    entries: `
+      mixed vegetables, dried/dehydrated vegetables; vegetable powder; vegetable extract`,
+  },
 ];

@@ -17,7 +17,7 @@ export const asianSauces: Family = [
     type: 'compound',
     is: [],
     may: ['soy', 'wheat'],
-    entries: 'bean paste; bean sauce',
+    entries: 'bean paste; bean sauce; salted bean',
   },
   {
     type: 'compound',

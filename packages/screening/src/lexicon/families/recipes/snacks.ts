@@ -8,13 +8,13 @@ export const snacks: Family = [
     may: ['wheat', 'tree_nut', 'milk', 'honey'],
     entries: 'granola; muesli, bircher',
   },
-  // Nearly always flavored with barley malt.
+  // Nearly always made with barley or its malt.
   {
     type: 'compound',
     is: [],
     may: ['barley_or_rye'],
     entries: `
-      cornflake, corn flake < corn
+      coffee substitute; cornflake, corn flake < corn
       crisp rice, crisp/crisped/crispy brown? rice, rice crisp/crispy/crispie/krispie/bubble < rice`,
   },
   {
@@ -59,7 +59,7 @@ export const snacks: Family = [
     type: 'compound',
     is: [],
     usually: ['wheat', 'barley_or_rye'],
-    entries: 'grape nuts; weetabix, weet bix; special k',
+    entries: 'grape nuts; weetabix, weet bix; special k; malted flake',
   },
   {
     type: 'compound',
