@@ -38,12 +38,11 @@ export function readBareCodes(clause: Clause): void {
     )
       return;
 
-    const additive = entriesOfWord(
-      findAdditive(term.token.text, vocabularyOf(term.language)),
-    )[0];
-    if (additive) {
+    const word = findAdditive(term.token.text, vocabularyOf(term.language));
+    const [additive] = entriesOfWord(word);
+    if (word && additive) {
       term.entry = additive;
-      term.english = additive.id;
+      term.sense = word.sense;
       clause.foods++;
     } else if (followsClass) {
       term.entry = UNKNOWN;

@@ -181,6 +181,7 @@ class ClauseTree {
       isUnbalanced: false,
       foods: 0,
       unknowns: 0,
+      denials: 0,
       zone: 'list',
     };
     clause.parent?.children.push(clause);

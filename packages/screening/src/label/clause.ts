@@ -1,4 +1,5 @@
 import type { Punctuation, Role } from '../lexicon/entry';
+import { isAmong } from '../lexicon/names';
 import type { Term } from './terms';
 
 export const OPENERS = [
@@ -48,9 +49,15 @@ export interface Clause {
   isUnbalanced: boolean;
   foods: number;
   unknowns: number;
+  denials: number;
   zone: Zone;
 }
 
 export function hasRole(clause: Clause, role: Role): boolean {
   return clause.terms.some((term) => term.entry.role === role);
+}
+
+/** Whether it holds any of a list of English names and `@type`s. */
+export function names(clause: Clause | null, entries: string): boolean {
+  return clause?.terms.some(({ entry }) => isAmong(entry, entries)) ?? false;
 }

@@ -1,9 +1,16 @@
 import { bitOf, EFFECTS } from '../lexicon/effects';
+
 import type { Kind } from '../lexicon/kinds';
 import { isAmong } from '../lexicon/names';
-import type { Clause } from './clause';
-import { hasSubList, namesItsAdditive, subListHasBody } from './recipes';
-import type { Sourcing } from './sources';
+import { names, type Clause } from './clause';
+import { isHarmlessHomonym } from './homonyms';
+import {
+  hasItsNoun,
+  hasSubList,
+  namesItsAdditive,
+  subListHasBody,
+} from './recipes';
+
 import type { Term } from './terms';
 
 /** How sure it is that the food holds a kind. Anything but `named` is a doubt at most. */
@@ -17,42 +24,41 @@ interface Meaning {
 }
 
 /** The kinds of the term at `at`, less those that its neighbours settle. */
-export function meaningsOf(
-  clause: Clause,
-  at: number,
-  term: Term,
-  { source, origin, isShaky }: Sourcing,
-): Meaning[] {
+export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
+  const { source, origin, isShaky } = term.sourcing;
   const { role, traits } = term.entry;
-  const certainty = isImitated(clause, at, term) ? 'imitated' : 'named';
   const meanings: Meaning[] = [];
+  if (isHarmlessHomonym(clause, at, term)) return meanings;
+  const named = isImitated(clause, at, term) ? 'imitated' : 'named';
   for (const own of traits.is) {
     const kind = term.form ? turn(own, clause, term.form) : own;
-    if (kind) meanings.push({ kind, certainty, isGuess: false });
+    if (kind) meanings.push({ kind, certainty: named, isGuess: false });
   }
   if (role === 'class' && namesItsAdditive(clause, at)) return meanings;
-  if (role === 'compound' && hasSubList(clause, at)) {
-    for (const kind of traits.usually) {
-      if (EFFECTS[kind].fails && !source && !origin && !subListHasBody(clause))
-        meanings.push({ kind, certainty: 'recipe', isGuess: true });
-    }
-    return meanings;
-  }
+  if (role === 'qualifier' && hasItsNoun(clause)) return meanings;
 
+  const isListed = role === 'compound' && hasSubList(clause, at);
   const suits = origin?.entry.traits.suits;
   const settled = suits ? bitOf(suits) : 0;
+  // Weak evidence clears a doubt, but only lowers a conflict to one.
+  const isWeak = source
+    ? isShaky && !isListed
+    : isListed && !subListHasBody(clause);
   for (const kind of traits.usually) {
-    if (source && !(isShaky && EFFECTS[kind].fails)) continue;
-    if (EFFECTS[kind].touches & settled) continue;
-    meanings.push({
-      kind,
-      certainty: source ? 'ambiguous' : certainty,
-      isGuess: true,
-    });
+    if (settled && EFFECTS[kind].touches & settled) continue;
+    if (!source && !isListed)
+      meanings.push({ kind, certainty: named, isGuess: true });
+    else if (isWeak && EFFECTS[kind].fails)
+      meanings.push({
+        kind,
+        certainty: source ? 'ambiguous' : 'recipe',
+        isGuess: true,
+      });
   }
+  if (isListed || clause.zone === 'print') return meanings;
   for (const kind of traits.may) {
-    if (clause.zone === 'print' || EFFECTS[kind].touches & settled) continue;
-    meanings.push({ kind, certainty: 'recipe', isGuess: true });
+    if (!(EFFECTS[kind].touches & settled))
+      meanings.push({ kind, certainty: 'recipe', isGuess: true });
   }
   return meanings;
 }
@@ -65,21 +71,15 @@ function turn(kind: Kind, clause: Clause, form: Term): Kind | null {
   if (turned === 'wheat_sugar' && form.start < clause.start)
     return 'declared_wheat_sugar';
   const isOil = turned === 'soy_oil' || turned === 'peanut_oil';
-  return isOil && (saysUnrefined(clause) || saysUnrefined(clause.parent))
+  return isOil &&
+    [clause, clause.parent].some((said) => names(said, 'unrefined, roasted'))
     ? kind
     : turned;
 }
 
-function saysUnrefined(clause: Clause | null): boolean {
-  return (
-    clause?.terms.some(({ entry }) => isAmong(entry, 'unrefined, roasted')) ??
-    false
-  );
-}
-
 /** "Butter flavor", "arôme de beurre". */
 function isImitated({ terms }: Clause, at: number, term: Term): boolean {
-  const next = terms.at(at + 1);
+  const next = terms[at + 1];
   if (term.language.head === 'last' || next?.gap === 'joined') {
     return (
       next !== undefined &&

@@ -7,11 +7,11 @@ import {
 } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import { isAmong } from '../lexicon/names';
-import type { Clause } from './clause';
+import type { Clause, Zone } from './clause';
 import { meaningsOf, type Certainty } from './meanings';
 import { isDeclaredFreeOf } from './negation';
 import { NUTRIENTS } from './other-print';
-import { findSourcing, type Sourcing } from './sources';
+import { findSourcing } from './sources';
 import type { Term } from './terms';
 
 /** One kind of thing that the label names, with all that its neighbours settle taken away. */
@@ -23,40 +23,31 @@ export interface Mention {
   term: Term;
 }
 
-const UNSOURCED: Sourcing = { source: null, origin: null, isShaky: false };
-
 const GLUTEN = bitOf('gluten');
 const LACTOSE = bitOf('lactose');
 
 export function mentionsOf(clauses: readonly Clause[]): Mention[] {
   const mentions: Mention[] = [];
+  const hasClaims = clauses.some((clause) => clause.denials > 0);
   for (const clause of clauses) {
-    if (clause.zone === 'aside' || clause.zone === 'denial') continue;
+    const { terms, zone } = clause;
+    if (zone === 'aside' || zone === 'denial') continue;
     if (clause.opener === 'warning') addUnsuitedDiets(mentions, clause);
-    if (!clause.terms.some(hasMeaning)) continue;
     // Every form finds its source first, since a form can change what its source means.
-    const sourcings = clause.terms.map((term, at) =>
-      term.entry.traits.from ? findSourcing(clause, at, term) : UNSOURCED,
-    );
-    clause.terms.forEach((term, at) => {
+    terms.forEach((term, at) => {
+      if (term.entry.traits.from)
+        term.sourcing = findSourcing(clause, at, term);
+    });
+    terms.forEach((term, at) => {
       if (!term.entry.hasKinds || term.denied) return;
-      for (const { kind, certainty, isGuess } of meaningsOf(
-        clause,
-        at,
-        term,
-        sourcings[at] ?? UNSOURCED,
-      )) {
-        if (certainty === 'named') term.kinds = [...term.kinds, kind];
-        const affects = affected(kind, clause, at, isGuess);
+      for (const { kind, certainty, isGuess } of meaningsOf(clause, at, term)) {
+        let affects = affectedIn(zone, kind, term, isGuess);
+        if (hasClaims) affects &= ~declaredFree(kind, clause, at, isGuess);
         if (affects) mentions.push({ kind, certainty, affects, clause, term });
       }
     });
   }
   return mentions;
-}
-
-function hasMeaning({ entry }: Term): boolean {
-  return entry.hasKinds || entry.traits.turns !== undefined;
 }
 
 /** "Not suitable for vegetarians". */
@@ -75,29 +66,33 @@ function addUnsuitedDiets(mentions: Mention[], clause: Clause): void {
   }
 }
 
-function affected(
+function affectedIn(
+  zone: Zone,
+  kind: Kind,
+  term: Term,
+  isGuess: boolean,
+): RequirementSet {
+  const { fails, touches } = EFFECTS[kind];
+  if (zone === 'traces')
+    return kind === 'natural_flavor' ? 0 : touches & ALERTS;
+  if (zone !== 'print') return touches;
+  const isPanelWord = isGuess && isAmong(term.entry, NUTRIENTS);
+  return !isPanelWord && (fails || isAllergenKind(kind)) ? touches : 0;
+}
+
+/** "Gluten-free" speaks for oats or a bread, but never for a listed wheat. */
+function declaredFree(
   kind: Kind,
   clause: Clause,
   at: number,
   isGuess: boolean,
 ): RequirementSet {
   const { fails, touches } = EFFECTS[kind];
-  if (clause.zone === 'traces')
-    return kind === 'natural_flavor' ? 0 : touches & ALERTS;
-  if (clause.zone === 'print') {
-    const entry = clause.terms[at]?.entry;
-    const isPanelWord = isGuess && entry && isAmong(entry, NUTRIENTS);
-    if (isPanelWord || !(fails || isAllergenKind(kind))) return 0;
-  }
-  let affects = touches;
-  if (affects & LACTOSE && isDeclaredFreeOf('lactose', clause, at))
-    affects &= ~LACTOSE;
-  // "Gluten-free" speaks for oats or a bread, but never for a listed wheat.
-  if (
-    affects & GLUTEN &&
-    (isGuess || !(fails & GLUTEN)) &&
-    isDeclaredFreeOf('gluten', clause, at)
-  )
-    affects &= ~GLUTEN;
-  return affects;
+  const mayLackGluten = touches & GLUTEN && (isGuess || !(fails & GLUTEN));
+  return (
+    (touches & LACTOSE && isDeclaredFreeOf('lactose', clause, at)
+      ? LACTOSE
+      : 0) |
+    (mayLackGluten && isDeclaredFreeOf('gluten', clause, at) ? GLUTEN : 0)
+  );
 }

@@ -21,6 +21,7 @@ export function markDenied(clause: Clause): void {
 
 function deny(clause: Clause, term: Term): void {
   if (term.entry.isFood && !term.denied) clause.foods--;
+  clause.denials++;
   term.denied = true;
 }
 

@@ -30,11 +30,23 @@ function isPanelLine(clause: Clause): boolean {
 }
 
 /** A panel's column "with 1/2 cup skim milk". */
-function isPanelColumn(clause: Clause): boolean {
+function isPanelColumn({ terms }: Clause): boolean {
+  const added = terms.findIndex(({ entry }) => entry.role === 'with');
   return (
-    clause.terms[0]?.entry.role === 'with' ||
-    (hasRole(clause, 'with') && hasRole(clause, 'number'))
+    added >= 0 &&
+    terms.every(
+      (term, at) =>
+        !term.entry.hasKinds ||
+        isNutrient(term) ||
+        (at > added && term.entry.id === 'milk'),
+    )
   );
+}
+
+/** A place is "Walnut Creek", so a food at the very end is an ingredient that ran into the address. */
+function endsWithFood({ terms }: Clause): boolean {
+  const last = terms.at(-1)?.entry;
+  return last !== undefined && (last.isFood || last.role === 'preparation');
 }
 
 /** The "CA 92866" that shows the "Orange" before it to be a town. */
@@ -52,16 +64,18 @@ export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
   const isAddress =
     kind === 'maker' &&
     (hasOpener || clauses.some((clause) => hasRole(clause, 'number')));
-  const isExcused = kind === 'title' || kind === 'serving' || isAddress;
+
   const needed = kind === 'serving' && hasOpener ? FOODS_IN_DIRECTIONS + 1 : 1;
 
   for (const run of runsOf(clauses)) {
-    for (const clause of run) {
-      clause.zone =
-        isExcused || (kind === 'nutrition' && isPanelColumn(clause))
-          ? 'aside'
-          : 'print';
-    }
+    run.forEach((clause, at) => {
+      const isAside = isAddress
+        ? !endsWithFood(clause) || isRegion(run[at + 1])
+        : kind === 'title' ||
+          kind === 'serving' ||
+          (kind === 'nutrition' && isPanelColumn(clause));
+      clause.zone = isAside ? 'aside' : 'print';
+    });
     const ingredients = run.filter((clause, at) =>
       isIngredient(clause, run[at + 1], kind),
     );

@@ -1,6 +1,6 @@
 import { namesAllergen } from '../lexicon/effects';
 import { isAmong } from '../lexicon/names';
-import { hasRole, type Clause } from './clause';
+import { hasRole, names, type Clause } from './clause';
 import type { Term } from './terms';
 
 const BODIES =
@@ -79,9 +79,7 @@ export function hasSubList(clause: Clause, at: number): boolean {
 
 /** "Pasta (spinach, tomato)" names varieties, and nothing that could be the pasta itself. */
 export function subListHasBody({ children }: Clause): boolean {
-  return children.some(({ terms }) =>
-    terms.some(({ entry }) => isAmong(entry, BODIES)),
-  );
+  return children.some((child) => names(child, BODIES));
 }
 
 function isSubstance(term: Term): boolean {
@@ -97,6 +95,8 @@ export function namesItsAdditive(
     at > 0 && at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
   return (
     (!isListedApart && terms.some(isSubstance)) ||
+    // "Lecithin, an emulsifier".
+    (terms[0]?.entry.role === 'article' && terms[0].language.code === 'en') ||
     children.some(
       (child) => child.foods + child.unknowns > 0 && !child.opener,
     ) ||
@@ -107,4 +107,13 @@ export function namesItsAdditive(
         (child) => child.bracket !== bracket || !child.terms.some(isSubstance),
       ))
   );
+}
+
+/** "Sweetened condensed" hides something only where it has lost its noun. */
+export function hasItsNoun({ foods, children, parent }: Clause): boolean {
+  const isNote =
+    parent !== null &&
+    parent.children.length <= 3 &&
+    parent.children.every((child) => child.foods === 0);
+  return foods > 0 || isNote || children.some((child) => child.foods > 0);
 }

@@ -2,17 +2,7 @@ import type { Role } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
 import { vocabularyOf } from '../lexicon/vocabulary';
 import type { Clause } from './clause';
-import type { Term } from './terms';
-
-/** What a label says that a form is made from. */
-export interface Sourcing {
-  /** The food that is named as its source. */
-  source: Term | null;
-  /** A word such as "vegetable", which says less than a named source does. */
-  origin: Term | null;
-  /** The two might be separate ingredients that lost their comma. */
-  isShaky: boolean;
-}
+import type { Sourcing, Term } from './terms';
 
 /** With this many foods in a row, a clause is a list without commas. */
 const RUN_ON_FOODS = 4;

@@ -9,7 +9,7 @@ import { createToken, startsWithDigit, type Token } from './tokens';
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
 const AMOUNT = /^[\d.,]+([a-z]*)$/;
 const WORD_WITH_AMOUNT = /^[\d.,]*([a-z]{3,}|kj)\d*$/;
-const LONGEST_RUN_TOGETHER = 30;
+const MENDABLE = /^[ -~]{3,30}$/;
 
 /** Gives each token the vocabulary's word for it, or none. */
 export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
@@ -34,7 +34,7 @@ export function spell(
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
     if (!token) continue;
-    const whole = token.sign ? null : rejoin(tokens, at, vocabulary);
+    const whole = token.sign ? null : rejoin(token, tokens, at, vocabulary);
     if (whole) {
       spelt.push(whole);
       at++;
@@ -80,14 +80,14 @@ export function isAmount(text: string, vocabulary: Vocabulary): boolean {
 
 /** Makes one word of two tokens: "E 471", "pea-nuts", "malto dextrin". */
 function rejoin(
+  first: Token,
   tokens: readonly Token[],
   at: number,
   vocabulary: Vocabulary,
 ): Token | null {
-  const first = tokens[at];
   const second = tokens[at + 1];
-  if (!first || !second || second.sign) return null;
-  const isCode = startsWithDigit(second.text);
+  if (!second || second.sign) return null;
+  const isCode = first.text.length <= 3 && startsWithDigit(second.text);
   if (isCode ? !isSpacedCode(tokens, at) : !mayBeOneWord(first, second))
     return null;
 
@@ -109,7 +109,11 @@ function rejoin(
 
 function mayBeOneWord(first: Token, second: Token): boolean {
   if (second.gap === 'hyphen') return true;
-  return (!first.word || !second.word) && !startsWithDigit(first.text);
+  return (
+    (!first.word || !second.word) &&
+    !startsWithDigit(first.text) &&
+    !startsWithDigit(second.text)
+  );
 }
 
 /** "Vitamin E 120 mg" holds no E number. */
@@ -128,27 +132,21 @@ function mend(
   vocabulary: Vocabulary,
   isLast: boolean,
 ): Word[] | null {
-  const alone = (found: Word | null) => found && [found];
-  const parts =
-    alone(findAdditive(text, vocabulary)) ??
-    splitCompound(vocabulary.respell(text), vocabulary);
-  if (parts || word) return parts;
-  return (
-    alone(
-      findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary),
-    ) ??
-    splitRunTogether(text, vocabulary) ??
-    alone(unlessCutShort(text, findMisspelt(text, vocabulary), isLast))
-  );
-}
+  const additive = findAdditive(text, vocabulary);
+  const parts = additive
+    ? [additive]
+    : splitCompound(vocabulary.respell(text), vocabulary);
+  if (parts || word || !MENDABLE.test(text)) return parts;
 
-/** A last word that lacks its last letter shows a cut-off text, not a slip. */
-function unlessCutShort(
-  text: string,
-  word: Word | null,
-  isLast: boolean,
-): Word | null {
-  return isLast && word?.text.startsWith(text) ? null : word;
+  const misread =
+    findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary);
+  const mended = misread ? [misread] : splitRunTogether(text, vocabulary);
+  if (mended) return mended;
+  const misspelt = findMisspelt(text, vocabulary);
+  // A last word that lacks its last letter shows a cut-off text, not a slip.
+  return misspelt && !(isLast && misspelt.text.startsWith(text))
+    ? [misspelt]
+    : null;
 }
 
 function findBesideAmount(text: string, vocabulary: Vocabulary): Word | null {
@@ -161,7 +159,6 @@ function findBesideAmount(text: string, vocabulary: Vocabulary): Word | null {
  * would not do, since a yellowtail is neither yellow nor a tail.
  */
 function splitRunTogether(text: string, vocabulary: Vocabulary): Word[] | null {
-  if (text.length > LONGEST_RUN_TOGETHER) return null;
   for (let cut = text.length - 3; cut > 0; cut--) {
     const first = vocabulary.listed.has(text.slice(0, cut))
       ? vocabulary.find(text.slice(0, cut))

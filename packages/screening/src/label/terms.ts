@@ -1,5 +1,5 @@
+import type { Sense } from '../lexicon/definitions';
 import { createEntry, NUMBER, UNKNOWN, type Entry } from '../lexicon/entry';
-import type { Kind } from '../lexicon/kinds';
 import type { Language } from '../lexicon/language';
 import {
   entriesOf,
@@ -21,16 +21,26 @@ export interface Term extends Span {
   /** The others, for a name of several words. */
   rest: readonly Token[];
   language: Language;
-  /** Its English wording, if it needs one. */
-  english: string;
+  /** Null for a sign, a number or an unknown word, and for all but the first entry of a name. */
+  sense: Sense | null;
   /** The label says that this is absent. */
   denied: boolean;
   /** The form that this is the stated source of: "oil", for "soybean" in "soybean oil". */
   form: Term | null;
-  /** The kinds that it is sure to be, once its neighbours have been read. */
-  kinds: readonly Kind[];
+  sourcing: Sourcing;
 }
 
+/** What a label says that a form is made from. */
+export interface Sourcing {
+  /** The food that is named as its source. */
+  source: Term | null;
+  /** A word such as "vegetable", which says less than a named source does. */
+  origin: Term | null;
+  /** The two might be separate ingredients that lost their comma. */
+  isShaky: boolean;
+}
+
+const UNSOURCED: Sourcing = { source: null, origin: null, isShaky: false };
 const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
   comma: createEntry('comma'),
   semicolon: createEntry('semicolon'),
@@ -44,7 +54,7 @@ const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
 };
 const LONGEST_ABBREVIATION = 3;
 
-const NONE: readonly never[] = [];
+const NO_TOKENS: readonly Token[] = [];
 
 function createTerm(entry: Entry, token: Token, language: Language): Term {
   const { start, end, gap } = token;
@@ -54,12 +64,12 @@ function createTerm(entry: Entry, token: Token, language: Language): Term {
     end,
     gap,
     token,
-    rest: NONE,
+    rest: NO_TOKENS,
     language,
-    english: '',
+    sense: null,
     denied: false,
     form: null,
-    kinds: NONE,
+    sourcing: UNSOURCED,
   };
 }
 
@@ -72,7 +82,7 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
     if (!token) continue;
-    const match = nameAt(tokens, at);
+    const match = token.word?.startsName ? nameAt(tokens, at) : null;
     const sense = match ? match.sense : token.word?.sense;
     if (!sense) {
       const entry = token.sign
@@ -87,7 +97,7 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
     const first = terms.length;
     for (const entry of entriesOf(sense)) {
       const term = createTerm(entry, token, language);
-      if (terms.length === first) term.english = sense.english;
+      if (terms.length === first) term.sense = sense;
       else term.gap = 'joined';
       if (match) {
         term.rest = tokens.slice(at + 1, match.end);
@@ -101,7 +111,6 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
 }
 
 function nameAt(tokens: readonly Token[], at: number): Match | null {
-  if (!tokens[at]?.word?.startsName) return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
     if (inner < match.end && !maySpan(match, tokens[inner], tokens[inner - 1]))

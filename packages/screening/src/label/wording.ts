@@ -43,13 +43,13 @@ export function inEnglish(terms: readonly Term[]): string | null {
   const phrases: Term[][] = [[]];
   for (const term of terms) {
     if (term.entry.role === 'and' || term.entry.role === 'or') phrases.push([]);
-    else if (term.english && !term.denied) phrases.at(-1)?.push(term);
+    else if (term.sense?.english && !term.denied) phrases.at(-1)?.push(term);
   }
   return phrases
     .filter((phrase) => phrase.length > 0)
     .map((phrase) =>
       (language.head === 'first' ? headLast(phrase) : phrase)
-        .map((term) => term.english)
+        .map((term) => term.sense?.english)
         .join(' '),
     )
     .join(', ');

@@ -3,25 +3,21 @@ import { FAMILIES } from './families';
 import type { Language } from './language';
 import { linesOf, namesOf } from './notation';
 
-/** What a name means. A translation's entries are found from its English when it is first met. */
+/** What some names mean. A translation's entries are found from its English when it is first met. */
 export interface Sense {
   english: string;
   entries: readonly Entry[] | null;
-}
-
-export interface Definition extends Sense {
   names: readonly string[];
 }
 
 const E_NUMBER = /^e\d{3}/;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi'];
 
-let familyDefinitions:
-  { all: Definition[]; international: Definition[] } | undefined;
+let familyDefinitions: { all: Sense[]; international: Sense[] } | undefined;
 
 function defineFamilies() {
-  const all: Definition[] = [];
-  const international: Definition[] = [];
+  const all: Sense[] = [];
+  const international: Sense[] = [];
   for (const group of FAMILIES.flat()) {
     const traits = traitsOf(group);
     for (const line of linesOf(group.entries)) {
@@ -42,7 +38,7 @@ function defineFamilies() {
   return { all, international };
 }
 
-function defineTranslation(line: string): Definition[] {
+function defineTranslation(line: string): Sense[] {
   const colon = line.indexOf(':');
   const names = namesOf(line.slice(colon + 1));
   return colon < 0
@@ -50,12 +46,12 @@ function defineTranslation(line: string): Definition[] {
     : [{ english: line.slice(0, colon).trim(), entries: null, names }];
 }
 
-function defineRole(role: Role, names: string): Definition {
+function defineRole(role: Role, names: string): Sense {
   return { english: '', entries: [createEntry(role)], names: namesOf(names) };
 }
 
 /** The names that a language's own files give. */
-export function ownDefinitions(language: Language): Definition[] {
+export function ownDefinitions(language: Language): Sense[] {
   familyDefinitions ??= defineFamilies();
   return [
     ...(language.code === 'en' ? familyDefinitions.all : []),
@@ -64,7 +60,7 @@ export function ownDefinitions(language: Language): Definition[] {
 }
 
 /** Every name of a language. Where two are spelt alike, the later one holds. */
-export function definitionsOf(language: Language): Definition[] {
+export function definitionsOf(language: Language): Sense[] {
   familyDefinitions ??= defineFamilies();
   return [
     { english: '', entries: [NUMBER], names: ROMAN_NUMERALS },

@@ -66,7 +66,7 @@ export function createEntry(
     id,
     role,
     madeOf,
-    isFood: hasKinds || FOOD_ROLES.has(role),
+    isFood: FOOD_ROLES.has(role) || (hasKinds && role !== 'qualifier'),
     hasKinds,
     traits,
   };

@@ -35,7 +35,11 @@ function longestFrom(
   limit: number,
 ): Match | null {
   const sign = words[from]?.sign;
-  const at = phrase && (sign === 'comma' || sign === 'stop') ? from + 1 : from;
+  const at =
+    phrase &&
+    (sign === 'stop' || (sign === 'comma' && phrase.sense?.english === ''))
+      ? from + 1
+      : from;
   const word = at < limit ? words[at]?.word : null;
   if (!word) return null;
   let best: Match | null = null;

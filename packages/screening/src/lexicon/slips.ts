@@ -35,8 +35,7 @@ const NEVER_GUESSED = new Set<Role>([
 interface SlipIndex {
   byShape: Map<string, string[]>;
   /** One slip leaves either the first or the last letters as they were. */
-  byStart: Map<string, string[]>;
-  byEnd: Map<string, string[]>;
+  byEdge: Map<number, string[]>;
 }
 
 function shapeOf(text: string): string {
@@ -46,7 +45,17 @@ function shapeOf(text: string): string {
   );
 }
 
-function file(index: Map<string, string[]>, key: string, text: string): void {
+/** Packs three letters and a word's length into one number. */
+function edgeKey(text: string, at: number, length: number): number {
+  return (
+    (text.charCodeAt(at) << 21) ^
+    (text.charCodeAt(at + 1) << 14) ^
+    (text.charCodeAt(at + 2) << 7) ^
+    length
+  );
+}
+
+function file<Key>(index: Map<Key, string[]>, key: Key, text: string): void {
   const texts = index.get(key);
   if (texts) texts.push(text);
   else index.set(key, [text]);
@@ -55,22 +64,20 @@ function file(index: Map<string, string[]>, key: string, text: string): void {
 const indexOf = remembered((vocabulary: Vocabulary) => {
   const index: SlipIndex = {
     byShape: new Map(),
-    byStart: new Map(),
-    byEnd: new Map(),
+    byEdge: new Map(),
   };
   for (const text of vocabulary.listed.keys()) {
     if (/\d/.test(text)) continue;
     file(index.byShape, shapeOf(text), text);
     if (text.length < SHORTEST_MISSPELT - 1) continue;
-    file(index.byStart, text.slice(0, EDGE), text);
-    file(index.byEnd, text.slice(-EDGE), text);
+    file(index.byEdge, edgeKey(text, 0, text.length), text);
+    file(index.byEdge, edgeKey(text, text.length - EDGE, text.length), text);
   }
   return index;
 });
 
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
 function differByOneSlip(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1) return false;
   if (Math.max(a.length, b.length) < SHORTEST_MISSPELT) return false;
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
@@ -94,6 +101,7 @@ function onlyMeaning(
   candidates: string[],
   vocabulary: Vocabulary,
 ): Word | null {
+  if (candidates.length === 0) return null;
   const words = candidates.map((text) => vocabulary.find(text));
   const first = words[0] ?? null;
   return words.every(
@@ -107,10 +115,11 @@ function onlyMeaning(
 export function findMisread(text: string, vocabulary: Vocabulary): Word | null {
   if (text.length < SHORTEST_MISREAD) return null;
   const { byShape } = indexOf(vocabulary);
-  const candidates = vocabulary
-    .stemsOf(text)
-    .flatMap((stem) => byShape.get(shapeOf(stem)) ?? []);
-  return onlyMeaning(candidates, vocabulary);
+  for (const stem of vocabulary.stemsOf(text)) {
+    const candidates = byShape.get(shapeOf(stem));
+    if (candidates) return onlyMeaning(candidates, vocabulary);
+  }
+  return null;
 }
 
 /** The one long word that an unknown one is a single letter away from. */
@@ -119,15 +128,15 @@ export function findMisspelt(
   vocabulary: Vocabulary,
 ): Word | null {
   if (text.length < SHORTEST_MISSPELT - 1) return null;
-  const { byStart, byEnd } = indexOf(vocabulary);
+  const { byEdge } = indexOf(vocabulary);
   const candidates: string[] = [];
   for (const stem of vocabulary.stemsOf(text)) {
-    for (const near of [
-      byStart.get(stem.slice(0, EDGE)),
-      byEnd.get(stem.slice(-EDGE)),
-    ]) {
-      for (const listed of near ?? [])
-        if (differByOneSlip(stem, listed)) candidates.push(listed);
+    for (let length = stem.length - 1; length <= stem.length + 1; length++) {
+      for (const at of [0, stem.length - EDGE]) {
+        for (const listed of byEdge.get(edgeKey(stem, at, length)) ?? []) {
+          if (differByOneSlip(stem, listed)) candidates.push(listed);
+        }
+      }
     }
   }
   const word = onlyMeaning(candidates, vocabulary);

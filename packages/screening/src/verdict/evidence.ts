@@ -7,6 +7,7 @@ import { setOf } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { Finding } from '../screening';
 import { clueOf, gapFinding, quotationOf, type Clue } from './findings';
+import { marksOf, type Marks } from './marks';
 import { readTags } from './tags';
 
 /** All that is known of a product, gathered once for the whole household. */
@@ -14,6 +15,7 @@ export interface Evidence {
   reading: LabelReading;
   product: Product;
   clues: Clue[];
+  marks: Marks;
   /** Unread words of the list or of a "Contains" statement. */
   unread: Finding[];
   /** What else keeps any allergen from being cleared. */
@@ -61,6 +63,7 @@ export function gatherEvidence(
     reading,
     product,
     clues: cluesOf(reading, tags.clues),
+    marks: marksOf(product),
     unread,
     allergenGaps,
     hasAllergenData:

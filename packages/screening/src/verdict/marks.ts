@@ -1,32 +1,40 @@
-import { isAlertCode, type Product, type Requirement } from '@meercart/shared';
+import {
+  ALERT_CODES,
+  isAlertCode,
+  type Product,
+  type Requirement,
+} from '@meercart/shared';
+import { setOf, type RequirementSet } from '../lexicon/effects';
 import type { Finding } from '../screening';
 import type { Clue } from './findings';
 
 /** The marks that speak for how a food was made. Vegan does not mean free of milk. */
-const SOURCE_MARKS: Partial<Record<Requirement, readonly string[]>> = {
-  halal: ['halal'],
-  kosher: ['kosher'],
-  vegan: ['vegan'],
-  vegetarian: ['vegan', 'vegetarian'],
-  pescatarian: ['vegan', 'vegetarian'],
-  gluten: ['gluten_free'],
-  lactose: ['lactose_free'],
-};
+const SOURCE_MARKS = new Map([
+  ['halal', setOf(['halal'])],
+  ['kosher', setOf(['kosher'])],
+  ['vegan', setOf(['vegan', 'vegetarian', 'pescatarian'])],
+  ['vegetarian', setOf(['vegetarian', 'pescatarian'])],
+  ['gluten_free', setOf(['gluten'])],
+  ['lactose_free', setOf(['lactose'])],
+]);
+const FREE_FROM_MARKS = new Map(
+  ALERT_CODES.map((code) => [`${code}_free`, setOf([code])]),
+);
 
-export function hasSourceMark(
-  { certificationTags }: Product,
-  requirement: Requirement,
-): boolean {
-  return certificationTags.some((tag) =>
-    SOURCE_MARKS[requirement]?.includes(tag),
-  );
+export interface Marks {
+  /** The requirements whose doubts about a source are settled. */
+  source: RequirementSet;
+  /** The allergens for which a mark is allergen data. */
+  freeFrom: RequirementSet;
 }
 
-export function hasFreeFromMark(
-  { certificationTags }: Product,
-  requirement: Requirement,
-): boolean {
-  return certificationTags.some((tag) => tag === `${requirement}_free`);
+export function marksOf({ certificationTags }: Product): Marks {
+  const marks = { source: 0, freeFrom: 0 };
+  for (const tag of certificationTags) {
+    marks.source |= SOURCE_MARKS.get(tag) ?? 0;
+    marks.freeFrom |= FREE_FROM_MARKS.get(tag) ?? 0;
+  }
+  return marks;
 }
 
 /** Whether a requirement's own mark answers a finding. */

@@ -1,10 +1,5 @@
-import {
-  isAlertCode,
-  isFaith,
-  type Profile,
-  type Requirement,
-} from '@meercart/shared';
-import { bitOf } from '../lexicon/effects';
+import { isFaith, type Profile, type Requirement } from '@meercart/shared';
+import { ALERTS, bitOf } from '../lexicon/effects';
 import type {
   Finding,
   RequirementResult,
@@ -14,7 +9,7 @@ import { findAvoided } from './avoid-list';
 import type { Evidence } from './evidence';
 import { findingOf, gapFinding, MARK_FINDING } from './findings';
 import { findMixtures } from './kosher-mixtures';
-import { hasFreeFromMark, hasSourceMark, markSettles } from './marks';
+import { markSettles } from './marks';
 
 const NO_ALLERGEN_DATA = gapFinding('no_allergen_data');
 
@@ -23,9 +18,11 @@ export function judgeRequirement(
   profile: Profile,
   requirement: Requirement,
 ): RequirementResult {
-  const { reading, product } = evidence;
-  const hasMark = hasSourceMark(product, requirement);
-  const isAlert = isAlertCode(requirement);
+  const { reading } = evidence;
+
+  const bit = bitOf(requirement);
+  const isAlert = (bit & ALERTS) !== 0;
+  const hasMark = (evidence.marks.source & bit) !== 0;
   const findings =
     requirement === 'avoid'
       ? findAvoided(reading, profile.avoidList)
@@ -41,7 +38,7 @@ export function judgeRequirement(
   }
   if (isAlert) {
     for (const finding of evidence.allergenGaps) findings.push(finding);
-    if (!evidence.hasAllergenData && !hasFreeFromMark(product, requirement))
+    if (!evidence.hasAllergenData && !(evidence.marks.freeFrom & bit))
       findings.push(NO_ALLERGEN_DATA);
   } else if (isFaith(requirement)) {
     if (hasMark) findings.push(MARK_FINDING);

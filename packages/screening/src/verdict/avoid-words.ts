@@ -1,0 +1,90 @@
+import type { Term } from '../label/terms';
+import { startsWithDigit, tokenize, type Token } from '../label/tokens';
+import type { Sense } from '../lexicon/definitions';
+import type { Entry } from '../lexicon/entry';
+import type { Kind } from '../lexicon/kinds';
+import { english } from '../lexicon/languages/en';
+import { entriesOf, lineageOf } from '../lexicon/names';
+import { vocabularyOf, type Word } from '../lexicon/vocabulary';
+import { remembered } from '../remembered';
+
+/** Avoiding "pork" means lard too: these kinds stand for the word that a shopper would type. */
+const KIND_WORDS: Partial<Record<Kind, readonly string[]>> = {
+  milk: ['milk', 'dairy'],
+  low_lactose_milk: ['milk', 'dairy'],
+  cheese: ['cheese'],
+  egg: ['egg'],
+  fish: ['fish', 'seafood'],
+  crustacean: ['crustacean', 'shellfish', 'seafood'],
+  mollusc: ['mollusc', 'shellfish', 'seafood'],
+  tree_nut: ['tree', 'nut'],
+  peanut: ['peanut'],
+  soy: ['soy'],
+  sesame: ['sesame'],
+  celery: ['celery'],
+  mustard: ['mustard'],
+  lupin: ['lupin'],
+  sulphite: ['sulfite'],
+  wheat: ['wheat', 'gluten'],
+  barley_or_rye: ['gluten'],
+  pork: ['pork', 'meat'],
+  meat: ['meat'],
+  unkosher_meat: ['meat'],
+  alcohol: ['alcohol'],
+  wine: ['wine', 'alcohol'],
+};
+
+/** A word without its plural ending, so that either number finds the other. */
+function stemOf(word: string): string {
+  return (
+    vocabularyOf(english).stemsOf(word).at(-1)?.replace(/ie?$/, 'y') ?? word
+  );
+}
+
+export function stemsIn(text: string): string[] {
+  return tokenize(text).flatMap(({ sign, text }) => (sign ? [] : stemOf(text)));
+}
+
+const wordsOfEntry = remembered((entry: Entry) =>
+  stemsIn(
+    lineageOf(entry)
+      .map(({ id }) => id)
+      .join(' '),
+  ),
+);
+
+const stemOfWord = remembered((word: Word) => stemOf(word.text));
+
+export function stemOfToken({ word, text }: Token): string {
+  return word ? stemOfWord(word) : startsWithDigit(text) ? text : stemOf(text);
+}
+
+export function wordsOfKind(kind: Kind): readonly string[] {
+  return KIND_WORDS[kind] ?? [];
+}
+
+/** Every word that a term with this sense could be found by. */
+export const wordsOfSense = remembered((sense: Sense) => [
+  ...stemsIn(sense.names.join(' ').replaceAll('?', '')),
+  ...entriesOf(sense).flatMap(wordsOfEntry),
+  ...entriesOf(sense).flatMap(({ traits }) =>
+    [...traits.is, ...traits.usually].flatMap(wordsOfKind),
+  ),
+]);
+
+/** What the label calls it, what it is, and what form it takes. */
+export function wordsOfTerm({
+  entry,
+  token,
+  rest,
+  denied,
+  form,
+}: Term): string[] {
+  if (denied) return [];
+  return [stemOfToken(token)].concat(
+    rest.map(stemOfToken),
+    wordsOfEntry(entry),
+
+    form ? wordsOfEntry(form.entry) : [],
+  );
+}
