@@ -21,7 +21,7 @@ const TABLE = {
       labneh, skyr, dulce de leche, colostrum, Recaldent, goat's milk, Red Leicester, halloumi,
       white chocolate, malted milk, skim powder, garlic butter, hazelnut cream, butterscotch, Milo`,
     maybe: `margarine, nougat, caramel, chocolate, butter flavor, galacto-oligosaccharides,
-      vanilla chips, filling`,
+      vanilla chips, filling, sweetened condensed, coconut yogurt`,
     ok: `cocoa butter, shea butter, sunflower seed butter, cashew nut butter, oatmilk, coconut cream,
       creamed coconut, cream of tartar, butter beans, butter lettuce, bean curd, milk thistle,
       custard apple, calcium lactate, caramel color, chocolate liquor`,
@@ -34,7 +34,7 @@ const TABLE = {
   egg: {
     fails: `albumen, ovomucoid, livetin, E1105, dried whites, quail eggs, meringue, royal icing, aioli,
       hollandaise, salad cream, lemon curd, advocaat`,
-    maybe: 'lecithin, surimi, fresh pasta, glaze',
+    maybe: 'lecithin, surimi, fresh pasta, glaze, liquid whole',
     ok: 'eggplant, egg plant, lactalbumin, sunflower lecithin, vegan mayonnaise',
   },
   fish: {
@@ -51,7 +51,7 @@ const TABLE = {
   },
   mollusc: {
     fails:
-      'calamari, squid ink, escargot, abalone, conpoy, oyster sauce, cherry stone, Mytilus edulis',
+      'calamari, squid ink, escargot, abalone, conpoy, oyster sauce, cherry stone, top shell, Mytilus edulis',
     maybe: 'seafood, shellfish',
     ok: 'oyster mushrooms, oyster plant, scallions, shrimp',
   },
@@ -73,7 +73,7 @@ const TABLE = {
     fails: `spelt, Kamut, farro, freekeh, bulgur, couscous, atta, maida, sooji, seitan, graham flour,
       vital gluten, panko, matzo meal, rusk, orzo, udon, digestives, roux, Grape-Nuts`,
     maybe:
-      'soy sauce, modified starch, bran, whole grains, cereal extract, asafoetida',
+      'soy sauce, modified starch, bran, whole grain, whole grains, gluten-free flour, cereal extract, asafoetida',
     ok: `buckwheat, gram flour, corn meal, rice noodles, corn tortilla, whole grain rice, wholemeal rye flour,
       spaghetti squash, rice flour blend`,
   },
@@ -133,7 +133,7 @@ const TABLE = {
       Grana Padano, E542, natural red 4, sea cucumber, cricket flour, natural casing`,
     maybe:
       'rennet, lipase, DATEM, E631, L-cysteine, shellac, mincemeat, jelly, fried onions, fatty acid esters',
-    ok: 'goat milk, duck eggs, paneer, vegetable suet, microbial rennet, papain, potato skins',
+    ok: 'goat milk, duck eggs, eggs from free-range hens, meat-free sausage, paneer, vegetable suet, microbial rennet, papain, potato skins',
   },
   pescatarian: {
     fails: 'prairie oysters, frogs legs, chicken liver',

@@ -6,8 +6,9 @@ export const acids: Family = [
     type: 'additive',
     is: [],
     entries: `
-      acetic acid, ethanoic acid, e260; potassium acetate, e261; sodium acetate, sodium diacetate, e262
-      calcium acetate, e263; ammonium acetate, e264; dehydroacetic acid, e265; sodium dehydroacetate, e266
+      acetic acid, ethanoic acid, e260; potassium acetate, e261
+      sodium acetate, sodium diacetate, e262; calcium acetate, e263; ammonium acetate, e264
+      dehydroacetic acid, e265; sodium dehydroacetate, e266
       buffered vinegar, e267; lactic acid, e270; malic acid, e296; fumaric acid, e297
       sodium lactate, e325; potassium lactate, e326; calcium lactate, e327; ammonium lactate, e328
       magnesium lactate, e329; citric acid, e330; sodium citrate, trisodium citrate, e331
@@ -24,7 +25,8 @@ export const acids: Family = [
       succinic acid, e363; disodium succinate, e364; sodium fumarate, e365; potassium fumarate, e366
       calcium fumarate, e367; ammonium fumarate, e368; ammonium citrate, triammonium citrate, e380
       ferric ammonium citrate, e381; calcium glycerophosphate, e383; gluconic acid, e574
-      glucono delta lactone, gluconolactone, gluconodeltalactone, glucono deltalactone, glucono d? lactone, gdl, e575
+      glucono delta lactone, gluconolactone, gluconodeltalactone, glucono deltalactone, \
+        glucono d? lactone, gdl, e575
       sodium gluconate, e576; potassium gluconate, e577; calcium gluconate, e578
       ferrous gluconate, e579; magnesium gluconate, e580; ferrous lactate, e585; phytic acid, e391`,
   },

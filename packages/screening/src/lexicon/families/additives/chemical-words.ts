@@ -7,14 +7,15 @@ export const chemicalWords: Family = [
     is: [],
     entries: `
       acetate; diacetate; adipate; aluminate; aluminosilicate, silicoaluminate; ascorbate; benzoate
-      bicarbonate, bi carbonate; bisulfate; bitartrate; borate; bromate; butyrate; carbonate; chelate
-      chloride; citrate; dioxide; erythorbate; ferrocyanide; fluoride; formate; fumarate; gallate
-      gluconate; glycerophosphate; glycinate, bisglycinate; glycol; glycoside; hydrochloride, hcl
-      monohydrochloride; hydroxide; iodate; iodide; lactate; lactone; malate; molybdate; mononitrate
-      monophosphate; nitrate; nitrite; orthophosphate; oxide; peroxide; phosphate; picolinate
-      polynicotinate, nicotinate; propionate; selenate; selenite; sesquicarbonate; silicate; sorbate
-      succinate; sulfate; tartrate; ammonia; hemicellulose; polyvinyl acetate; isobutyrate
-      caprylic acid; capric acid; lauric acid; butyric acid; linoleic acid; linolenic acid; ricinoleic acid`,
+      bicarbonate, bi carbonate; bisulfate; bitartrate; borate; bromate; butyrate; carbonate
+      chelate; chloride; citrate; dioxide; erythorbate; ferrocyanide; fluoride; formate; fumarate
+      gallate; gluconate; glycerophosphate; glycinate, bisglycinate; glycol; glycoside
+      hydrochloride, hcl; monohydrochloride; hydroxide; iodate; iodide; lactate; lactone; malate
+      molybdate; mononitrate; monophosphate; nitrate; nitrite; orthophosphate; oxide; peroxide
+      phosphate; picolinate; polynicotinate, nicotinate; propionate; selenate; selenite
+      sesquicarbonate; silicate; sorbate; succinate; sulfate; tartrate; ammonia; hemicellulose
+      polyvinyl acetate; isobutyrate; caprylic acid; capric acid; lauric acid; butyric acid
+      linoleic acid; linolenic acid; ricinoleic acid`,
   },
   // An acid's name is often shared with its neighbour's: "citric and malic acids".
   {
@@ -34,12 +35,14 @@ export const chemicalWords: Family = [
       tripotassium; tetrapotassium; pentapotassium; monocalcium; dicalcium; tricalcium
       dimagnesium; trimagnesium; ammonium; monoammonium; diammonium; dihydrogen
       ferrous; ferric; cupric; chromic; manganous; stannous; elemental; electrolytic; chelated
-      monobasic; dibasic; tribasic; anhydrous; hydrate; monohydrate; dihydrate; trihydrate; heptahydrate
-      tetrahydrate; pentahydrate; hexahydrate; decahydrate; benzyl; diol; fructo; gluco; oligo; short chain
-      methyl; dimethyl; ethyl; propyl; isopropyl; butyl; acetyl; monoacetyl; ascorbyl; octenyl; propylene
+      monobasic; dibasic; tribasic; anhydrous; hydrate; monohydrate; dihydrate; trihydrate
+      heptahydrate; tetrahydrate; pentahydrate; hexahydrate; decahydrate; benzyl; diol; fructo
+      gluco; oligo; short chain; methyl; dimethyl; ethyl; propyl; isopropyl; butyl; acetyl
+      monoacetyl; ascorbyl; octenyl; propylene
       carboxy; carboxymethyl; hydroxypropyl; polyoxyethylene; microcrystalline; colloidal; amorphous
       acetylated; amidated; ammoniated; brominated; butylated; esterified; ethoxylated; hydroxylated
-      oxidized; phosphated; glacial; acidic; alkaline; ionic; buffered; crosslinked, cross linked; ph; usp`,
+      oxidized; phosphated; glacial; acidic; alkaline; ionic; buffered; crosslinked, cross linked
+      ph; usp`,
   },
   {
     type: 'qualifier',

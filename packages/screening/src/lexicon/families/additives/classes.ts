@@ -7,8 +7,9 @@ export const classes: Family = [
     is: [],
     usually: ['maybe_animal', 'maybe_soy'],
     from: '@origin',
-    entries:
-      'emulsifier, emulsifying agent, emulgator, emulgent; solubilizer; solvent; emulsion; release agent, releasing agent',
+    entries: `
+      emulsifier, emulsifying agent, emulgator, emulgent; solubilizer; solvent; emulsion
+      release agent, releasing agent`,
   },
   {
     type: 'class',
@@ -24,12 +25,16 @@ export const classes: Family = [
     from: '@origin',
     entries: `
       additive; agent; gelling agent, gelling, gellant; glazing agent, polishing/coating agent
-      stabilizer, stabilizing agent?; humectant; texturizer; excipient; carrier, diluent, vehicle; dispersing agent; processing aid
-      flavor enhancer, flavoring/taste? enhancer; anticaking agent, anticaking, anticake agent?, anti caking/cake agent?, free? flow/flowing agent/aid
-      flour treatment agent, flour treatment, treatment agent; improver, flour/bread/dough improver, improving agent
+      stabilizer, stabilizing agent?; humectant; texturizer; excipient; carrier, diluent, vehicle
+      dispersing agent; processing aid; flavor enhancer, flavoring/taste? enhancer
+      anticaking agent, anticaking, anticake agent?, anti caking/cake agent?, \
+        free? flow/flowing agent/aid
+      flour treatment agent, flour treatment, treatment agent
+      improver, flour/bread/dough improver, improving agent
       dough conditioner, conditioner, dough strengthener/softener/relaxer, dough? conditioning agent
       antifoaming agent, antifoaming, antifoam, anti foaming/foam agent?, defoamer, defoaming agent
-      foaming agent, whipping/aerating agent; clouding agent, cloudifier; fining agent, clarifying agent, finings
+      foaming agent, whipping/aerating agent; clouding agent, cloudifier
+      fining agent, clarifying agent, finings
       softener; reducing agent; surface finishing agent; tenderizer, meat tenderizer`,
   },
   {
@@ -50,14 +55,19 @@ export const classes: Family = [
     is: [],
     entries: `
       acid, food acid, acidulant, acidificant, souring agent, acidifier, acidifying agent?
-      acidity regulator, acid/ph? regulator, acidity? corrector, acidity regulating/control agent, ph adjuster, ph control agent?
+      acidity regulator, acid/ph? regulator, acidity? corrector, acidity regulating/control agent, \
+        ph adjuster, ph control agent?
       buffer, buffering agent; neutralizer, neutralizing agent
-      color, coloring, colorant, coloring agent/matter, dye, pigment; color retention agent, color fixative/stabilizer
-      sweetener, sweetening agent?; raising agent, leavening, leavening/rising agent, leavener, gasifier, gasifying agent
-      firming agent, firming; carbonating agent; bulking agent, bulking; sequestrant, sequestering/chelating agent
+      color, coloring, colorant, coloring agent/matter, dye, pigment
+      color retention agent, color fixative/stabilizer
+      sweetener, sweetening agent?
+      raising agent, leavening, leavening/rising agent, leavener, gasifier, gasifying agent
+      firming agent, firming; carbonating agent; bulking agent, bulking
+      sequestrant, sequestering/chelating agent
       emulsifying salt, melting salt; mineral salt; propellant, propellent; gas, packaging gas
-      bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor; antimicrobial, antimycotic
-      mineral; nutrient, micronutrient; electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
+      bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor
+      antimicrobial, antimycotic; mineral; nutrient, micronutrient; electrolyte
+      enrichment, fortification, fortificant; yeast nutrient, yeast food
       prebiotic; ins, ins no, e no/number`,
   },
 ];

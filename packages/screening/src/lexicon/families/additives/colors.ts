@@ -5,7 +5,8 @@ export const colors: Family = [
     type: 'additive',
     is: ['insect'],
     entries: `
-      carmine, cochineal, carminic acid, natural red 4, natural red no 4, crimson lake, ci 75470, c i 75470, e120`,
+      carmine, cochineal, carminic acid, natural red 4, natural red no 4, crimson lake, ci 75470, \
+        c i 75470, e120`,
   },
   {
     type: 'additive',
@@ -20,10 +21,12 @@ export const colors: Family = [
     entries: `
       curcumin, curcuminoid, e100; alkanet, e103; chlorophyll, e140
       chlorophyllin, copper chlorophyll/chlorophyllin, e141
-      caramel color, caramel coloring, color caramel, e150; plain caramel, caustic caramel, caramel i, e150a
+      caramel color, caramel coloring, color caramel, e150
+      plain caramel, caustic caramel, caramel i, e150a
       ammonia caramel, caramel iii, e150c; vegetable carbon, carbon black, e153
       carotenoid, e160; carotene, beta carotene, betacarotene, provitamin a, e160a
-      annatto, anatto, annato, achiote, bixin, norbixin, e160b; capsanthin, capsorubin, e160c < paprika
+      annatto, anatto, annato, achiote, bixin, norbixin, e160b
+      capsanthin, capsorubin, e160c < paprika
       lycopene, e160d; apocarotenal, carotenal, apo 8? carotenal, e160e; apocarotenoic ester, e160f
       xanthophyll, e161; lutein, e161b; canthaxanthin, e161g; zeaxanthin, e161h; astaxanthin, e161j
       betanin, beetroot/beet red, e162 < beet; anthocyanin, e163; crocin, e164; e165
@@ -35,10 +38,11 @@ export const colors: Family = [
     is: [],
     entries: `
       tartrazine, yellow no? 5, ci 19140, e102; quinoline yellow, e104; yellow 2g, e107
-      sunset yellow, yellow no? 6, ci 15985, e110; citrus red, e121; carmoisine, azorubine, e122; e123
-      ponceau, ponceau 4r, cochineal red a, e124; erythrosine, red no? 3, e127; red 2g, e128
+      sunset yellow, yellow no? 6, ci 15985, e110; citrus red, e121; carmoisine, azorubine, e122
+      e123; ponceau, ponceau 4r, cochineal red a, e124; erythrosine, red no? 3, e127; red 2g, e128
       allura red, allura, allura red ac, red no? 40, ci 16035, e129; patent blue, e131
-      indigo carmine, indigotine, indigo, blue no? 2, e132; brilliant blue, blue no? 1, ci 42090, e133
+      indigo carmine, indigotine, indigo, blue no? 2, e132
+      brilliant blue, blue no? 1, ci 42090, e133
       green s, e142; fast green, green no? 3, e143; brilliant black, brilliant? black pn/bn, e151
       brown fk, e154; brown ht, chocolate brown ht, e155; litholrubine, litholrubine bk, e180`,
   },

@@ -38,8 +38,9 @@ export const enzymes: Family = [
     type: 'additive',
     is: [],
     entries: `
-      amylase, diastase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase; invertase, e1103
-      xylanase; cellulase; hemicellulase; glucanase; pectinase; phytase; maltase; asparaginase
-      glucose oxidase, oxidase, e1102; papain < papaya; bromelain, bromelin < pineapple; ficin < fig`,
+      amylase, diastase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase
+      invertase, e1103; xylanase; cellulase; hemicellulase; glucanase; pectinase; phytase; maltase
+      asparaginase; glucose oxidase, oxidase, e1102; papain < papaya
+      bromelain, bromelin < pineapple; ficin < fig`,
   },
 ];

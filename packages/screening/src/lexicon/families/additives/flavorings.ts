@@ -6,7 +6,8 @@ export const flavorings: Family = [
     is: ['natural_flavor'],
     imitates: true,
     entries: `
-      flavor, flavoring, favor, favour, favoring, favouring, flavor/flavoring substance/agent/preparation/component/compound/base, aroma, flavorant`,
+      flavor, flavoring, favor, favour, favoring, favouring, \
+        flavor/flavoring substance/agent/preparation/component/compound/base, aroma, flavorant`,
   },
   {
     type: 'additive',
@@ -18,8 +19,8 @@ export const flavorings: Family = [
     type: 'additive',
     is: ['natural_flavor'],
     entries: `
-      natural and artificial flavor, natural and/or? artificial flavor/flavoring substance?; essence; wonf; fragrance
-      grill flavor, grill flavoring`,
+      natural and artificial flavor, natural and/or? artificial flavor/flavoring substance?; essence
+      wonf; fragrance; grill flavor, grill flavoring`,
   },
   {
     type: 'additive',
@@ -27,7 +28,8 @@ export const flavorings: Family = [
     entries: `
       vanillin, vanilline; ethyl vanillin, ethylvanillin; maltol, e636; ethyl maltol, e637; menthol
       eucalyptol; thymol; anethole; eugenol; limonene, d limonene; citral; linalool; geraniol
-      benzaldehyde; cinnamaldehyde, cinnamic aldehyde; terpene; gingerol; diacetyl; acetoin; acetaldehyde; methyl salicylate; capsaicin; piperine
+      benzaldehyde; cinnamaldehyde, cinnamic aldehyde; terpene; gingerol; diacetyl; acetoin
+      acetaldehyde; methyl salicylate; capsaicin; piperine
       caffeine; theobromine; quinine; naringin`,
   },
   {

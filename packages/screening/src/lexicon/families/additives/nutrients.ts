@@ -10,12 +10,15 @@ export const nutrients: Family = [
       niacin, nicotinic acid, vitamin b3/pp, e375; niacinamide, nicotinamide
       pantothenic acid, pantothenate, d calcium? pantothenate, vitamin b5; panthenol, d panthenol
       pyridoxine, pyridoxin, pyridoxal, vitamin b6; biotin, d biotin, vitamin b7/h
-      folic acid, folate, folacin, vitamin b9; methylfolate, methyltetrahydrofolate; pteroylmonoglutamic acid
+      folic acid, folate, folacin, vitamin b9; methylfolate, methyltetrahydrofolate
+      pteroylmonoglutamic acid
       cobalamin, cyanocobalamin, methylcobalamin, mecobalamin, hydroxocobalamin, vitamin b12
-      ascorbic acid, absorbic/asorbic acid, vitamin/vit c, e300; ergocalciferol, vitamin/vit d2, vitamin d 2
+      ascorbic acid, absorbic/asorbic acid, vitamin/vit c, e300
+      ergocalciferol, vitamin/vit d2, vitamin d 2
       vitamin e, vit e, tocopheryl, d/dl alpha tocopheryl; tocotrienol
-      vitamin k, vit k, phylloquinone, phytonadione, phytomenadione, vitamin k1; menaquinone, vitamin k2
-      choline, e1001; inositol, myo inositol; paba; betaine; citicoline; menadione`,
+      vitamin k, vit k, phylloquinone, phytonadione, phytomenadione, vitamin k1
+      menaquinone, vitamin k2; choline, e1001; inositol, myo inositol; paba; betaine; citicoline
+      menadione`,
   },
   {
     type: 'additive',
@@ -44,8 +47,8 @@ export const nutrients: Family = [
     is: [],
     entries: `
       iron; calcium; sodium; potassium; magnesium; zinc; copper; manganese; selenium; chromium
-      molybdenum; iodine; phosphorus, phosphorous; boron; vanadium; silicon; titanium; nickel; lithium
-      carbon; trace mineral, trace element, marine/sea/ocean mineral`,
+      molybdenum; iodine; phosphorus, phosphorous; boron; vanadium; silicon; titanium; nickel
+      lithium; carbon; trace mineral, trace element, marine/sea/ocean mineral`,
   },
   {
     type: 'additive',
@@ -53,9 +56,10 @@ export const nutrients: Family = [
     entries: `
       lysine, e642; methionine; selenomethionine; threonine; tryptophan; phenylalanine; histidine
       arginine; glutamine; alanine; aspartic acid, aspartate; asparagine; citrulline; ornithine
-      theanine; taurine; carnitine; creatine; gaba; glutathione; glucuronolactone, d glucuronolactone
-      coenzyme q10, coq10, ubiquinone; lipoic acid; melatonin; msm, methylsulfonylmethane
-      polyphenol; flavonoid, bioflavonoid; flavanol; catechin, egcg; quercetin; rutin; hesperidin; resveratrol`,
+      theanine; taurine; carnitine; creatine; gaba; glutathione
+      glucuronolactone, d glucuronolactone; coenzyme q10, coq10, ubiquinone; lipoic acid; melatonin
+      msm, methylsulfonylmethane; polyphenol; flavonoid, bioflavonoid; flavanol; catechin, egcg
+      quercetin; rutin; hesperidin; resveratrol`,
   },
   // These can be extracted from feathers, hair or hides.
   {
@@ -64,9 +68,9 @@ export const nutrients: Family = [
     usually: ['maybe_animal'],
     from: '@origin, @microbe, corn',
     entries: `
-      cysteine, l cysteine, l? cysteine hydrochloride/hcl/monohydrochloride, e920, e910; cystine, l cystine, e921
-      glycine, e640; leucine, l leucine, e641; isoleucine, l isoleucine; valine, l valine
-      tyrosine, l tyrosine; proline, l proline; hydroxyproline; serine, l serine
+      cysteine, l cysteine, l? cysteine hydrochloride/hcl/monohydrochloride, e920, e910
+      cystine, l cystine, e921; glycine, e640; leucine, l leucine, e641; isoleucine, l isoleucine
+      valine, l valine; tyrosine, l tyrosine; proline, l proline; hydroxyproline; serine, l serine
       bcaa, branched chain amino acid`,
   },
   {

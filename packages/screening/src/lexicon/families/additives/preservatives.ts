@@ -5,8 +5,10 @@ export const preservatives: Family = [
     type: 'additive',
     is: ['sulphite'],
     entries: `
-      sulfite, sulfiting agent?, sulfited; sulfur dioxide, sulfer dioxide, sulfurous acid/anhydride, so2, e220 < sulfite
-      sulfured, sulfurized < sulfite; bisulfite, hydrogen sulfite < sulfite; hydrosulfite, dithionite < sulfite
+      sulfite, sulfiting agent?, sulfited
+      sulfur dioxide, sulfer dioxide, sulfurous acid/anhydride, so2, e220 < sulfite
+      sulfured, sulfurized < sulfite; bisulfite, hydrogen sulfite < sulfite
+      hydrosulfite, dithionite < sulfite
       metabisulfite, meta bisulfite, disulfite, pyrosulfite, campden < sulfite
       sodium sulfite, e221 < sulfite; sodium bisulfite, sodium hydrogen sulfite, e222 < sulfite
       sodium metabisulfite, e223 < sulfite; potassium metabisulfite, e224 < sulfite
@@ -20,9 +22,10 @@ export const preservatives: Family = [
     entries: `
       sorbic acid, e200; sodium sorbate, e201; potassium sorbate, e202; calcium sorbate, e203
       benzoic acid, e210; sodium benzoate, benzoate of soda, e211; potassium benzoate, e212
-      calcium benzoate, e213; paraben, hydroxybenzoate, parahydroxybenzoate; heptylparaben, e209; ethylparaben, e214; e215
-      propylparaben, e216; e217; methylparaben, e218; e219; biphenyl, e230; orthophenyl phenol, e231; e232
-      thiabendazole, e233; imazalil; nisin, e234; natamycin, pimaricin, e235; formic acid, e236
+      calcium benzoate, e213; paraben, hydroxybenzoate, parahydroxybenzoate; heptylparaben, e209
+      ethylparaben, e214; e215; propylparaben, e216; e217; methylparaben, e218; e219; biphenyl, e230
+      orthophenyl phenol, e231; e232; thiabendazole, e233; imazalil; nisin, e234
+      natamycin, pimaricin, e235; formic acid, e236
       sodium formate, e237; calcium formate, e238; hexamine, hexamethylene tetramine, e239
       dimethyl dicarbonate, e242; ethyl lauroyl arginate, lauric arginate, e243; glycolipid, e246
       potassium nitrite, e249; sodium nitrite, e250; sodium nitrate, e251
@@ -42,8 +45,9 @@ export const preservatives: Family = [
       tbhq, tert/tertiary? butylhydroquinone, tert/tertiary butyl hydroquinone, e319
       bha, butylated hydroxyanisole, butylated hydroxy anisole, e320
       bht, butylated hydroxytoluene, butylated hydroxy toluene, e321; ethoxyquin, e324
-      isopropyl citrate, e384; edta, ethylenediaminetetraacetate; calcium disodium edta, e385
-      disodium edta, e386; thiodipropionic acid, e388; e392 < rosemary; hexylresorcinol, e586`,
+      isopropyl citrate, e384; edta, ethylenediaminetetraacetate, ethylene diamine tetra acetate
+      calcium disodium edta, e385; disodium edta, e386; thiodipropionic acid, e388; e392 < rosemary
+      hexylresorcinol, e586`,
   },
   { type: 'additive', is: ['sulphited'], entries: 'sulfur' },
 ];

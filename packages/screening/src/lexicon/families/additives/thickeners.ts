@@ -9,13 +9,15 @@ export const thickeners: Family = [
       ammonium alginate, e403; calcium alginate, e404; propylene glycol alginate, e405
       agar, agar agar, kanten, china grass, e406; carrageenan, carrageenin, carragenan, e407
       processed eucheuma seaweed, e407a; furcellaran, e408
-      locust bean gum, carob bean? gum, locust gum, e410 < carob; guar gum, e412 < guar; tragacanth, e413
-      gum arabic, arabic gum?, acacia gum?, gum acacia, e414; xanthan gum, xanthan, xantham, xanthum, e415
+      locust bean gum, carob bean? gum, locust gum, e410 < carob; guar gum, e412 < guar
+      tragacanth, e413; gum arabic, arabic gum?, acacia gum?, gum acacia, e414
+      xanthan gum, xanthan, xantham, xanthum, e415
       karaya, sterculia, e416; tara gum, e417; gellan gum, gellan, e418; ghatti, e419; e423
       curdlan, e424; glucomannan, konjac gum, e425; cassia gum, e427; pectin, pectine, e440
       cyclodextrin, e459; e457; e458; cellulose, e460; methylcellulose, methyl cellulose, e461
       ethylcellulose, e462; hydroxypropyl cellulose, hydroxypropylcellulose, e463
-      hypromellose, hydroxypropyl methylcellulose, hydroxypropyl methyl cellulose, hydroxypropylmethylcellulose, hpmc, e464
+      hypromellose, hydroxypropyl methylcellulose, hydroxypropyl methyl cellulose, \
+        hydroxypropylmethylcellulose, hpmc, e464
       methyl ethyl cellulose, e465
       cellulose gum, carboxymethylcellulose, carboxymethyl cellulose, carmellose, cmc, e466; e467
       croscarmellose, e468; e469; polydextrose, e1200; povidone, polyvinylpyrrolidone, e1201

@@ -64,9 +64,10 @@ export const byProducts: Family = [
     type: 'pantry',
     is: ['insect'],
     entries: `
-      insect; cricket, house cricket; grasshopper, chapulines; locust; mealworm; silkworm
-      buffalo worm; mopane worm; agave worm, maguey worm; larva, larvae; grub, witchetty grub; pupa, pupae
-      ant; escamoles; termite; beetle; cicada; caterpillar; scorpion; kermes; lac dye
+      insect; cricket, house cricket; grasshopper, chapulines; locusts, migratory locust; mealworm
+      silkworm; buffalo worm; mopane worm; agave worm, maguey worm; larva, larvae
+      grub, witchetty grub; pupa, pupae; ants; escamoles; termite; beetle; cicada; caterpillar
+      soldier fly; ant egg; scorpion; kermes; lac dye
       silk protein, silk powder, sericin`,
   },
   {
@@ -82,7 +83,8 @@ export const byProducts: Family = [
     type: 'additive',
     is: ['shellac'],
     entries: `
-      shellac, e904, lac, lac resin, gum lac, resin glaze, confectioner resin, confectioner/confectionery/confectionary/resinous/pharmaceutical/food/candy/natural glaze`,
+      shellac, e904, lac, lac resin, gum lac, resin glaze, confectioner resin, \
+        confectioner/confectionery/confectionary/resinous/pharmaceutical/food/candy/natural glaze`,
   },
   {
     type: 'pantry',

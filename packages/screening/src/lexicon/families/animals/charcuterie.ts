@@ -10,7 +10,8 @@ export const charcuterie: Family = [
       prosciutto, prosciutto crudo/cotto, prosciutto di parma, parma ham < pork; pancetta < pork
       guanciale < pork; lardon < pork; speck < pork; culatello < pork; lonza, lomo < pork
       coppa, capicola, capocollo, capicollo, capocolla < pork; porchetta < pork; tasso < pork
-      jamon, jamon serrano/iberico, serrano ham < pork; jambon < pork; kassler < pork; salo < pork`,
+      jamon, jamon serrano/iberico, serrano ham < pork; jambon < pork; kassler < pork; salo < pork
+      bayonne ham < pork; black forest ham < pork`,
   },
   // Not compounds: their brackets often list the cure and leave out the meat.
   {
@@ -27,7 +28,7 @@ export const charcuterie: Family = [
     is: [],
     usually: ['pork'],
     from: `${MEATLESS}, turkey, beef, chicken, duck, lamb`,
-    entries: 'bacon < pork; rasher < pork; ham < pork',
+    entries: 'bacon, back/middle bacon; rasher; ham',
   },
   {
     type: 'compound',
@@ -36,10 +37,11 @@ export const charcuterie: Family = [
     may: ['milk', 'unnamed_recipe'],
     from: `${MEATLESS}, turkey, beef, chicken, venison`,
     entries: `
-      pepperoni, peperoni; salami, salame, genoa salami/salame; chorizo, chourico; linguica; longaniza
-      soppressata, sopressata, sopressa; nduja; sobrasada; finocchiona; cacciatore; ventricina
-      saucisson; salchichon; fuet; cervelat; landjaeger, landjager; kabanos, cabanossi, kabana
-      kielbasa, kolbasa; kransky; andouille; cotechino; zampone; mettwurst; teewurst
+      pepperoni, peperoni; salami, salame, genoa/milano/calabrese/cotto salami/salame
+      chorizo, chourico; linguica; longaniza; soppressata, sopressata, sopressa; nduja; sobrasada
+      finocchiona; cacciatore; ventricina; saucisson; salchichon; fuet; cervelat
+      landjaeger, landjager; kabanos, cabanossi, kabana
+      kielbasa, kolbasa, polish sausage; kransky; andouille; cotechino; zampone; mettwurst; teewurst
       lap cheong, lap chong; char siu, chashu; carnitas; lechon; tocino; rillette; spam
       brawn, head cheese, headcheese, souse`,
   },
@@ -58,11 +60,13 @@ export const charcuterie: Family = [
     may: ['wheat', 'milk', 'soy', 'sulphite', 'unnamed_recipe'],
     from: `${MEATLESS}, turkey, beef, chicken, lamb, venison`,
     entries: `
-      sausage, sausagemeat, banger; chipolata; saveloy; polony; bologna, baloney; salsiccia
-      hot dog, hotdog, frankfurter, frank, wiener, weiner; corn dog; vienna sausage; boerewors
-      wurst; bratwurst, brat; knockwurst, knackwurst; bockwurst; weisswurst; leberkase
-      liverwurst, braunschweiger; luncheon meat, lunch meat; scrapple; haslet; faggot; stuffing meat
-      white pudding, hog pudding; pig in blanket, pig in a blanket; toad in the hole`,
+      sausage, sausagemeat, banger, sausage/breakfast link
+      cumberland sausage; lincolnshire sausage; toulouse sausage; chipolata; saveloy; polony
+      bologna, baloney; salsiccia; hot dog, hotdog, frankfurter, frank, wiener, weiner; corn dog
+      vienna sausage; boerewors; wurst; bratwurst, brat; knockwurst, knackwurst; bockwurst
+      weisswurst; leberkase; liverwurst, braunschweiger; luncheon meat, lunch meat; scrapple; haslet
+      faggot; stuffing meat; white pudding, hog pudding; pig in blanket, pig in a blanket
+      toad in the hole`,
   },
   {
     type: 'compound',
@@ -87,9 +91,9 @@ export const charcuterie: Family = [
     may: ['wheat', 'egg', 'milk', 'soy', 'unnamed_recipe'],
     from: `${MEATLESS}, vegetable, bean, mushroom, @seafood`,
     entries: `
-      burger, hamburger; beefburger; patty, pattie; meatball, albondiga; meatloaf; rissole; forcemeat
-      kebab, kabab, kabob; kofta, kofte; kibbeh; doner; shawarma; gyro; souvlaki; schnitzel
-      pate; terrine; galantine; haggis; charcuterie; meaty`,
+      burger, hamburger; beefburger; patty, pattie; meatball, albondiga; meatloaf; rissole
+      forcemeat; kebab, kabab, kabob; kofta, kofte; kibbeh; doner; shawarma; gyro; souvlaki
+      schnitzel; pate; terrine; galantine; haggis; charcuterie; meaty`,
   },
   {
     type: 'form',
@@ -108,14 +112,16 @@ export const charcuterie: Family = [
     is: [],
     may: ['soy', 'wheat', 'unnamed_spice'],
     entries: `
-      vegan meat, plant based meat, vegan bacon/ham/beef/chicken/duck/mince/steak/fish/tuna, plant based bacon/beef/chicken/mince
+      vegan meat, plant based meat, vegan bacon/ham/beef/chicken/duck/mince/steak/fish/tuna, \
+        plant based bacon/beef/chicken/mince
       vegan egg, plant based egg`,
   },
   {
     type: 'compound',
     is: [],
     may: ['soy', 'wheat', 'egg', 'milk', 'unnamed_spice'],
-    entries:
-      'meat substitute, meat alternative/analog/analogue, mock meat/chicken, vegetarian/veggie meat/bacon/ham/mince',
+    entries: `
+      meat substitute, meat alternative/analog/analogue, mock meat/chicken, \
+        vegetarian/veggie meat/bacon/ham/mince`,
   },
 ];

@@ -14,13 +14,14 @@ export const cheeses: Family = [
       feta, fetta; halloumi, haloumi; manouri; mizithra; anthotyro; akkawi; nabulsi; sirene; bryndza
       queso, queso fresco/blanco; panela cheese; oaxaca; asadero; requeson; quesillo; cambozola
       limburger; muenster, munster; brunost, gjetost; brick cheese; string cheese; farmer cheese
-      provola; club cheese; velveeta; blue vein, blue crumble; saint agur; saint andre; caboc; crowdie`,
+      provola; club cheese; velveeta; blue vein, blue crumble; saint agur; saint andre; caboc
+      crowdie; saint paulin; livarot; maroilles; valencay; crottin; toma; primosale; tulum
+      peynir, beyaz peynir; pasta filata`,
   },
   {
     type: 'compound',
     is: ['milk', 'cheese'],
-    entries: `
-      mascarpone; paneer, panir; quark; fromage frais, fromage blanc`,
+    entries: 'mascarpone; paneer, panir; quark; fromage frais, fromage blanc',
   },
   {
     type: 'compound',
@@ -35,7 +36,8 @@ export const cheeses: Family = [
       danbo; samso; butterkase; asiago; provolone; fontina; fontal; caciocavallo; montasio; piave
       romano; regato; cotija; anejo; chihuahua cheese; manchego; mahon; idiazabal; cabrales
       kasseri; kefalotyri; graviera; kashkaval; cantal; morbier; tomme; sbrinz; parmesan
-      tasty cheese; sapsago; sage derby; cornish yarg; dubliner`,
+      tasty cheese; sapsago; sage derby; cornish yarg; dubliner; bergkase; tete de moine
+      ossau iraty; chhurpi`,
   },
   // The rules of these protected names require calf, lamb or kid rennet.
   {

@@ -13,7 +13,7 @@ export const cuts: Family = [
       breast; thigh; wing, wingette; drumette; leg; shank; shin; knuckle; foot, feet; neck; cheek
       shoulder; belly; loin; tenderloin; tenders; saddle; haunch; butt; chop; cutlet, escalope
       forequarter; hindquarter; carcass; trimming; liver; kidney; tongue; tail; muscle
-      joint; trim; medallion; floss`,
+      joint; trim; medallion; floss; rack`,
   },
   {
     type: 'part',
@@ -33,7 +33,7 @@ export const cuts: Family = [
     type: 'part',
     is: [],
     usually: ['meat'],
-    from: `${ANIMALS}, vegan, vegetarian, soy, garlic, ginger`,
+    from: `${ANIMALS}, vegan, vegetarian, soy, quorn, mycoprotein, garlic, ginger`,
     entries: 'mince',
   },
   {
@@ -60,9 +60,14 @@ export const cuts: Family = [
   {
     type: 'qualifier',
     is: [],
-    entries: `
-      boneless; skinless; deboned; boned; skinned; skin on; rindless; lean; trimmed; filleted
-      deveined; gutted; headless; shucked; tail on; tail off; shell on; mechanically; rendered
-      streaky; corned; attached; rotisserie; smokehouse`,
+    entries:
+      'skinless; skinned; skin on; trimmed; tail on; tail off; shell on; attached; smokehouse',
+  },
+  {
+    type: 'part',
+    is: [],
+    usually: ['sea_creature', 'maybe_fish'],
+    from: '@seafood',
+    entries: 'fin; scales',
   },
 ];

@@ -11,11 +11,12 @@ export const dairy: Family = [
       goat milk, goatmilk, milk of/from goat; sheep milk, ewe milk, milk of/from sheep/ewe
       buffalo milk; yak milk
       cow and goat milk, cow/${MILKED} and/or cow/${MILKED} milk
-      goat whole milk, ${MILKED} whole/skimmed/raw/pasteurized milk
+      goat whole milk, ${MILKED} whole/skim/skimmed/raw/pasteurized milk
       goat cream, ${MILKED} cream; goat yogurt, ${MILKED} yogurt/yoghurt/kefir/curd
       half and half, half half, half n half; creme fraiche; creme double; crema; kaymak; smetana
-      colostrum, bovine colostrum, beestings; permeate; retentate; msnf, snf; lactoserum; smp; clotted cream; chakka
-      skim powder, skim/skimmed/nonfat/lowfat dry? powder/solid; solids not fat; clabber
+      colostrum, bovine colostrum, beestings; permeate; retentate; msnf, snf; lactoserum; smp
+      clotted cream; chakka; skim powder, skim/skimmed/nonfat/lowfat dry? powder/solid
+      solids not fat; clabber; kishk; qurut; airag; mishti doi; hung curd; milk serum
       kefir; skyr; labneh, labne, labna; laban, leben; ayran; doogh; kumis, koumiss; amasi
       filmjolk; viili; ymer; ryazhenka; matsoni; kashk; jameed; tvorog, twarog
       dahi; lassi; chaas; malai; khoa, khoya, mawa, khova; chhena, chhana, chenna; doodh
@@ -30,7 +31,8 @@ export const dairy: Family = [
   {
     type: 'dairy',
     is: ['milk', 'whey'],
-    entries: `whey; goat whey, ${MILKED} whey; wpc; simplesse`,
+    entries: `
+      whey; goat whey, ${MILKED} whey; wpc; simplesse`,
   },
   {
     type: 'dairy',
@@ -54,8 +56,8 @@ export const dairy: Family = [
     is: ['milk_derived'],
     may: ['low_lactose_milk'],
     entries: `
-      galacto oligosaccharide, galactooligosaccharide, galacto, gos; galactose; lactulose; fucosyllactose
-      lactobionic acid, lactobionate; tagatose, d tagatose, e963; starter distillate`,
+      galacto oligosaccharide, galactooligosaccharide, galacto, gos; galactose; lactulose
+      fucosyllactose; lactobionic acid, lactobionate; tagatose, d tagatose, e963; starter distillate`,
   },
   {
     type: 'lookalike',
@@ -108,13 +110,22 @@ export const dairy: Family = [
     usually: ['low_lactose_milk'],
     entries: 'buttered',
   },
-  // Labels name the cow for its milk; its flesh is "beef".
-  { type: 'qualifier', is: [], may: ['milk'], entries: 'cow' },
   {
     type: 'compound',
     is: [],
     usually: ['milk'],
     may: ['soy', 'fish'],
     entries: 'infant formula, baby formula',
+  },
+  // Named as if they had no milk, which only their own list can show.
+  {
+    type: 'compound',
+    is: [],
+    may: ['milk', 'soy', 'tree_nut'],
+    entries: `
+      dairy free cheese, non dairy cheese
+      dairy free yogurt, dairy free yoghurt, non dairy yogurt/yoghurt
+      dairy free butter, non dairy butter; dairy free cream; dairy free milk, non dairy milk
+      coconut yogurt, coconut milk? yogurt/yoghurt < coconut`,
   },
 ];

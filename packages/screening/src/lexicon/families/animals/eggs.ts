@@ -6,10 +6,10 @@ export const eggs: Family = [
     is: ['egg'],
     entries: `
       egg, hen/chicken egg; duck egg; quail egg; goose egg; turkey egg; anda < egg; tamago < egg
-      yolk, eggyolk < egg; egg white, eggwhite, whites < egg; albumen, albumin < egg; eggshell, egg shell < egg
-      ovalbumin, ovoalbumin; conalbumin, ovotransferrin; ovomucoid; ovomucin; ovoglobulin; ovo
-      vitellin, ovovitellin; apovitellin, apovitellenin; livetin; phosvitin; avidin; albuminate
-      lysozyme, e1105; eggy`,
+      yolk, eggyolk < egg; egg white, eggwhite, whites < egg; albumen, albumin < egg
+      eggshell, egg shell < egg; ovalbumin, ovoalbumin; conalbumin, ovotransferrin; ovomucoid
+      ovomucin; ovoglobulin; ovo; vitellin, ovovitellin; apovitellin, apovitellenin; livetin
+      phosvitin; avidin; albuminate; lysozyme, e1105; eggy`,
   },
   {
     type: 'egg',

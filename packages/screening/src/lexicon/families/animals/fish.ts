@@ -18,25 +18,31 @@ export const fish: Family = [
       cod, codfish, scrod; saltfish, bacalao, bacalhau, baccala < cod; stockfish; lutefisk; haddock
       finnan haddie < haddock; pollock, pollack; coley, saithe, coalfish; hake; whiting; hoki; ling
       pouting; cusk; grenadier; lingcod; sablefish; toothfish
-      tuna, tunny, tunafish; albacore < tuna; skipjack < tuna; yellowfin, yellow fin, ahi < tuna
-      bluefin < tuna; bigeye < tuna; tongol < tuna; maguro < tuna; bonito, katsuo; katsuobushi < bonito
-      salmon; sockeye < salmon; coho < salmon; chinook < salmon; keta, chum < salmon; lox < salmon
-      gravlax, gravadlax, gravad lax < salmon; ikura < salmon; trout; steelhead < trout; char, charr
-      anchovy; boquerones < anchovy; niboshi, iriko < anchovy; ikan bilis < anchovy; sardine, pilchard
+      tuna, light/white meat tuna, tunny, tunafish; albacore < tuna; skipjack < tuna
+      yellowfin, yellow fin, ahi < tuna; bluefin < tuna; bigeye < tuna; tongol < tuna; maguro < tuna
+      bonito, katsuo; katsuobushi < bonito; salmon; sockeye < salmon; coho < salmon
+      chinook < salmon; keta, chum < salmon; lox < salmon
+      gravlax, gravadlax, gravad lax < salmon; ikura < salmon; trout; steelhead < trout
+      arctic char, charr; anchovy; boquerones < anchovy; niboshi, iriko < anchovy
+      ikan bilis < anchovy; sardine, pilchard
       herring; kipper, kippered < herring; bloater < herring; rollmop < herring; matjes < herring
       sild < herring; sprat, brisling; shad; menhaden; alewife; capelin; smelt; saury; sardinella
-      mackerel, saba; horse mackerel, jack mackerel, scad; kingfish; wahoo; yellowtail, yellow tail, hamachi
-      amberjack, amber jack; trevally; pompano; pomfret; butterfish; bluefish; cobia; mahi mahi, mahi, dolphinfish
+      mackerel, saba; horse mackerel, jack mackerel, scad; kingfish; wahoo
+      yellowtail, yellow tail, hamachi; amberjack, amber jack; trevally; pompano; pomfret
+      butterfish; bluefish; cobia; mahi mahi, mahi, dolphinfish
       bass, seabass, sea bass, branzino; bream, seabream, sea bream, dorade, dorado; porgy; snapper
-      grouper; barramundi; perch; redfish; rockfish; roughy; orange roughy; tilefish; mullet; gurnard, sea robin; redfin
-      croaker; corvina; red drum; barracuda; john dory, dory; flathead, flat head; tarakihi; snoek; kingklip
+      grouper; barramundi; perch; redfish; rockfish; roughy; orange roughy; tilefish; mullet
+      gurnard, sea robin; redfin; croaker; corvina; red drum; barracuda; john dory, dory
+      flathead, flat head; tarakihi; snoek; kingklip
       sole, dover/lemon sole; plaice; flounder; halibut; dab; brill; megrim; fluke; garfish
       tilapia; carp; pike; zander, pikeperch; walleye; pickerel; tench; grayling; vendace; cisco
       milkfish, milk fish, bangus; rohu; catla; hilsa, ilish; surmai; bangda; kapenta; omena, dagaa
       bombay duck, bombil; threadfin; itoyori; lizardfish; goatfish; parrotfish; maldive fish
       sea trout; bottarga; tarama; tobiko; masago; mentaiko; tarako; kazunoko
-      sparling; striper; scup; crappie; sunfish; weakfish
-      muskellunge; sheepshead; sweetlips; moonfish, opah; ayu; sanma`,
+      sparling; scup; crappie; sunfish; weakfish
+      muskellunge; sheepshead; sweetlips; moonfish, opah; ayu; sanma
+      shirasu; ponyfish; goby; sillago; vobla; snakehead; tarpon; bonefish; wrasse; chub; nile perch
+      atka mackerel`,
   },
   {
     type: 'seafood',
@@ -46,7 +52,8 @@ export const fish: Family = [
       shark, shark fin; dogfish, dog fish, huss, rock salmon/eel; ray, stingray; skate; tope
       monkfish, monk fish, anglerfish; swordfish, sword fish; marlin; sailfish; turbot; wolffish
       sturgeon; beluga, osetra, sevruga; paddlefish; lumpfish, lump fish, lumpsucker; burbot
-      pufferfish, puffer, blowfish, fugu; escolar, oilfish; ribbonfish, hairtail, beltfish; leatherjacket`,
+      pufferfish, puffer, blowfish, fugu; escolar, oilfish; ribbonfish, hairtail, beltfish
+      leatherjacket; sand eel, sandeel; hagfish; loach; triggerfish`,
   },
   {
     type: 'compound',
@@ -63,10 +70,12 @@ export const fish: Family = [
     usually: ['unnamed_species'],
     may: ['crustacean', 'egg', 'wheat', 'soy', 'milk', 'unnamed_recipe'],
     entries: `
-      surimi; kamaboko; narutomaki; chikuwa; hanpen; fishcake; fishball; gefilte; brandade
+      surimi; kamaboko; narutomaki; chikuwa; hanpen; fishcake; fish finger; fishball; gefilte
+      brandade
       crab stick, crabstick, seafood/ocean stick, kanikama, krab, crab flavor/flavored stick
-      imitation crab, imitation crab/lobster/seafood meat?, imitation crabmeat; taramasalata, taramosalata
-      kedgeree; gentleman relish; bagna cauda; anchoiade; tonnato; cullen skink`,
+      imitation crab, imitation crab/lobster/seafood meat?, imitation crabmeat
+      taramasalata, taramosalata; kedgeree; gentleman relish; bagna cauda; anchoiade; tonnato
+      cullen skink`,
   },
   {
     type: 'additive',

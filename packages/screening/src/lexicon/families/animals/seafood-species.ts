@@ -14,8 +14,8 @@ export const seafoodSpecies: Family = [
       micromesistius, micromesistius poutassou/australis < whiting; molva < ling
       macruronus, macruronus novaezelandiae/magellanicus < hoki
       thunnus, thunnus albacares/alalunga/obesus/thynnus/tonggol < tuna
-      katsuwonus, katsuwonus/euthynnus pelamis < tuna; euthynnus, euthynnus affinis < tuna; auxis < tuna
-      salmo, salmo salar/trutta
+      katsuwonus, katsuwonus/euthynnus pelamis < tuna; euthynnus, euthynnus affinis < tuna
+      auxis < tuna; salmo, salmo salar/trutta
       oncorhynchus, oncorhynchus nerka/keta/gorbuscha/kisutch/mykiss/tshawytscha
       salvelinus, salvelinus alpinus/fontinalis; clupea, clupea harengus/pallasii < herring
       engraulis, engraulis encrasicolus/ringens/anchoita/japonicus < anchovy; sprattus < sprat
@@ -28,7 +28,8 @@ export const seafoodSpecies: Family = [
       reinhardtius, reinhardtius hippoglossoides; dicentrarchus, dicentrarchus labrax
       sparus, sparus aurata; sebastes, sebastes marinus/mentella/norvegicus; lutjanus
       oreochromis, oreochromis niloticus/mossambicus; lates niloticus, lates calcarifer
-      cyprinus, cyprinus carpio; sander lucioperca; esox, esox lucius; coryphaena, coryphaena hippurus`,
+      cyprinus, cyprinus carpio; sander lucioperca; esox, esox lucius
+      coryphaena, coryphaena hippurus`,
   },
   {
     type: 'seafood',
@@ -36,7 +37,8 @@ export const seafoodSpecies: Family = [
     international: true,
     entries: `
       pangasius, pangasius/pangasianodon hypophthalmus/bocourti; ictalurus, ictalurus punctatus
-      clarias, clarias gariepinus; silurus, silurus glanis; anguilla anguilla, anguilla japonica/rostrata
+      clarias, clarias gariepinus; silurus, silurus glanis
+      anguilla anguilla, anguilla japonica/rostrata
       xiphias, xiphias gladius; lophius, lophius piscatorius; acipenser, acipenser baerii
       cyclopterus, cyclopterus lumpus; squalus, squalus acanthias; prionace, prionace glauca`,
   },
@@ -45,12 +47,16 @@ export const seafoodSpecies: Family = [
     is: ['crustacean'],
     international: true,
     entries: `
-      penaeus, litopenaeus, penaeus/litopenaeus? vannamei, penaeus? monodon, penaeus indicus < shrimp
+      penaeus, litopenaeus, penaeus/litopenaeus? vannamei, penaeus? monodon, \
+        penaeus indicus < shrimp
       metapenaeus, metapenaeus monoceros/dobsoni/affinis < shrimp; solenocera < shrimp
-      parapenaeopsis, parapenaeopsis stylifera < shrimp; pandalus, pandalus borealis/jordani < shrimp
-      pleoticus, pleoticus muelleri < shrimp; crangon < shrimp; macrobrachium, macrobrachium rosenbergii < shrimp
-      nephrops, nephrops norvegicus; homarus, homarus americanus/gammarus < lobster; panulirus < lobster
-      cancer pagurus < crab; portunus, portunus pelagicus < crab; callinectes, callinectes sapidus < crab
+      parapenaeopsis, parapenaeopsis stylifera < shrimp
+      pandalus, pandalus borealis/jordani < shrimp
+      pleoticus, pleoticus muelleri < shrimp; crangon < shrimp
+      macrobrachium, macrobrachium rosenbergii < shrimp
+      nephrops, nephrops norvegicus; homarus, homarus americanus/gammarus < lobster
+      panulirus < lobster; cancer pagurus < crab; portunus, portunus pelagicus < crab
+      callinectes, callinectes sapidus < crab
       chionoecetes, chionoecetes opilio < crab; procambarus, procambarus clarkii
       euphausia, euphausia superba`,
   },
@@ -62,13 +68,14 @@ export const seafoodSpecies: Family = [
       mytilus, mytilus edulis/chilensis/galloprovincialis < mussel; perna canaliculus < mussel
       crassostrea, crassostrea gigas/virginica < oyster; ostrea, ostrea edulis < oyster
       pecten, pecten maximus < scallop; placopecten, placopecten magellanicus < scallop
-      argopecten, argopecten purpuratus/irradians < scallop; chlamys, chlamys/aequipecten opercularis < scallop
+      argopecten, argopecten purpuratus/irradians < scallop
+      chlamys, chlamys/aequipecten opercularis < scallop
       zygochlamys, zygochlamys patagonica < scallop; patinopecten, patinopecten yessoensis < scallop
       loligo, loligo vulgaris/gahi/duvauceli < squid; illex, illex argentinus < squid
       dosidicus, dosidicus gigas < squid; todarodes, todarodes pacificus < squid; uroteuthis < squid
       sepia officinalis; octopus vulgaris; ruditapes, ruditapes philippinarum < clam
-      meretrix, meretrix lyrata < clam; paphia, paphia undulata < clam; spisula, spisula solidissima < clam
-      cerastoderma, cerastoderma edule; buccinum, buccinum undatum; haliotis
-      helix pomatia, helix aspersa/lucorum`,
+      meretrix, meretrix lyrata < clam; paphia, paphia undulata < clam
+      spisula, spisula solidissima < clam; cerastoderma, cerastoderma edule
+      buccinum, buccinum undatum; haliotis; helix pomatia, helix aspersa/lucorum`,
   },
 ];

@@ -5,11 +5,12 @@ export const shellfish: Family = [
     type: 'seafood',
     is: ['crustacean'],
     entries: `
-      crustacean, crustacea, crustacean shellfish; shrimp, prawn, tiger shrimp/prawn, black tiger; krill
-      ebi < shrimp; gamba < shrimp; camaron < shrimp; crevette < shrimp; jhinga < shrimp
+      crustacean, crustacea, crustacean shellfish; shrimp, prawn, tiger shrimp/prawn, black tiger
+      krill; ebi < shrimp; gamba < shrimp; camaron < shrimp; crevette < shrimp; jhinga < shrimp
       crab, crabmeat, snow/spider/mud/swimming/swimmer crab; dungeness < crab; kani < crab
       lobster, rock/spiny/slipper lobster; tomalley < lobster; langoustine, scampi; langostino
-      crayfish, crawfish, crawdad, cray fish; yabby; moreton bay bug, balmain bug; claw, claw meat
+      crayfish, crawfish, crawdad, cray fish; yabby; mantis shrimp; dublin bay prawn; squat lobster
+      moreton bay bug, balmain bug; claw, claw meat
       barnacle, goose barnacle, percebes
       belacan, belachan, blachan, terasi, trassi, kapi, mam tom, ngapi < shrimp; saeujeot < shrimp`,
   },
@@ -27,10 +28,12 @@ export const shellfish: Family = [
       mussel, green lipped mussel, greenshell; clam, surf/razor/sea clam; quahog < clam
       littleneck, little neck < clam; cherrystone, cherry stone < clam; steamer < clam
       geoduck < clam; vongole < clam; pipi; cockle
-      scallop, sea scallop; conpoy < scallop; squid, calamari, calamar; cuttlefish, cuttle fish, sepia
-      squid ink, cuttlefish/sepia ink, nero di seppia; octopus, octopi, pulpo, tako
-      snail, escargot, sea snail; whelk; winkle, periwinkle; conch, scungilli; limpet; abalone, paua
-      mother of pearl, nacre, pearl powder`,
+      scallop, sea scallop; conpoy < scallop; squid, calamari, calamar
+      cuttlefish, cuttle fish, sepia; squid ink, cuttlefish/sepia ink, nero di seppia
+      octopus, octopi, pulpo, tako; snail, escargot, sea snail; whelk; winkle, periwinkle
+      conch, scungilli; limpet; abalone, paua
+      mother of pearl, nacre, pearl powder; cuttlebone, cuttle bone; queenie < scallop; sea slug
+      top shell; ark shell; razor shell; manila clam; venus clam; tentacle; squid tube`,
   },
   {
     type: 'compound',
@@ -45,7 +48,7 @@ export const shellfish: Family = [
     is: ['sea_creature', 'scaleless'],
     may: ['crustacean', 'mollusc'],
     entries: `
-      sea cucumber, beche de mer, trepang; sea urchin, urchin, uni; jellyfish, jelly fish
+      sea cucumber, beche de mer, trepang; sea urchin, urchin; jellyfish, jelly fish
       sea squirt, sea pineapple; starfish`,
   },
   {

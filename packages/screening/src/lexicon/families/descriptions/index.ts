@@ -5,6 +5,7 @@ import { preparations } from './preparations';
 import { processes } from './processes';
 import { purposes } from './purposes';
 import { qualities } from './qualities';
+import { tellingWords } from './telling-words';
 
 export const descriptions: readonly Family[] = [
   parts,
@@ -13,4 +14,5 @@ export const descriptions: readonly Family[] = [
   processes,
   purposes,
   qualities,
+  tellingWords,
 ];

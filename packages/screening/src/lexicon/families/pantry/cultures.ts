@@ -6,7 +6,7 @@ export const cultures: Family = [
     is: [],
     entries: `
       yeast, baker yeast; torula; culture, starter culture; ferment; bacteria, bacterium; probiotic
-      microorganism, micro organism; mold, mould; spore; flora; scoby; inoculum
+      microorganism, micro organism; mold, mould; spore; scoby; inoculum
       lactic culture, lactic acid? starter/bacteria/ferment`,
   },
   {
@@ -30,17 +30,19 @@ export const cultures: Family = [
     international: true,
     entries: `
       lactobacillus, lactobacilli, lacticaseibacillus, lactiplantibacillus, limosilactobacillus
-      acidophilus; bulgaricus; casei; paracasei; rhamnosus, rhamnosus gg; plantarum; helveticus; reuteri
-      delbrueckii; gasseri; brevis; fermentum; salivarius; johnsonii; sakei; curvatus; shirota
-      bifidobacterium, bifidobacteria, bifidus, bifido; bifidum; animalis; longum; breve; infantis
-      streptococcus; thermophilus; lactococcus; lactis; cremoris; diacetylactis; leuconostoc
-      mesenteroides; pediococcus; acidilactici; pentosaceus; propionibacterium; freudenreichii
-      shermanii; brevibacterium, brevibacterium linens; staphylococcus carnosus, staphylococcus xylosus
+      acidophilus; bulgaricus; casei; paracasei; rhamnosus, rhamnosus gg; plantarum; helveticus
+      reuteri; delbrueckii; gasseri; brevis; fermentum; salivarius; johnsonii; sakei; curvatus
+      shirota; bifidobacterium, bifidobacteria, bifidus, bifido; bifidum; animalis; longum; breve
+      infantis; streptococcus; thermophilus; lactococcus; lactis; cremoris; diacetylactis
+      leuconostoc; mesenteroides; pediococcus; acidilactici; pentosaceus; propionibacterium
+      freudenreichii; shermanii; brevibacterium, brevibacterium linens
+      staphylococcus carnosus, staphylococcus xylosus
       bacillus; coagulans; subtilis; clausii; acetobacter; saccharomyces; cerevisiae; boulardii
       kluyveromyces; penicillium; roqueforti; camemberti; candidum; nalgiovense; geotrichum
-      aspergillus, aspergillus niger; oryzae; sojae; enterococcus; faecium; rhizopus; oligosporus; mucor, rhizomucor; miehei
-      monascus, monascus purpureus; fusarium venenatum; mortierella, mortierella? alpina
-      schizochytrium; crypthecodinium, crypthecodinium? cohnii; blakeslea trispora`,
+      aspergillus, aspergillus niger; oryzae; sojae; enterococcus; faecium; rhizopus; oligosporus
+      mucor, rhizomucor; miehei; monascus, monascus purpureus; fusarium venenatum
+      mortierella, mortierella? alpina; schizochytrium; crypthecodinium, crypthecodinium? cohnii
+      blakeslea trispora`,
   },
   {
     type: 'qualifier',

@@ -6,9 +6,9 @@ export const staples: Family = [
     is: [],
     entries: `
       water, aqua; seawater, sea water; ice; steam; seltzer; soda water, club soda; brine; air
-      salt, sodium chloride, namak; sea salt, seasalt, marine salt, fleur de sel < salt; rock salt < salt
-      kala namak < salt; sendha namak < salt; smoke; woodsmoke; ash; charcoal; clay
-      cider vinegar < apple; acetum; grain vinegar`,
+      salt, sodium chloride, namak; sea salt, seasalt, marine salt, fleur de sel < salt
+      rock salt < salt; kala namak < salt; sendha namak < salt; smoke; woodsmoke; ash; charcoal
+      clay; cider vinegar < apple; acetum; grain vinegar`,
   },
   {
     type: 'pantry',

@@ -6,10 +6,13 @@ export const sugars: Family = [
     is: [],
     entries: `
       sugar, sucrose, saccharose; cane, sugarcane; demerara < sugar; muscovado < sugar
-      turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar; jaggery, gur, gula melaka < sugar
-      khandsari, khand < sugar; mishri, rock sugar/candy, candy sugar < sugar
-      icing sugar, confectioner/confectionery/confectionary/fondant sugar < sugar; baker sugar < sugar; castor sugar < sugar
-      molasses, molass, blackstrap; treacle; golden syrup, lyle golden syrup, refiner/refinery syrup; maple; agave; nectar; caramelized sugar, burnt sugar < sugar
+      turbinado < sugar; sucanat < sugar; rapadura, panela, piloncillo < sugar
+      jaggery, gur, gula melaka < sugar; khandsari, khand < sugar
+      mishri, rock sugar/candy, candy sugar < sugar
+      icing sugar, confectioner/confectionery/confectionary/fondant sugar < sugar
+      baker sugar < sugar; castor sugar < sugar
+      molasses, molass, blackstrap; treacle; golden syrup, lyle golden syrup, refiner/refinery syrup
+      maple; agave; nectar; caramelized sugar, burnt sugar < sugar
       caramel sugar, caramel sugar syrup < sugar
       fructose, levulose; high fructose corn syrup, hfcs < corn; isoglucose; maltose; trehalose
       isomaltulose, palatinose; allulose, psicose; xylose, d xylose; ribose, d ribose; arabinose
@@ -20,7 +23,9 @@ export const sugars: Family = [
     is: [],
     entries: `
       inulin; oligofructose, fructo oligosaccharide, fructooligosaccharide, fos; fructan
-      oligosaccharide, oligo saccharide; isomalto oligosaccharide, isomaltooligosaccharide, isomalto, imo
-      xylo oligosaccharide, xylooligosaccharide; beta glucan, glucan, betaglucan; arabinogalactan, e409`,
+      oligosaccharide, oligo saccharide
+      isomalto oligosaccharide, isomaltooligosaccharide, isomalto, imo
+      xylo oligosaccharide, xylooligosaccharide; beta glucan, glucan, betaglucan
+      arabinogalactan, e409`,
   },
 ];

@@ -12,7 +12,7 @@ export const fungiAndAlgae: Family = [
       matsutake < mushroom; maitake, hen of the wood < mushroom; chicken of the wood < mushroom
       oyster mushroom; trumpet < mushroom; chestnut mushroom; lobster mushroom; abalone mushroom
       straw mushroom; wood ear, cloud ear < mushroom; lion mane < mushroom; reishi < mushroom
-      turkey tail mushroom; chaga; cordyceps; huitlacoche
+      turkey tail mushroom; chaga; cordyceps; huitlacoche; slippery jack < mushroom
       black truffle, summer/winter truffle; truffle oil; truffle salt; truffle juice`,
   },
   {
@@ -20,9 +20,10 @@ export const fungiAndAlgae: Family = [
     is: [],
     entries: `
       seaweed, sea weed, sea vegetable; kelp, sea kelp, sea tangle < seaweed; kombu, konbu < seaweed
-      nori, laver < seaweed; laverbread < seaweed; wakame < seaweed; dulse < seaweed; arame < seaweed
-      hijiki < seaweed; aonori, sea lettuce < seaweed; sea spaghetti < seaweed; bladderwrack, wrack < seaweed
-      irish moss, sea moss, carrageen < seaweed; algae, alga, algal, microalgae, marine algae/microalgae
+      nori, laver < seaweed; laverbread < seaweed; wakame < seaweed; dulse < seaweed
+      arame < seaweed; hijiki < seaweed; aonori, sea lettuce < seaweed; sea spaghetti < seaweed
+      bladderwrack, wrack < seaweed; irish moss, sea moss, carrageen < seaweed
+      algae, alga, algal, microalgae, marine algae/microalgae
       spirulina; chlorella; lichen`,
   },
   {

@@ -7,9 +7,10 @@ export const grains: Family = [
     is: ['wheat'],
     entries: `
       wheat, wheaten, wholewheat, gehun; wheatberry, wheat berry < wheat; wheatmeal < wheat
-      spelt, spelled, dinkel < wheat; durum, duram < wheat; einkorn < wheat; emmer < wheat; farro < wheat
-      khorasan, kamut < wheat; triticale < wheat; tritordeum < wheat; kernza < wheat
-      red fife < wheat; hard red winter, hard red spring < wheat
+      spelt, spelled, dinkel < wheat; durum, duram < wheat; einkorn < wheat; emmer < wheat
+      farro < wheat; khorasan, kamut < wheat; triticale < wheat; tritordeum < wheat; kernza < wheat
+      red fife < wheat; hard red winter, hard red spring < wheat; grunkern < wheat; gliadin < wheat
+      glutenin < wheat; manitoba flour < wheat
       bulgur, bulgar, bulghur, burghul < wheat; freekeh, frikeh, farik < wheat; trahana < wheat
       couscous, cous cous < wheat; maftoul, moghrabieh < wheat; ptitim < wheat; farina < wheat
       cream of wheat < wheat; graham flour < wheat; middlings, pollard < wheat; semola < wheat
@@ -24,26 +25,31 @@ export const grains: Family = [
     is: ['barley_or_rye'],
     entries: `
       barley, jau; barleycorn < barley; bere < barley; tsampa < barley; mugi, mugicha < barley
-      rye; ryemeal < rye; granary; malt flavor, malt flavoring < barley; spent grain, brewer spent? grain < barley; wort < barley; diastatic`,
+      rye; ryemeal < rye; granary; malt flavor, malt flavoring < barley
+      spent grain, brewer spent? grain < barley; wort < barley; diastatic
+      pot barley; hordein < barley; secalin < rye`,
   },
   {
     type: 'grain',
     is: ['oats'],
-    entries: 'oat; oatmeal < oat; oaty < oat; porridge < oat',
+    entries:
+      'oat, scotch oat; oatmeal, scotch oatmeal < oat; oaty < oat; porridge < oat; avenin < oat',
   },
   {
     type: 'grain',
     is: [],
     entries: `
       rice, paddy, chawal; basmati < rice; arborio < rice; carnaroli < rice; calrose < rice
-      sushi rice; japonica < rice; riceberry < rice; risotto rice; paella rice; pudding rice; brewer rice; cream of rice; wild rice
-      poha, aval < rice; murmura, kurmura < rice; sona masoori < rice; idli rava, rice rava < rice
+      sushi rice; japonica < rice; riceberry < rice; risotto rice; paella rice; pudding rice
+      brewer rice; cream of rice; wild rice; poha, aval < rice; murmura, kurmura < rice
+      sona masoori < rice; idli rava, rice rava/sooji/suji < rice
       corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn; polenta < corn
       hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
       millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
       kodo < millet; proso < millet; barnyard < millet; little millet, samai; browntop < millet
-      sorghum, jowar, jawar, milo flour/starch; buckwheat, buck wheat, kuttu; kasha < buckwheat; quinoa; kaniwa, canihua
-      amaranth, rajgira, kiwicha; teff, tef; fonio; job tear, adlay, coix, hatomugi`,
+      sorghum, jowar, jawar, milo flour/starch; buckwheat, buck wheat, kuttu; kasha < buckwheat
+      quinoa; kaniwa, canihua; amaranth, rajgira, kiwicha; teff, tef; fonio
+      job tear, adlay, coix, hatomugi`,
   },
   {
     type: 'vegetable',
@@ -100,5 +106,12 @@ export const grains: Family = [
     usually: ['wheat'],
     from: MILLED,
     entries: 'flour blend, flour mix/base',
+  },
+  // It can hold wheat that has been freed of its gluten, as a wheat sugar has.
+  {
+    type: 'compound',
+    is: [],
+    may: ['wheat_sugar', 'soy', 'lupin', 'tree_nut'],
+    entries: 'gluten free flour, gluten free flour blend/mix',
   },
 ];

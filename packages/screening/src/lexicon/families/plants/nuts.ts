@@ -6,16 +6,19 @@ export const nuts: Family = [
     is: ['tree_nut'],
     entries: `
       tree nut, treenut, shell fruit; almond, almond nut, badam; marcona < almond; mamra < almond
-      hazelnut, hazel nut?, filbert, cobnut, cob nut; cashew, cashew nut, cashewnut, kaju
+      hazelnut, hazel nut?, filbert, cobnut, cob nut; cashew, cashew nut, cashewnut, kaju, caju
       walnut, akhrot; heartnut < walnut; pecan, pecan nut; pistachio, pistachio nut, pista
-      macadamia, macadamia nut, queensland/bush/bauple nut; brazil nut, brazilnut, brazil, para/cream nut
-      pine nut, pinenut, pine kernel/seed, pignoli, pignolia, pinoli, pinon, pinyon, chilgoza, cedar/indian nut`,
+      macadamia, macadamia nut, queensland/bush/bauple nut
+      brazil nut, brazilnut, brazils, para/cream nut
+      pine nut, pinenut, pine kernel/seed, pignoli, pignolia, pinoli, pinon, pinyon, chilgoza, \
+        cedar/indian nut`,
   },
   {
     type: 'nut',
     is: ['peanut'],
     entries: `
-      peanut, groundnut, arachis, ground/monkey/earth/pea nut, earthnut, goober, goober pea, moongphali, mungfali, shengdana
+      peanut, groundnut, arachis, ground/monkey/earth/pea nut, earthnut, goober, goober pea, \
+        moongphali, mungfali, shengdana
       beer nut < peanut; mandelona < peanut; kuli kuli < peanut`,
   },
   {
@@ -25,7 +28,8 @@ export const nuts: Family = [
       chestnut; marron glace; chinquapin; hickory nut; beechnut, beech nut; pili, pili nut; acorn
       ginkgo nut; candlenut, candle nut, kukui, kemiri; baru; mongongo; bunya; paradise nut
       chironji, charoli; argan; apricot kernel; peach kernel; butter nut; lychee nut
-      apricot seed, apricot stone/pit; pine; beech mast`,
+      apricot seed, apricot stone/pit; pine; beech mast; sapucaia; breadnut; horse chestnut
+      pignut, pig nut`,
   },
   {
     type: 'nut',
@@ -39,11 +43,11 @@ export const nuts: Family = [
     from: '@nut',
     entries: 'nut butter; nut milk; nutmeat, nut meat; nutty',
   },
-  // In South Asia these mean nuts as much as raisins.
+  // Brazil is a country too, and in South Asia dry fruit means nuts as much as raisins.
   {
     type: 'compound',
     is: [],
     may: ['tree_nut'],
-    entries: 'dry fruit, dryfruit, mewa',
+    entries: 'brazil; dry fruit, dryfruit, mewa',
   },
 ];

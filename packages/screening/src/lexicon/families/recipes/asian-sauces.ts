@@ -7,10 +7,11 @@ export const asianSauces: Family = [
     may: ['wheat'],
     entries: `
       soy sauce, soya/soybean/soyabean sauce, soy/soya bean sauce, shoyu, ganjang, toyo < soy
-      tamari, tamari soy/soya? sauce < soy; kecap, kecap/ketjap manis, ketjap < soy
-      miso < soy; doenjang < soy; gochujang, kochujang < soy; ssamjang < soy; chunjang < soy
-      doubanjiang, toban djan < soy; tianmianjiang < soy; tauco, taucheo < soy
-      black bean sauce, black bean garlic sauce < soy; yellow bean sauce, yellow bean paste < soy
+      tamari, tamari soy/soya? sauce < soy; kecap, kecap/ketjap manis, ketjap, kicap < soy
+      miso, shiro/aka/hatcho/genmai miso < soy; doenjang < soy; gochujang, kochujang < soy
+      ssamjang < soy; chunjang < soy; doubanjiang, toban djan < soy; tianmianjiang < soy
+      tauco, taucheo < soy; black bean sauce, black bean garlic sauce < soy
+      yellow bean sauce, yellow bean paste < soy
       fermented bean, fermented bean paste < soy; liquid amino < soy`,
   },
   {
@@ -25,8 +26,8 @@ export const asianSauces: Family = [
     usually: ['soy'],
     may: ['wheat', 'sesame', 'fish', 'unnamed_recipe'],
     entries: `
-      teriyaki; hoisin, hoi sin; ponzu; tsuyu, mentsuyu; yakitori; yakiniku; sukiyaki; bulgogi; kalbi, galbi
-      eel sauce, unagi sauce; general tso; tonkatsu sauce`,
+      teriyaki; hoisin, hoi sin; ponzu; tsuyu, mentsuyu; yakitori; yakiniku; sukiyaki; bulgogi
+      kalbi, galbi; eel sauce, unagi sauce; general tso; tonkatsu sauce`,
   },
   {
     type: 'compound',

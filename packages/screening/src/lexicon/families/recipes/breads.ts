@@ -11,13 +11,14 @@ export const breads: Family = [
       ciabatta; focaccia; panini; bloomer; boule; pumpernickel; flatbread; pita, pitta; lavash
       khubz; markook; manakish; barbari; sangak; simit; pide; naan, nan; kulcha; bhatura; roti
       chapati, chapatti, phulka; paratha, parotta; poori, puri; thepla; khakhra; mathri; pav
-      bolillo; telera; mantou; bao; bannock; damper; farl; crumpet; pikelet; english muffin; wrap, wrapper skin; hoagie; sub roll; kaiser roll
+      bolillo; telera; mantou; bao; bannock; damper; farl; crumpet; pikelet; english muffin
+      wrap, wrapper skin; hoagie; sub roll; kaiser roll
       hamburger bun, burger bun; hot dog bun, hot dog roll
       breadcrumb; breading; breaded; breader; crumbed; panko; crouton; crostini; bruschetta
-      breadstick, grissini; taralli; pretzel; saltine; crispbread; zwieback; crackermeal, cracker meal
-      dough; batter; battered; tempura; crust; piecrust; pastry; shortcrust; phyllo, filo, fillo
-      kataifi, kadaif; wonton wrapper; stuffing; baking mix; frying mix, fry mix, frying powder
-      french stick; animal cracker; oyster cracker; panade`,
+      breadstick, grissini; taralli; pretzel; saltine; crispbread; zwieback
+      crackermeal, cracker meal; dough; batter; battered; tempura; crust; piecrust; pastry
+      shortcrust; phyllo, filo, fillo; kataifi, kadaif; wonton wrapper; stuffing; baking mix
+      frying mix, fry mix, frying powder; french stick; animal cracker; oyster cracker; panade`,
   },
   {
     type: 'compound',
@@ -25,7 +26,8 @@ export const breads: Family = [
     usually: ['wheat'],
     from: '@grain',
     entries: `
-      sourdough, sour dough, levain, leaven; poolish, biga, preferment; rusk; matzo, matzah, matzoh, matza; floured`,
+      sourdough, sour dough, levain, leaven; poolish, biga, preferment; rusk
+      matzo, matzah, matzoh, matza; floured`,
   },
   {
     type: 'compound',
@@ -55,8 +57,8 @@ export const breads: Family = [
     is: [],
     may: ['wheat', 'milk', 'egg', 'unsourced_fat'],
     entries: `
-      cornbread < corn; hush puppy, hushpuppy < corn; arepa < corn; pupusa < corn; injera; dosa; idli
-      appam; uttapam; papad, papadum, pappadum, poppadom, poppadum`,
+      cornbread < corn; hush puppy, hushpuppy < corn; arepa < corn; pupusa < corn; injera; dosa
+      idli; appam; uttapam; papad, papadum, pappadum, poppadom, poppadum`,
   },
   {
     type: 'compound',

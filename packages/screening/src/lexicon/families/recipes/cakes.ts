@@ -8,13 +8,15 @@ export const cakes: Family = [
     may: ['milk', 'egg', 'soy', 'tree_nut', 'unsourced_fat'],
     from: 'vegan',
     entries: `
-      cookie; biscuit; digestive, digestive biscuit; graham; wafer; gingerbread; gingersnap, ginger snap/nut
-      speculoos, speculaas, biscoff; oreo; lebkuchen; snickerdoodle; pizzelle; stroopwafel; anzac; rich tea
-      cone, ice cream cone; feuilletine; tuile; palmier; maamoul; rugelach; hamantaschen; nankhatai
+      cookie; biscuit; digestive, digestive biscuit; graham; wafer; gingerbread
+      gingersnap, ginger snap/nut; speculoos, speculaas, biscoff; oreo; lebkuchen; snickerdoodle
+      pizzelle; stroopwafel; anzac; rich tea; cone, ice cream cone; feuilletine; tuile; palmier
+      maamoul; rugelach; hamantaschen; nankhatai
       cake; cupcake; fruitcake; teacake; shortcake; gateau; torte; muffin; scone; brownie; blondie
       doughnut, donut, dough nut; churro; beignet; cruller; fritter; lamington; parkin; red velvet
       pie; tart, tartlet; turnover; strudel; cobbler; crumble; streusel; galette; jalebi; mooncake
-      waffle; pancake, hotcake; crepe; blini; blintz; popover; baba; savarin; simnel; roly poly; vol au vent; danish; hardtack`,
+      waffle; pancake, hotcake; crepe; blini; blintz; popover; baba; savarin; simnel; roly poly
+      vol au vent; danish; hardtack`,
   },
   {
     type: 'compound',
@@ -23,8 +25,8 @@ export const cakes: Family = [
     may: ['milk', 'soy', 'tree_nut', 'unsourced_fat'],
     from: 'vegan',
     entries: `
-      sponge; genoise; angel food; swiss roll; ladyfinger, lady finger, savoiardi; madeleine; castella
-      madeira cake`,
+      sponge; genoise; angel food; swiss roll; ladyfinger, lady finger, savoiardi; madeleine
+      castella; madeira cake`,
   },
   {
     type: 'compound',
@@ -43,7 +45,8 @@ export const cakes: Family = [
     usually: ['wheat', 'tree_nut'],
     may: ['milk', 'egg', 'peanut', 'soy', 'unsourced_fat'],
     entries: `
-      baklava, baklawa; biscotti, cantucci, cantuccini; bakewell; battenberg; financier; friand; linzer`,
+      baklava, baklawa; biscotti, cantucci, cantuccini; bakewell; battenberg; financier; friand
+      linzer`,
   },
   {
     type: 'compound',

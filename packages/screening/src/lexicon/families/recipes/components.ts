@@ -15,7 +15,8 @@ export const components: Family = [
     may: ['milk', 'egg', 'soy', 'wheat', 'unnamed_recipe'],
     entries: `
       dip; spread; filling; topping; coating; decoration, decor, decorette, deco
-      inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon; drizzle; center, centre; compound; whip`,
+      inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon
+      drizzle; center, centre; compound; whip`,
   },
   {
     type: 'compound',

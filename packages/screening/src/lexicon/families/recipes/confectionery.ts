@@ -93,8 +93,9 @@ export const confectionery: Family = [
     entries: `
       candy; sweets; confection, confectionery, confectionary, confectioner; bonbon; lollipop, lolly
       gummy, gummi; gumdrop; wine gum; jelly bean, jellybean; pastille; lozenge; taffy; chew
-      sprinkle, jimmies, hundreds and thousands; nonpareil, non pareil; confetti, quin, sequin; fondant, sugarpaste
-      icing; frosting; turkish delight, lokum; bubble gum, bubblegum, chewing gum; glitter`,
+      sprinkle, jimmies, hundreds and thousands; nonpareil, non pareil; confetti, quin, sequin
+      fondant, sugarpaste; icing; frosting; turkish delight, lokum
+      bubble gum, bubblegum, chewing gum; glitter`,
   },
   {
     type: 'compound',

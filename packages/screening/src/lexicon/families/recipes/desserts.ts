@@ -29,8 +29,8 @@ export const desserts: Family = [
     from: 'vegan',
     entries: `
       custard; ice cream, icecream; gelato; semifreddo; soft serve; sundae; parfait; mousse
-      buttercream; blancmange; junket; panna cotta; posset; syllabub; bavarois; cheesecake, cheese cake
-      banoffee; banana split; spumoni; cassata; fool; cranachan`,
+      buttercream; blancmange; junket; panna cotta; posset; syllabub; bavarois
+      cheesecake, cheese cake; banoffee; banana split; spumoni; cassata; fool; cranachan`,
   },
   {
     type: 'compound',

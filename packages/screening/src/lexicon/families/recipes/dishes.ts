@@ -63,7 +63,8 @@ export const dishes: Family = [
     usually: ['milk'],
     may: ['wheat', 'egg', 'unnamed_recipe'],
     entries: `
-      gratin, au gratin; dauphinoise; scalloped; stroganoff; moussaka; risotto; colcannon; aligot; poutine`,
+      gratin, au gratin; dauphinoise; scalloped; stroganoff; moussaka; risotto; colcannon; aligot
+      poutine`,
   },
   {
     type: 'compound',
@@ -112,8 +113,8 @@ export const dishes: Family = [
     usually: ['meat'],
     may: ['milk', 'wheat', 'wine', 'unnamed_recipe'],
     entries: `
-      cottage pie, shepherd pie; cheeseburger; reuben; sloppy joe; coq au vin; osso buco; sauerbraten
-      nihari; haleem; ropa vieja; picadillo; bobotie; mulligatawny`,
+      cottage pie, shepherd pie; cheeseburger; reuben; sloppy joe; coq au vin; osso buco
+      sauerbraten; nihari; haleem; ropa vieja; picadillo; bobotie; mulligatawny`,
   },
   {
     type: 'compound',

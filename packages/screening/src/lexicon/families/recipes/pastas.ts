@@ -11,11 +11,12 @@ export const pastas: Family = [
     from: OTHER_FLOURS,
     entries: `
       pasta; macaroni, maccheroni, mac; spaghetti; spaghettini; linguine, linguini; bucatini
-      fettuccine, fettuccini, fettucine, fettucini; tagliatelle; tagliolini; pappardelle; capellini, angel hair
-      vermicelli; penne, penne rigate; rigatoni; ziti; mostaccioli; paccheri; tortiglioni; ditalini
-      fusilli; rotini; spirali; gemelli; cavatappi; cavatelli; casarecce; trofie; strozzapreti
-      farfalle, bow tie, bowtie; conchiglie; conchiglioni; orecchiette; campanelle; radiatori; rotelle
-      elbow; orzo, risoni; pastina; stelline; acini di pepe; anellini; fregola; mafalda; gigli; fideo; tubetti
+      fettuccine, fettuccini, fettucine, fettucini; tagliatelle; tagliolini; pappardelle
+      capellini, angel hair; vermicelli; penne, penne rigate; rigatoni; ziti; mostaccioli; paccheri
+      tortiglioni; ditalini; fusilli; rotini; spirali; gemelli; cavatappi; cavatelli; casarecce
+      trofie; strozzapreti; farfalle, bow tie, bowtie; conchiglie; conchiglioni; orecchiette
+      campanelle; radiatori; rotelle; elbow; orzo, risoni; pastina; stelline; acini di pepe
+      anellini; fregola; mafalda; gigli; fideo; tubetti
       noodle; ramen; udon; somen; soba; yakisoba; lo mein; mee; sevai, seviyan, semiya`,
   },
   {
@@ -47,6 +48,6 @@ export const pastas: Family = [
     type: 'compound',
     is: [],
     entries:
-      'glass noodle, cellophane noodle, bean thread noodle?; rice paper < rice',
+      'glass noodle, cellophane noodle, bean thread noodle?; rice paper < rice; wafer paper',
   },
 ];

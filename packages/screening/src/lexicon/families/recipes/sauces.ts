@@ -79,7 +79,8 @@ export const sauces: Family = [
     is: [],
     may: ['sesame'],
     entries: `
-      hummus, houmous, hommus, humous, hoummos < chickpea; baba ganoush, baba ghanoush/ghanouj, moutabal, mutabal < eggplant`,
+      hummus, houmous, hommus, humous, hoummos < chickpea
+      baba ganoush, baba ghanoush/ghanouj, moutabal, mutabal < eggplant`,
   },
   {
     type: 'compound',
@@ -144,7 +145,7 @@ export const sauces: Family = [
     is: [],
     usually: ['barley_or_rye'],
     may: ['wheat', 'celery'],
-    entries: 'marmite; vegemite; promite',
+    entries: 'marmite; vegemite',
   },
   {
     type: 'compound',
@@ -152,8 +153,8 @@ export const sauces: Family = [
     may: ['unnamed_recipe'],
     entries: `
       marinara; arrabbiata, arrabiata; pomodoro; napoletana; barbecue, barbeque, bbq; adobo
-      buffalo sauce, buffalo wing sauce; buffalo seasoning, buffalo style; pizza sauce; pasta sauce, spaghetti sauce
-      taco sauce; enchilada sauce; ranchero; cocktail sauce; duck sauce; sweet and sour; escabeche
-      napoli; schezwan; chamoy; duxelles`,
+      buffalo sauce, buffalo wing sauce; buffalo seasoning, buffalo style; pizza sauce
+      pasta sauce, spaghetti sauce; taco sauce; enchilada sauce; ranchero; cocktail sauce
+      duck sauce; sweet and sour; escabeche; napoli; schezwan; chamoy; duxelles`,
   },
 ];

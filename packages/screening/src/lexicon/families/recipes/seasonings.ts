@@ -8,8 +8,9 @@ export const seasonings: Family = [
     entries: `
       spice; spiced; seasoned; condiment; aromatics; bouquet garni; curry, curried; vadouvan
       masala; garam masala; chaat masala, chat masala; sambar, sambhar; rasam; panch phoron
-      five spice; quatre epices; ras el hanout; baharat; advieh; hawaij; berbere; mitmita; khmeli suneli
-      cajun; creole; jerk; blackened; old bay; sazon; tajin; recado; pumpkin pie spice`,
+      five spice; quatre epices; ras el hanout; baharat; advieh; hawaij; berbere; mitmita
+      khmeli suneli; cajun; creole; jerk; blackened; old bay; sazon; tajin; recado
+      pumpkin pie spice`,
   },
   {
     type: 'compound',
@@ -23,8 +24,9 @@ export const seasonings: Family = [
     type: 'compound',
     is: [],
     may: ['sesame', 'wheat', 'unnamed_spice'],
-    entries:
-      'zaatar, za atar, zatar, zahtar; shichimi, togarashi, nanami; podi; everything seasoning, everything bagel seasoning',
+    entries: `
+      zaatar, za atar, zatar, zahtar; shichimi, togarashi, nanami; podi
+      everything seasoning, everything bagel seasoning`,
   },
   {
     type: 'compound',

@@ -44,8 +44,8 @@ export const snacks: Family = [
     type: 'compound',
     is: [],
     may: ['peanut', 'wheat', 'sesame', 'unnamed_spice'],
-    entries:
-      'sev; bhujia; boondi; gathiya; murukku, chakli; papdi; pakora, bhaji, bhajji; vada; falafel',
+    entries: `
+      sev; bhujia; boondi; gathiya; murukku, chakli; papdi; pakora, bhaji, bhajji; vada; falafel`,
   },
   {
     type: 'compound',

@@ -3,7 +3,7 @@ export const names = `
   almond milk: almondmilk; cashew milk: cashewmilk; coconut milk: coconutmilk; flax milk: flaxmilk
   hemp milk: hempmilk; oat milk: oatmilk; rice milk: ricemilk; soy milk: soymilk, soyamilk
   whole milk: wholemilk; skimmed milk: skimmilk; peanut butter: peanutbutter
-  cream cheese: creamcheese; sour cream: sourcream
+  cream cheese: creamcheese; sour cream: sourcream; mixed cheese: four cheese
 
   corn starch: cornstarch, cornflour; wheat flour: wheatflour; wheat germ: wheatgerm
   wheat bran: wheatbran; oat bran: oatbran; rice bran: ricebran
@@ -13,10 +13,14 @@ export const names = `
   sprouted millet: malted millet/ragi; sprouted corn: malted corn/maize
   sprouted buckwheat: malted buckwheat
 
+  legume powder: legume/pulse flour; cauliflower powder: cauliflower flour
+  pumpkin powder: pumpkin flour; coffee powder: coffee flour; citrus powder: citrus flour
+
+  baby corn: babycorn; red beet: redbeet; black pepper: blackpepper; soybean oil: soy/soya bean oil
+  candy: candy floss, candyfloss, cotton candy, fairy floss; syrup: pancake/waffle syrup
   hydrolyzed vegetable protein: hvp; extra virgin olive oil: evoo
-  non dairy: nondairy; gluten free: gf, glutenfree; sugar free: sugarfree, sugarless
-  non hydrogenated: nonhydrogenated; baby corn: babycorn; red beet: redbeet; black pepper: blackpepper
+
+  non dairy: nondairy; non hydrogenated: nonhydrogenated; vegetarian: meat free
+  gluten free: gf, glutenfree; sugar free: sugarfree, sugarless
   with seeds: seeded, multiseed; with lecithin: lecithinated, relecithinated; with yeast: yeasted
-  candy: candy floss, candyfloss, cotton candy, fairy floss
-  soybean oil: soy/soya bean oil; mixed cheese: four cheese; syrup: pancake/waffle syrup
 `;
