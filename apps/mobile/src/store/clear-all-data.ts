@@ -12,6 +12,7 @@ export async function clearAllData({
   await signOut(auth);
   // Before the records, so that a failure leaves the app in a state to try again.
   await mediaStore?.removeAll();
-  await eraseStorageExcept('entitlement');
+  // The installation's id is what keeps the roadmap to one vote a phone.
+  await eraseStorageExcept('entitlement', 'installation');
   await loadStores();
 }

@@ -5,13 +5,15 @@ import { useEntitlementStore } from '../../store/entitlement-store';
 import { useQuotaStore } from '../../store/quota-store';
 import { Mascot } from '../mascot/mascot';
 import { PageTitle } from '../ui/page-title';
+import { useIsCramped } from '../ui/use-is-cramped';
 
 export function Greeting() {
   const { t } = useTranslation();
   const { isPremium } = useEntitlementStore();
   const left = useQuotaStore((quota) => quota.checksLeft);
+  const isCramped = useIsCramped();
   return (
-    <View className="flex-row flex-wrap items-center justify-between">
+    <View className="flex-row items-center justify-between">
       <PageTitle
         title={t('home.question')}
         detail={
@@ -20,7 +22,7 @@ export function Greeting() {
             : t('home.checksLeft', { left, checks: FREE_CHECKS_A_DAY })
         }
       />
-      <Mascot pose="lookout" height={120} />
+      {!isCramped && <Mascot pose="lookout" height={120} />}
     </View>
   );
 }

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useMemo, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MemberDraft } from '../../lib/member-draft';
 import { removeMember, saveMember } from '../../store/member-store';
@@ -12,7 +11,7 @@ import { ScreenHeader } from '../ui/screen-header';
 import { useGoBack } from '../ui/use-go-back';
 import { useLeaveGuard } from '../ui/use-leave-guard';
 import { MemberFields } from './member-fields';
-import { memberFormSchema } from './member-form';
+import { useMemberForm } from './use-member-form';
 
 interface MemberEditorProps {
   member: MemberDraft;
@@ -23,12 +22,7 @@ export function MemberEditor({ member, isNew }: MemberEditorProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const [isRemoving, setIsRemoving] = useState(false);
-  const form = useForm({
-    resolver: useMemo(() => zodResolver(memberFormSchema(t)), [t]),
-    values: useMemo(() => ({ ...member, typedTerms: '' }), [member]),
-    // A sync may bring a new allergy while the editor is open, and saving must not undo it.
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useMemberForm(member);
   const { question, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
   // A failed write is kept for a retry and shown on every screen.

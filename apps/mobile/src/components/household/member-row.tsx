@@ -9,7 +9,8 @@ import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Tappable } from '../ui/tappable';
 import { Toggle } from '../ui/toggle';
-import { needLabels } from './need-labels';
+import { useIsCramped } from '../ui/use-is-cramped';
+import { describeNeeds } from './describe-needs';
 import { switchMember } from './switch-member';
 
 interface MemberRowProps {
@@ -23,10 +24,8 @@ export const MemberRow = memo(function MemberRow({
 }: MemberRowProps) {
   const { t } = useTranslation();
   const { id, name } = member;
-  const [initial] = name.toUpperCase();
   const isCovered = status === 'covered';
-  const chosen = needLabels(t, [member]).map(({ label }) => label);
-  const needs = chosen.join(', ') || t('household.nothingChosen');
+  const needs = describeNeeds(t, member);
   const statusName = t(`household.status.${status}`);
   const standing =
     member.isActive && !isCovered
@@ -43,13 +42,7 @@ export const MemberRow = memo(function MemberRow({
         }
         className="flex-1 flex-row items-center gap-3 py-3.5"
       >
-        <View
-          className={`h-12 w-12 items-center justify-center rounded-full ${isCovered ? 'bg-ink' : 'bg-soft'}`}
-        >
-          <AppText variant="lead" tone={isCovered ? 'canvas' : 'ink'}>
-            {initial}
-          </AppText>
-        </View>
+        <Initial name={name} isCovered={isCovered} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1">
             <AppText variant="strong" numberOfLines={2} className="shrink">
@@ -71,3 +64,17 @@ export const MemberRow = memo(function MemberRow({
     </View>
   );
 });
+
+function Initial({ name, isCovered }: { name: string; isCovered: boolean }) {
+  const [initial] = name.toUpperCase();
+  if (useIsCramped()) return null;
+  return (
+    <View
+      className={`h-12 w-12 items-center justify-center rounded-full ${isCovered ? 'bg-ink' : 'bg-soft'}`}
+    >
+      <AppText variant="lead" tone={isCovered ? 'canvas' : 'ink'}>
+        {initial}
+      </AppText>
+    </View>
+  );
+}

@@ -48,7 +48,7 @@ export function FirstCheckStep() {
       }
     >
       <View className="grow items-center justify-center gap-6">
-        <Mascot pose="lookout" height={220} />
+        <Mascot pose="lookout" height={180} />
         <AppText variant="detail" tone="muted" className="text-center">
           {t('common.disclaimer')}
         </AppText>

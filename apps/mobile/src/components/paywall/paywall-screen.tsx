@@ -2,18 +2,22 @@ import { useNavigation } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FREE_CHECKS_A_DAY, FREE_HISTORY_ROWS } from '../../lib/plan';
 import { useServices } from '../../services/services';
 import { useEntitlementStore } from '../../store/entitlement-store';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
 import { PageMessage } from '../ui/page-message';
+import { PageTitle } from '../ui/page-title';
 import { ScreenHeader } from '../ui/screen-header';
 import { useGoBack } from '../ui/use-go-back';
 import { Checkout } from './checkout';
 import { usePaywallRequest } from './gates';
 import { PlanPicker } from './plan-picker';
-import { PremiumPitch } from './premium-pitch';
+import { PremiumFeatures } from './premium-features';
 import { usePlans } from './use-plans';
+
+const LIMITS = { checks: FREE_CHECKS_A_DAY, rows: FREE_HISTORY_ROWS };
 
 export function PaywallScreen() {
   const { t } = useTranslation();
@@ -23,6 +27,7 @@ export function PaywallScreen() {
   const goBack = useGoBack();
   const request = usePaywallRequest();
   const offer = usePlans(billing);
+  const reason = request?.reason ?? 'none';
   const freeWay = request?.freeWay;
 
   function goOnWith(action: () => void) {
@@ -67,8 +72,12 @@ export function PaywallScreen() {
         </>
       }
     >
-      <PremiumPitch reason={request?.reason ?? 'none'} />
+      <PageTitle
+        title={t(`paywall.reasons.${reason}.title`, LIMITS)}
+        detail={t(`paywall.reasons.${reason}.body`, LIMITS)}
+      />
       <PlanPicker {...offer} />
+      <PremiumFeatures />
     </AppScreen>
   );
 }

@@ -1,8 +1,6 @@
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppButton } from '../ui/app-button';
-import { AppText } from '../ui/app-text';
 import { Choices } from '../ui/choices';
 import { Notice } from '../ui/notice';
 import { Bone, Skeleton } from '../ui/skeleton';
@@ -38,21 +36,16 @@ export function PlanPicker({ plans, chosen, choose, retry }: PlanOffer) {
     );
   }
   return (
-    <View className="gap-3">
-      <Choices
-        role="radio"
-        look="cards"
-        label={t('paywall.plans')}
-        choices={plans.map(({ id, period, price }) => ({
-          label: t(`paywall.prices.${period}`, { price }),
-          detail: t(`paywall.renewals.${period}`),
-          isChosen: id === chosen?.id,
-          onPress: () => choose(id),
-        }))}
-      />
-      <AppText variant="caption" tone="muted" className="text-center">
-        {t('paywall.cancelling')}
-      </AppText>
-    </View>
+    <Choices
+      role="radio"
+      look="cards"
+      label={t('paywall.plans')}
+      choices={plans.map(({ id, period, price }) => ({
+        label: t(`paywall.prices.${period}`, { price }),
+        detail: t(`paywall.renewals.${period}`),
+        isChosen: id === chosen?.id,
+        onPress: () => choose(id),
+      }))}
+    />
   );
 }

@@ -35,12 +35,12 @@ export function AboutScreen() {
       </View>
       <RateButton />
       <Rows>
-        <FactRow title={t('common.disclaimer')} detail={t('about.verify')} />
-        <FactRow
+        <Statement title={t('common.disclaimer')} detail={t('about.verify')} />
+        <Statement
           title={t('about.kept.title')}
           detail={t('about.kept.detail')}
         />
-        <FactRow
+        <Statement
           title={t('about.sent.title')}
           detail={t('about.sent.detail')}
         />
@@ -65,7 +65,7 @@ export function AboutScreen() {
   );
 }
 
-function FactRow(text: RowTextProps) {
+function Statement(text: RowTextProps) {
   return (
     <View className="flex-row py-3.5">
       <RowText {...text} />

@@ -3,6 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './dialog';
+import { useBrowserBack } from './use-browser-back';
+import { useGoBack } from './use-go-back';
 
 /**
  * Asks before a screen with unsaved work is left, by a button, a gesture or Android's back button.
@@ -19,6 +21,7 @@ export function useLeaveGuard(hasUnsavedWork: boolean) {
     if (isAllowed.current) leave();
     else setHeld({ leave });
   });
+  useBrowserBack(hasUnsavedWork, useGoBack());
 
   return {
     allowLeaving: () => void (isAllowed.current = true),

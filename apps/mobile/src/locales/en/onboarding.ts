@@ -5,7 +5,7 @@ export const onboarding = {
   privacy: 'No account needed. Your answers stay on this phone.',
   steps: {
     needs: {
-      question: 'What should we look out for?',
+      question: 'What should we look out\u00a0for?',
       help: 'Pick all that apply.',
     },
     faith: { question: 'Which rules do you keep?', help: 'Pick one or both.' },
@@ -20,11 +20,11 @@ export const onboarding = {
     },
     'first-check': {
       question: 'Ready for your first verdict?',
-      help: 'Scan any packaged food, or try our sample snack bar.',
+      help: 'Scan any packaged food, or try our sample.',
     },
     household: {
       question: 'Who do you shop for?',
-      help: 'Each person has their own needs. Tap a name to change it.',
+      help: 'Add each person with their own needs, or tap someone to edit them.',
     },
   },
   sample: 'Try a sample',

@@ -26,6 +26,7 @@ export const paywall = {
       body: 'With Premium, verdicts also cover the ingredients that you list.',
     },
   },
+  adds: 'Premium adds',
   features: {
     checks: 'Unlimited checks',
     members: 'The whole household in one verdict',
@@ -35,8 +36,10 @@ export const paywall = {
   },
   plans: 'Plans',
   prices: { month: '{{price}} a month', year: '{{price}} a year' },
-  renewals: { month: 'Renews monthly', year: 'Renews yearly' },
-  cancelling: 'Cancel at any time in your app store.',
+  renewals: {
+    month: 'Renews monthly until you cancel',
+    year: 'Renews yearly until you cancel',
+  },
   purchase: 'Purchase',
   restore: 'Restore',
   allergensOnly: 'Check allergens only',
