@@ -9,6 +9,9 @@ interface Level {
   last: Clause | null;
 }
 
+/** Rules look about within a clause, so a bound on its length keeps reading time linear. */
+const LONGEST_CLAUSE = 60;
+
 const openers: ReadonlySet<Role> = new Set(OPENERS);
 
 function isOpener(role: Role): role is Opener {
@@ -75,7 +78,8 @@ export function clausesOf(
 
 /** A line of other print does not run on into the next, where the list may resume. */
 function endsBefore({ gap, entry }: Term, { terms, opener }: Clause): boolean {
-  if (terms.length === 0) return false;
+  if (terms.length >= LONGEST_CLAUSE) return true;
+  if (gap === 'space' || terms.length === 0) return false;
   const isPrint =
     opener === 'nutrition' || opener === 'maker' || opener === 'print';
   return (
@@ -103,11 +107,7 @@ class ClauseTree {
   private hasStarted = false;
 
   add(term: Term): void {
-    if (
-      this.current &&
-      term.gap !== 'space' &&
-      endsBefore(term, this.current)
-    ) {
+    if (this.current && endsBefore(term, this.current)) {
       this.current.endedBy = 'break';
       this.current = null;
     }

@@ -19,7 +19,7 @@ export function markDenied(clause: Clause): void {
   }
 }
 
-function deny(clause: Clause, term: Term): void {
+export function deny(clause: Clause, term: Term): void {
   if (term.entry.isFood && !term.denied) clause.foods--;
   clause.denials++;
   term.denied = true;

@@ -1,3 +1,4 @@
+import { OTHER_LANGUAGE_WARNINGS } from '../lexicon/languages/other';
 import { isAmong } from '../lexicon/names';
 import { hasRole, type Clause } from './clause';
 import { readsAsIngredient } from './passages';
@@ -17,6 +18,10 @@ function isNutrient({ entry }: Term): boolean {
     isAmong(entry, NUTRIENTS) &&
     (entry.role !== 'additive' || entry.traits.is.length === 0)
   );
+}
+
+function isForeignWarning({ entry, token }: Term): boolean {
+  return entry.role === 'unknown' && OTHER_LANGUAGE_WARNINGS.has(token.text);
 }
 
 function isPanelLine(clause: Clause): boolean {
@@ -74,7 +79,11 @@ export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
         : kind === 'title' ||
           kind === 'serving' ||
           (kind === 'nutrition' && isPanelColumn(clause));
-      clause.zone = isAside ? 'aside' : 'print';
+      clause.zone = clause.terms.some(isForeignWarning)
+        ? 'traces'
+        : isAside
+          ? 'aside'
+          : 'print';
     });
     const ingredients = run.filter((clause, at) =>
       isIngredient(clause, run[at + 1], kind),

@@ -6,6 +6,7 @@ export interface Passage {
   opener: Opener | null;
   first: Clause;
   clauses: Clause[];
+  previous: Passage | null;
 }
 
 export function namesAnAllergen(clause: Clause): boolean {
@@ -52,7 +53,12 @@ export function passagesOf(clauses: readonly Clause[]): Passage[] {
       current.clauses.push(clause);
       continue;
     }
-    const passage = { opener: clause.opener, first: clause, clauses: [clause] };
+    const passage = {
+      opener: clause.opener,
+      first: clause,
+      clauses: [clause],
+      previous: passages.at(-1) ?? null,
+    };
     if (current && current.first.depth >= clause.depth) open.pop();
     open.push(passage);
     passages.push(passage);

@@ -15,8 +15,7 @@ const AFTER_FORM: readonly Role[] = [
   'number',
   'unit',
 ];
-/** Bounds each search, so that time stays linear in a clause of any length. */
-const REACH = 6;
+const LINKS: readonly Role[] = ['and', 'or', 'of', 'with', 'part'];
 
 /** Finds the stated source of the form at `at`, and links that source to it. */
 export function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
@@ -54,18 +53,11 @@ function isTwin(form: Term, term: Term | undefined): boolean {
 }
 
 function isRunOn({ terms, foods }: Clause): boolean {
-  return (
-    foods >= RUN_ON_FOODS &&
-    (foods > REACH * 2 ||
-      foods -
-        terms.filter(
-          (term) =>
-            term.entry.id === '' ||
-            term.entry.role === 'part' ||
-            term.gap === 'joined',
-        ).length >=
-        RUN_ON_FOODS)
+  if (foods < RUN_ON_FOODS) return false;
+  const links = terms.filter(
+    ({ entry, gap }) => gap === 'joined' || LINKS.includes(entry.role),
   );
+  return foods - links.length >= RUN_ON_FOODS;
 }
 
 /** "Rice flour", "Reismehl", "palm kernel oil", "vegetable glycerin". */
@@ -76,7 +68,7 @@ function lookBefore(
   sourcing: Sourcing,
 ): void {
   let isApart = false;
-  for (let index = at - 1; index >= Math.max(at - REACH, 0); index--) {
+  for (let index = at - 1; index >= 0; index--) {
     const term = terms[index];
     const isJoined = terms[index + 1]?.gap === 'joined';
     if (!term || (form.language.head === 'first' && !isJoined)) return;
@@ -118,7 +110,7 @@ function linkAlternatives(
   sourceAt: number,
   form: Term,
 ): void {
-  for (let at = sourceAt - 1; at >= Math.max(sourceAt - REACH * 2, 0); at--) {
+  for (let at = sourceAt - 1; at >= 0; at--) {
     const term = terms[at];
     if (isConjunction(term)) continue;
     if (!term || !isConjunction(terms[at + 1]) || !accepts(form, term)) return;
@@ -137,7 +129,7 @@ function lookAfter(
   const isLookalike = form.entry.role === 'lookalike';
   if (isLookalike && !isHeadFirst) return;
   let isLinked = false;
-  for (let index = at + 1; index <= at + REACH; index++) {
+  for (let index = at + 1; index < terms.length; index++) {
     const term = terms[index];
     if (!term) return;
     const { role } = term.entry;
@@ -188,7 +180,7 @@ function lookInBracket(
   form: Term,
   sourcing: Sourcing,
 ): void {
-  if (children.length === 0 || terms.length - at > REACH) return;
+  if (children.length === 0) return;
   if (
     terms
       .slice(at + 1)
@@ -227,13 +219,7 @@ function lookAtClass(
   form: Term,
   sourcing: Sourcing,
 ): void {
-  if (
-    !parent ||
-    parent.depth === depth ||
-    parent.foods !== 1 ||
-    parent.terms.length > REACH
-  )
-    return;
+  if (!parent || parent.depth === depth || parent.foods !== 1) return;
   if (
     !parent.terms.some(
       (term) => term.entry.role === 'class' || term.entry === form.entry,

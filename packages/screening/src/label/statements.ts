@@ -1,5 +1,6 @@
 import type { Role } from '../lexicon/entry';
-import { hasRole, type Clause, type Zone } from './clause';
+import { hasRole, names, type Clause, type Zone } from './clause';
+import { deny } from './negation';
 import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
 
 /** A warning may name coconut or corn, but sugar, oil or an additive shows a list. */
@@ -9,8 +10,26 @@ export function setZone(clauses: readonly Clause[], zone: Zone): void {
   for (const clause of clauses) clause.zone = zone;
 }
 
+/** Warnings name these beside the allergens proper. */
+const WARNED_OF = 'coconut, seed, cereal, corn, fruit, shell';
+
 function isPlainFood(clause: Clause): boolean {
-  return readsAsIngredient(clause) && !namesAnAllergen(clause);
+  return (
+    readsAsIngredient(clause) &&
+    !namesAnAllergen(clause) &&
+    (clause.foods > 1 || !names(clause, WARNED_OF))
+  );
+}
+
+/** An ingredient stands before it in the same sentence. */
+function interruptsList({ first, previous }: Passage): boolean {
+  const before = previous?.clauses.at(-1);
+  return (
+    first.parent !== null ||
+    (!first.startsSentence &&
+      before?.zone === 'list' &&
+      previous?.clauses.some(({ foods }) => foods > 0) === true)
+  );
 }
 
 function isStaple(clause: Clause): boolean {
@@ -34,40 +53,52 @@ export function isAllergenStatement({ first, clauses }: Passage): boolean {
 }
 
 /** Tells a warning of traces from optional ingredients: "oil (may contain palm, lard)". */
-export function zoneWarning({ opener, first, clauses }: Passage): void {
-  const isInList = opener === 'mayContain' && first.parent !== null;
-  const listsIngredients = clauses.some((clause) =>
-    isInList
-      ? isPlainFood(clause)
-      : clause.depth === first.depth && isStaple(clause),
+export function zoneWarning(passage: Passage): void {
+  const { opener, first, clauses } = passage;
+  const showsList = interruptsList(passage) ? isPlainFood : isStaple;
+  const isList = clauses.some(
+    (clause) => clause.depth === first.depth && showsList(clause),
   );
-  setZone(clauses, listsIngredients ? 'optional' : 'traces');
   for (const clause of clauses) {
-    if (opener === 'mayContain' && isPlainFood(clause))
-      clause.zone = 'optional';
+    // "May contain carmine" is about the recipe: no one warns of its traces.
+    const isOptional =
+      isList || (opener === 'mayContain' && isPlainFood(clause));
+    clause.zone = isOptional ? 'optional' : 'traces';
     if (opener === 'warning')
       for (const term of clause.terms) term.denied = false;
   }
 }
 
 /** "Free from a, b and c" covers its sentence. Inside a list, it ends at the comma. */
-export function zoneDenial(
-  { first, clauses }: Passage,
-  isClaim: boolean,
-): Clause[] {
-  const reach = isClaim ? clauses : [first];
-  const exception = reach.findIndex(
-    (clause) =>
-      hasRole(clause, 'but') ||
-      hasRole(clause, 'with') ||
-      (!isClaim && clause.foods > 1),
-  );
-  const denied = exception < 0 ? reach : reach.slice(0, exception);
-  setZone(denied, 'denial');
-  // Where the sentence turns, only the food before the turn is denied.
-  const turning = reach[exception]?.terms[0];
-  if (turning) turning.denied = true;
-  return clauses.slice(denied.length);
+export function zoneDenial(passage: Passage): void {
+  const { first, clauses } = passage;
+  const isClosedSeries = clauses.slice(-1).some(hasConjunction);
+  const runsIntoList =
+    !isClosedSeries &&
+    clauses.slice(1).some((clause) => hasRole(clause, 'pantry'));
+  const isClaim =
+    !runsIntoList &&
+    (first.parent?.children[0] === first || !interruptsList(passage));
+
+  for (const clause of isClaim ? clauses : [first]) {
+    const runsOn =
+      clause.foods > 1 &&
+      (isClaim
+        ? !hasConjunction(clause) &&
+          clause.terms.some(({ gap }, at) => at > 0 && gap === 'wrap')
+        : !hasRole(clause, 'or'));
+    if (runsOn || hasRole(clause, 'but') || hasRole(clause, 'with')) {
+      // Where the sentence turns, only the food before the turn is denied.
+      if (clause.terms[0]) deny(clause, clause.terms[0]);
+      return;
+    }
+    clause.zone = 'denial';
+    if (clause.endedBy === 'break') return;
+  }
+}
+
+function hasConjunction(clause: Clause): boolean {
+  return hasRole(clause, 'and') || hasRole(clause, 'or');
 }
 
 /** "Flavors or preservatives": the words of a claim, more often than of a list. */

@@ -1,5 +1,11 @@
 import type { Sense } from '../lexicon/definitions';
-import { createEntry, NUMBER, UNKNOWN, type Entry } from '../lexicon/entry';
+import {
+  createEntry,
+  kindsOf,
+  NUMBER,
+  UNKNOWN,
+  type Entry,
+} from '../lexicon/entry';
 import type { Language } from '../lexicon/language';
 import {
   entriesOf,
@@ -131,25 +137,31 @@ function hidesAnotherName(tokens: readonly Token[], match: Match): boolean {
   );
 }
 
-/**
- * Only abbreviations and set phrases run past a sign: "vit. C", "for allergens, including...".
- * And "Cocoa" and "Butter" on lines of their own are two ingredients.
- */
 function maySpan(
   { sense }: Match,
   token: Token | undefined,
   before: Token | undefined,
 ): boolean {
-  if (!token?.sign && token?.gap !== 'break') return true;
-  const isAbbreviation =
-    token.sign === 'stop' &&
-    before !== undefined &&
-    (before.text.length <= LONGEST_ABBREVIATION || !before.word?.sense) &&
-    !entriesOfWord(before.word).some((entry) => entry.hasKinds);
-  return entriesOf(sense).every(({ id, role, hasKinds }) =>
-    token.sign
-      ? (role === 'print' && token.sign === 'comma') ||
-        (isAbbreviation && role !== 'no')
-      : (id === '' || hasKinds) && role !== 'freeFrom',
+  if (!token || !before || (!token.sign && token.gap !== 'break')) return true;
+  const entries = entriesOf(sense);
+  const kindsBefore = entriesOfWord(before.word).flatMap(kindsOf);
+  // "For allergens, including...".
+  if (token.sign === 'comma')
+    return entries.every(({ role }) => role === 'print');
+  // "Vit. C", "L. acidophilus".
+  if (token.sign) {
+    const isAbbreviation =
+      before.text.length <= LONGEST_ABBREVIATION || !before.word?.sense;
+    return (
+      isAbbreviation &&
+      kindsBefore.length === 0 &&
+      entries.every(({ role }) => role !== 'no')
+    );
+  }
+  // "Cocoa" and "Butter" on lines of their own are two ingredients, but "Pine" and "Nuts" may be one.
+  return entries.some((entry) =>
+    entry.id === ''
+      ? entry.role !== 'freeFrom'
+      : kindsOf(entry).some((kind) => !kindsBefore.includes(kind)),
   );
 }

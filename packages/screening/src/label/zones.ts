@@ -14,55 +14,63 @@ import {
   zoneWarning,
 } from './statements';
 
+/** With this many ingredients, a passage is the list again and no stray line of it. */
+const RESUMED_LIST = 3;
+
 /** Decides for each clause whether it is the list, a statement or other print. */
 export function assignZones(clauses: readonly Clause[]): void {
   const passages = passagesOf(clauses);
   let print: PrintKind | null = startsWithTitle(passages) ? 'title' : null;
   let followsList = false;
 
-  passages.forEach((passage, at) => {
-    const { opener, first } = passage;
-    const previous = passages[at - 1];
+  for (const passage of passages) {
     zoneDeniedSeries(passage.clauses, followsList || print !== null);
-    switch (opener) {
-      case 'heading':
-        print = null;
-        break;
-      case 'contains':
-        if (isAllergenStatement(passage)) setZone(passage.clauses, 'statement');
-        else if (hasRole(first, 'minor')) print = null;
-        else if (print && !passage.clauses.some(readsAsIngredient))
-          (setZone(passage.clauses.slice(0, 1), 'traces'),
-            zonePrint(passage.clauses.slice(1), 'print'));
-        break;
-      case 'mayContain':
-      case 'traces':
-      case 'warning':
-        zoneWarning(passage);
-        if (previous && at > 1 && isSubjectOf(passage, previous))
-          setZone(previous.clauses, 'traces');
-        break;
-      case 'freeFrom': {
-        const rest = zoneDenial(
-          passage,
-          print !== null || startsClaim(passage, previous),
-        );
-        if (print) zonePrint(rest, 'print');
-        break;
+    if (!print && followsList && isProse(passage)) print = 'print';
+    print = zonePassage(passage, print);
+
+    const listed = passage.clauses.filter(
+      ({ zone, foods }) => zone === 'list' && foods > 0,
+    ).length;
+    if (listed >= (print === 'title' ? 1 : RESUMED_LIST)) print = null;
+    followsList ||= listed > 0;
+  }
+}
+
+/** Gives the kind of print that holds after the passage, or null while the list goes on. */
+function zonePassage(
+  passage: Passage,
+  print: PrintKind | null,
+): PrintKind | null {
+  const { opener, first, clauses, previous } = passage;
+  switch (opener) {
+    case 'heading':
+      return null;
+    case 'contains':
+      if (isAllergenStatement(passage)) setZone(clauses, 'statement');
+      return hasRole(first, 'minor') ? null : print;
+    case 'mayContain':
+    case 'traces':
+    case 'warning':
+      zoneWarning(passage);
+      if (previous && isSubjectOf(passage, previous))
+        setZone(previous.clauses, 'traces');
+      return print;
+    case 'freeFrom':
+      zoneDenial(passage);
+      if (print) zonePrint(clauses, 'print');
+      return print;
+    case null:
+      if (print) zonePrint(clauses, print);
+      return print;
+    default:
+      // A note in an ingredient's bracket does not end the list.
+      if (!print && first.parent) {
+        zonePrint([first], 'print');
+        return null;
       }
-      case null:
-        if (!print && followsList && isProse(passage)) print = 'print';
-        if (print) zonePrint(passage.clauses, print);
-        break;
-      default:
-        // A note in an ingredient's bracket does not end the list.
-        if (!print && first.parent) zonePrint([first], 'print');
-        else zonePrint(passage.clauses, (print = opener));
-    }
-    followsList ||= passage.clauses.some(
-      (clause) => clause.zone === 'list' && clause.foods > 0,
-    );
-  });
+      zonePrint(clauses, opener);
+      return opener;
+  }
 }
 
 /** Whether a heading comes later, and what stands before it does not start as a list does. */
@@ -79,32 +87,22 @@ function startsWithTitle(passages: readonly Passage[]): boolean {
 }
 
 /** The "Milk and nuts" of "Milk and nuts may be present." */
-function isSubjectOf(warning: Passage, previous: Passage): boolean {
+function isSubjectOf(warning: Passage, subject: Passage): boolean {
   return (
     warning.opener === 'mayContain' &&
     warning.clauses.every((clause) => clause.foods === 0) &&
-    previous.opener === null &&
-    previous.first.startsSentence &&
-    previous.clauses.at(-1)?.endedBy === 'opener' &&
-    previous.clauses.every(namesAnAllergen)
+    subject.opener === null &&
+    subject.previous !== null &&
+    subject.first.startsSentence &&
+    subject.clauses.at(-1)?.endedBy === 'opener' &&
+    warning.clauses.at(-1)?.endedBy !== 'opener' &&
+    subject.clauses.every(namesAnAllergen)
   );
 }
 
-/** No ingredient stands before it in its sentence. */
-function startsClaim(
-  { first }: Passage,
-  previous: Passage | undefined,
-): boolean {
+function isProse({ opener, first, clauses }: Passage): boolean {
   return (
-    first.startsSentence ||
-    first.parent?.children[0] === first ||
-    !previous ||
-    previous.clauses.every((clause) => clause.foods === 0)
-  );
-}
-
-function isProse({ first, clauses }: Passage): boolean {
-  return (
+    opener === null &&
     first.depth === 0 &&
     clauses.some((clause) => clause.unknowns > 0) &&
     clauses.some((clause) => hasRole(clause, 'prose')) &&

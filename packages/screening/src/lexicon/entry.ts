@@ -1,4 +1,5 @@
 import { SOURCE_TYPES, type EntryType, type Group } from './family';
+import type { Kind } from './kinds';
 import type { Wordings } from './language';
 
 export type Punctuation =
@@ -70,6 +71,11 @@ export function createEntry(
     hasKinds,
     traits,
   };
+}
+
+/** Every kind that it has or is guessed to have. */
+export function kindsOf({ traits }: Entry): Kind[] {
+  return [...traits.is, ...traits.usually, ...traits.may];
 }
 
 export const UNKNOWN = createEntry('unknown');

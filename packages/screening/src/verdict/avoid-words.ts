@@ -1,7 +1,7 @@
 import type { Term } from '../label/terms';
 import { startsWithDigit, tokenize, type Token } from '../label/tokens';
 import type { Sense } from '../lexicon/definitions';
-import type { Entry } from '../lexicon/entry';
+import { kindsOf, type Entry } from '../lexicon/entry';
 import type { Kind } from '../lexicon/kinds';
 import { english } from '../lexicon/languages/en';
 import { entriesOf, lineageOf } from '../lexicon/names';
@@ -67,9 +67,7 @@ export function wordsOfKind(kind: Kind): readonly string[] {
 export const wordsOfSense = remembered((sense: Sense) => [
   ...stemsIn(sense.names.join(' ').replaceAll('?', '')),
   ...entriesOf(sense).flatMap(wordsOfEntry),
-  ...entriesOf(sense).flatMap(({ traits }) =>
-    [...traits.is, ...traits.usually].flatMap(wordsOfKind),
-  ),
+  ...entriesOf(sense).flatMap(kindsOf).flatMap(wordsOfKind),
 ]);
 
 /** What the label calls it, what it is, and what form it takes. */

@@ -14,3 +14,11 @@ export const OTHER_LANGUAGE_CUES: ReadonlySet<string> = new Set(
   komposisi bahan gula garam tepung minyak susu
   đuong muoi nuoc`.split(/\s+/),
 );
+
+/** Their words for "contain" and "traces", which show a warning that must not be set aside. */
+export const OTHER_LANGUAGE_WARNINGS: ReadonlySet<string> = new Set(
+  `zawierac sladowe conter vestigios obsahovat stopy innehalla inneholde indeholde contine urme
+  nyomokban tartalmazhat sadrzavati tragove tragovima sledi sisaltaa icerebilir mengandungi`.split(
+    /\s+/,
+  ),
+);

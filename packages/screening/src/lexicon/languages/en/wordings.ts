@@ -11,14 +11,14 @@ export const wordings: Wordings = {
     not available/listed/provided/given/specified/known
     see pack/package/packaging/label/back/side/individual for? ingredients?`,
 
-  contains: `contain, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning`,
-  mayContain: `may/might/can/could also/occasionally/still? contain/include/have, may also? be present
+  contains: `contain, allergen, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning`,
+  mayContain: `may/might/can/could also/occasionally/still? contain/include/have allergen?, may also? be present
     may also? be found, possibly contain, maycontain`,
   traces: `trace, facility, factory, equipment, premises, machinery, environment
     in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
     same/shared/production/processing line, cross contact/contamination/contaminated
     in/into contact with, workshop, also handle/process/manufacture
-    that/which also? handle/process/use/manufacture/produce/pack, suitable for people/those with`,
+    that/which also? handle/process/use/manufacture/produce/pack allergen?, suitable for people/those with`,
   warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
     not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
@@ -36,7 +36,7 @@ export const wordings: Wordings = {
     total fat/carbohydrate, energy kj/kcal/value, approximate values`,
   maker: `distributed/dist/distr/manufactured/mfd/mfg/made/packed/packaged/produced/marketed/mktd/imported/sold/bottled exclusively? by
     manufactured/mfd/packed/packaged/produced/imported/distributed exclusively? for
-    certified organic? by, po box, p o box, freepost, registered office/trademark, trademark, trade mark
+    dist, made exclusively? for, handmade/baked by, certified organic? by, po box, p o box, freepost, registered office/trademark, trademark, trade mark
     consumer/customer care/service/relations/affairs/helpline, careline, fssai, lic no
     questions or comments, write to, contact/call/visit/email us, get in touch, all rights reserved`,
   serving: `directions, serving suggestion, cooking/heating/preparation/baking instructions/guidelines
@@ -57,6 +57,7 @@ export const wordings: Wordings = {
     product/produce of, country of origin, made/packed/produced/manufactured/bottled/packaged in
     these/this statement have/has not been evaluated, although every/extra/great
     excess/excessive consumption, may have a laxative, may have an adverse effect, may cause
+    not suitable/recommended for small/young/home? children/infants/babies/pregnant/freezing/microwave
     small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
     phenylketonurics, traded in compliance, numbers referred, international numbering system
     proprietary food, adds a dietarily? trivial/negligible/insignificant, for feedback
@@ -79,7 +80,7 @@ export const qualifiers = `
   made, produced, produce, manufactured, manufacture, manufacturing, processed, process, processing
   packed, pack, packaged, package, packing, packaging, prepared, handle, handled, handling, use, used, using
   shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
-  allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
+  other/following/some/any/major/food/these/this/and allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
   due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
-  quot, unintentional, unavoidable, listed, declared
+  may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
 `;
