@@ -174,3 +174,10 @@ test.each(['Bacon', 'Ham', 'Pastrami'])(
     );
   },
 );
+
+test.each(['Gianduja', 'Marzipan', 'Praline'])(
+  '%s holds nuts whatever its bracket lists',
+  (sweet) => {
+    expect(resultOf(`${sweet} (sugar, palm oil)`, 'tree_nut')).toBe('fails');
+  },
+);

@@ -50,7 +50,7 @@ export const cakes: Family = [
   },
   {
     type: 'compound',
-    is: [],
+    is: ['minor_nut'],
     usually: ['tree_nut', 'egg'],
     may: ['milk', 'wheat'],
     entries:

@@ -36,16 +36,14 @@ export const confectionery: Family = [
   },
   {
     type: 'compound',
-    is: [],
-    usually: ['tree_nut'],
+    is: ['tree_nut'],
     may: ['egg'],
     entries: 'marzipan, marchpane < almond; orgeat < almond; calisson < almond',
   },
   { type: 'compound', is: ['minor_nut'], entries: 'persipan' },
   {
     type: 'compound',
-    is: [],
-    usually: ['tree_nut'],
+    is: ['tree_nut'],
     may: ['milk', 'soy', 'peanut'],
     entries: `
       praline, pralin; gianduja, gianduia, gianduiotto < hazelnut; nutella < hazelnut; nougatine
@@ -71,8 +69,7 @@ export const confectionery: Family = [
   },
   {
     type: 'compound',
-    is: [],
-    usually: ['sesame'],
+    is: ['sesame'],
     may: ['peanut', 'milk', 'honey'],
     entries:
       'gajak < sesame; rewri, revdi < sesame; pasteli < sesame; tilgul < sesame',
