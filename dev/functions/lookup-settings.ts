@@ -5,8 +5,6 @@ import {
 } from '@meercart/functions/src/modules/upstream/limits';
 import { LOOPBACK, PORTS } from '../addresses';
 
-const STAND_IN = `http://${LOOPBACK}:${PORTS.foodDatabases}`;
-
 /** A developer is the only shopper, so one address may spend a whole budget. */
 const SOLE_SHOPPER_LIMITS: Limits = Object.fromEntries(
   Object.entries(PROVIDER_LIMITS).map(([name, limit]) => [
@@ -15,34 +13,46 @@ const SOLE_SHOPPER_LIMITS: Limits = Object.fromEntries(
   ]),
 );
 
+export function standInUrls(port = PORTS.foodDatabases) {
+  const url = `http://${LOOPBACK}:${port}`;
+  return {
+    off: `${url}/off`,
+    offSearch: `${url}/off-search`,
+    usda: `${url}/usda`,
+  };
+}
+
 export function settingsFor(
-  urls: { off: string; offSearch: string; usda: string },
+  urls: ReturnType<typeof standInUrls>,
   limits: Limits,
-  usdaApiKey = 'DEMO_KEY',
+  {
+    USDA_API_KEY = 'DEMO_KEY',
+    CONTACT_EMAIL = 'development',
+  }: NodeJS.ProcessEnv = {},
 ): LookupSettings {
   return {
     openFoodFacts: {
       url: urls.off,
       searchUrl: urls.offSearch,
-      contactEmail: 'development',
+      contactEmail: CONTACT_EMAIL,
     },
-    usda: { url: urls.usda, apiKey: usdaApiKey },
+    usda: { url: urls.usda, apiKey: USDA_API_KEY },
     limits,
   };
 }
 
 /** The stand-in with no limits, unless the environment names other sources. */
 export function settingsFromEnvironment(): LookupSettings {
+  const standIn = standInUrls();
   const {
-    OFF_URL: off = `${STAND_IN}/off`,
-    OFF_SEARCH_URL: offSearch = `${STAND_IN}/off-search`,
-    USDA_URL: usda = `${STAND_IN}/usda`,
-    USDA_API_KEY: usdaApiKey,
+    OFF_URL: off = standIn.off,
+    OFF_SEARCH_URL: offSearch = standIn.offSearch,
+    USDA_URL: usda = standIn.usda,
   } = process.env;
   const isStandIn = new URL(off).port === String(PORTS.foodDatabases);
   return settingsFor(
     { off, offSearch, usda },
     isStandIn ? {} : SOLE_SHOPPER_LIMITS,
-    usdaApiKey,
+    process.env,
   );
 }

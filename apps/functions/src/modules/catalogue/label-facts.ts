@@ -19,9 +19,25 @@ const EVERY_ALLERGY: Profile = {
 
 /** A whole list, mostly readable: not a placeholder, a fragment or scanner noise. */
 export function isUsableList(text: string | null): boolean {
-  const { problem, ingredients } = readLabel(text ?? '');
-  const read = ingredients.filter(({ recognised }) => recognised);
-  return problem === null && read.length * 2 >= ingredients.length;
+  return assess(text ?? '').isUsable;
+}
+
+/** Of one product's lists, the first usable one that is not a stub of another. */
+export function bestList(texts: string[]): string | null {
+  if (texts.length < 2) return texts[0] ?? null;
+  const lists = texts.map(assess);
+  const fullest = Math.max(...lists.map(({ read }) => read));
+  const best =
+    lists.find(({ isUsable, read }) => isUsable && read * 2 >= fullest) ??
+    lists.find(({ read }) => read === fullest);
+  return best?.text ?? null;
+}
+
+function assess(text: string) {
+  const { problem, ingredients } = readLabel(text);
+  const read = ingredients.filter(({ recognised }) => recognised).length;
+  const isUsable = problem === null && read * 2 >= ingredients.length;
+  return { text, read, isUsable };
 }
 
 /** What the "Contains" and "May contain" statements in a product's text name, as tags. */

@@ -57,7 +57,8 @@ export function createSearchIndex(firestore: Firestore) {
     const editsByKey = editsFor(relistings);
     const heads = await readAll(
       firestore,
-      [...editsByKey.keys()].map((key) => pageAt(source, key)),
+      // In one order, so that two writers cannot each hold a page that the other waits for.
+      [...editsByKey.keys()].sort().map((key) => pageAt(source, key)),
       { fieldMask: ['size', 'floor'] },
     );
     const updates = heads

@@ -45,76 +45,68 @@ export function createSources(
   catalogue: Catalogue,
   ask: Ask,
 ) {
-  function searchInFull(
+  const searchInFull = (
     source: PublicSource,
     key: string,
-    search: () => Promise<SourceRecord[]>,
-  ): Question<Candidate[]> {
-    const run = async () => {
-      const found = scannable(await search());
-      await catalogue.add(
-        source,
-        found.map(({ preview }) => preview),
-      );
-      return found.map(({ barcode }) => ({ barcode }));
-    };
-    return ask({ source, kind: 'search', key, keepMs: SEARCH_LIFE, run });
-  }
+    request: () => Promise<SourceRecord[]>,
+  ): Question<Candidate[]> =>
+    ask({
+      source,
+      kind: 'search',
+      key,
+      keepMs: SEARCH_LIFE,
+      request,
+      store: async (records) => {
+        const found = scannable(records);
+        await catalogue.add(
+          source,
+          found.map(({ preview }) => preview),
+        );
+        return found.map(({ barcode }) => ({ barcode }));
+      },
+    });
 
   return {
-    product({ source, code }: Slot<PublicSource>): Question<Statement> {
-      const run = async () => {
-        const record = await providers[source].product(code);
-        await catalogue.replace({
-          source,
-          code,
-          record,
-          fetchedAt: new Date(),
-        });
-        return { source, code, record };
-      };
-      // Kept just for those who wait on it: the catalogue answers from then on.
-      return ask({
+    product: ({ source, code }: Slot<PublicSource>): Question<Statement> =>
+      ask({
         source,
         kind: 'product',
         key: code,
+        // Just for those who wait on it: the catalogue answers from then on.
         keepMs: CALL_DEADLINE,
-        run,
-      });
-    },
+        request: () => providers[source].product(code),
+        store: async (record) => {
+          const statement = { source, code, record };
+          await catalogue.replace({ ...statement, fetchedAt: new Date() });
+          return statement;
+        },
+      }),
 
     /** Reads many products in one call, and answers with the codes that are not there. */
-    openProducts(codes: string[]): Question<string[]> {
-      const run = async () => {
-        const { records, absent } = await providers.open.products(codes);
-        await catalogue.add('open', records);
-        return absent;
-      };
-      const key = `codes ${codes.toSorted().join()}`;
-      return ask({
+    openProducts: (codes: string[]): Question<string[]> =>
+      ask({
         source: 'open',
         kind: 'search',
-        key,
+        key: `codes ${codes.toSorted().join()}`,
         keepMs: NOT_FOUND_LIFE,
-        run,
-      });
-    },
+        request: () => providers.open.products(codes),
+        store: async ({ records, absent }) => {
+          await catalogue.add('open', records);
+          return absent;
+        },
+      }),
 
-    openWords(text: string, limit: number): Question<Candidate[]> {
-      return ask({
+    openWords: (text: string, limit: number): Question<Candidate[]> =>
+      ask({
         source: 'open',
         kind: 'search',
         key: wordsKey(text),
         keepMs: SEARCH_LIFE,
-        run: async () => scannable(await providers.open.search(text, limit)),
-      });
-    },
+        request: () => providers.open.search(text, limit),
+        store: scannable,
+      }),
 
-    usdaWords(
-      text: string,
-      isTyping: boolean,
-      limit: number,
-    ): Question<Candidate[]> {
+    usdaWords(text: string, isTyping: boolean, limit: number) {
       const key = `${isTyping ? 'typed' : 'submitted'} ${wordsKey(text)}`;
       return searchInFull('usda', key, () =>
         providers.usda.search(text, isTyping, limit),
@@ -122,7 +114,7 @@ export function createSources(
     },
 
     /** The two sources have different categories, so only the category's own is asked. */
-    category(category: string, limit: number): Question<Candidate[]> {
+    category(category: string, limit: number) {
       const source = CATEGORY_ID.test(category) ? 'open' : 'usda';
       return searchInFull(source, `category ${category}`, () =>
         providers[source].inCategory(category, limit),

@@ -3,7 +3,7 @@ import { decodeHTMLStrict } from 'entities';
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { SECOND } from '../../lib/durations';
-import { isUsableList } from '../catalogue/label-facts';
+import { bestList } from '../catalogue/label-facts';
 import {
   MAX_LIST_LENGTH,
   MAX_NAME_LENGTH,
@@ -107,8 +107,7 @@ function listOf(product: OpenProduct): string | null {
     ...LANGUAGES.map((language) => `ingredients_text_${language}`),
     'ingredients_text',
   ]).map((list) => list.slice(0, MAX_LIST_LENGTH));
-  const usable = lists.length > 1 ? lists.find(isUsableList) : undefined;
-  return usable ?? lists[0] ?? null;
+  return bestList(lists);
 }
 
 /** The fields that hold text, without entities or the underscores that mark allergens. */

@@ -1,3 +1,4 @@
+import { memoize, Mutex } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { digest } from '../../lib/digest';
 import { writeIfUnchanged } from '../../lib/firestore';
@@ -8,6 +9,9 @@ import { SourceFailure } from './source-failure';
 const MAX_RACES = 50;
 /** Enough to tell an hour's callers apart, and too little to give an address back. */
 const CALLER_DIGITS = 6;
+
+/** An instance's requests take turns, so that only instances race each other. */
+const turnFor = memoize((_name: BudgetName) => new Mutex());
 
 interface Ledger {
   calls: { at: number; caller: string }[];
@@ -52,11 +56,16 @@ export function createBudget(
   return {
     check,
     async spend(address) {
-      for (let race = 0; race < MAX_RACES; race++) {
-        const { snapshot, calls } = await check(address);
-        if (await writeIfUnchanged(snapshot, { calls })) return;
+      await turnFor(name).acquire();
+      try {
+        for (let race = 0; race < MAX_RACES; race++) {
+          const { snapshot, calls } = await check(address);
+          if (await writeIfUnchanged(snapshot, { calls })) return;
+        }
+        throw new SourceFailure('budget_spent');
+      } finally {
+        turnFor(name).release();
       }
-      throw new SourceFailure('budget_spent');
     },
     pause: () =>
       document.set(

@@ -1,9 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { PublicSource } from '../catalogue/source-record';
 import type { Outcome, Question } from './upstream';
-
-/** How much longer a slow source gets once there is something to show. */
-export const GRACE_PERIOD = 1500;
 
 export interface Failure {
   source: PublicSource;
@@ -16,37 +12,43 @@ export interface Answers<Value> {
 }
 
 /**
- * Waits for every question, but only briefly once `isEnough`. A source that is
- * left behind counts as failed, and still fills the catalogue when it answers.
+ * Waits for every question, but not for a slow source once `isEnough`. A source
+ * that is left behind counts as failed, and still fills the catalogue when it answers.
  */
 export async function collectAnswers<Value>(
   questions: Question<Value>[],
   isEnough: (values: Value[]) => boolean,
 ): Promise<Answers<Value>> {
   const outcomes = new Map<Question<Value>, Outcome<Value>>();
-  const soFar = (): Answers<Value> => {
-    const answers: Answers<Value> = { values: [], failures: [] };
-    for (const question of questions) {
-      const outcome = outcomes.get(question);
-      if (outcome?.ok) answers.values.push(outcome.value);
-      else {
-        const isAddressLimit = outcome?.reason === 'address_limit';
-        answers.failures.push({ source: question.source, isAddressLimit });
-      }
-    }
-    return answers;
-  };
-  const pending = () =>
-    questions
-      .filter((question) => !outcomes.has(question))
-      .map(async (question) => outcomes.set(question, await question.outcome));
+  const open = () => questions.filter((question) => !outcomes.has(question));
+  const settle = async (question: Question<Value>) =>
+    outcomes.set(question, await question.outcome);
 
-  while (outcomes.size < questions.length) {
-    if (isEnough(soFar().values)) {
-      await Promise.race([Promise.all(pending()), sleep(GRACE_PERIOD)]);
-      break;
-    }
-    await Promise.race(pending());
+  while (
+    open().length > 0 &&
+    !isEnough(answersSoFar(questions, outcomes).values)
+  ) {
+    await Promise.race(open().map(settle));
   }
-  return soFar();
+  await Promise.all(
+    open().map((question) => Promise.race([settle(question), question.slow])),
+  );
+  return answersSoFar(questions, outcomes);
+}
+
+function answersSoFar<Value>(
+  questions: Question<Value>[],
+  outcomes: Map<Question<Value>, Outcome<Value>>,
+): Answers<Value> {
+  const answers: Answers<Value> = { values: [], failures: [] };
+  for (const question of questions) {
+    const outcome = outcomes.get(question);
+    if (outcome?.ok) {
+      answers.values.push(outcome.value);
+    } else {
+      const isAddressLimit = outcome?.reason === 'address_limit';
+      answers.failures.push({ source: question.source, isAddressLimit });
+    }
+  }
+  return answers;
 }

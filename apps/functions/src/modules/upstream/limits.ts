@@ -4,6 +4,9 @@ import type { PublicSource } from '../catalogue/source-record';
 /** No call to a source outlasts this. */
 export const CALL_DEADLINE = 5 * SECOND;
 
+/** After this, a lookup that has something to show stops waiting. */
+export const SLOW_AFTER = 2 * SECOND;
+
 export type CallKind = 'product' | 'search';
 export type BudgetName = `${PublicSource}-${CallKind}`;
 

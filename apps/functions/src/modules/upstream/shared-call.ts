@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
 import type {
   DocumentReference,
   DocumentSnapshot,
@@ -17,6 +18,7 @@ const POLL_INTERVAL = 150;
 interface StoredCall<Value> {
   /** Null while the call is under way. */
   answer: { value: Value } | null;
+  isSlow?: boolean;
   expiresAt: Timestamp;
 }
 
@@ -27,24 +29,31 @@ export interface SharedCall<Value> {
   keepMs: number;
   /** Runs before a new call is claimed, and throws to refuse it. */
   admit: () => Promise<unknown>;
-  run: () => Promise<Value>;
+  run: (reportSlow: () => void) => Promise<Value>;
+  /** Hears `reportSlow`, whichever request is running the call. */
+  onSlow: () => void;
 }
 
 /** Runs a call once for every request that wants it, on whichever instance. */
 export async function shareCall<Value>(
   firestore: Firestore,
-  { key, keepMs, admit, run }: SharedCall<Value>,
+  { key, keepMs, admit, run, onSlow }: SharedCall<Value>,
 ): Promise<Value> {
   const document = firestore.collection('upstreamCalls').doc(digest(key));
   const snapshot = await document.get();
   const current = liveCall<Value>(snapshot);
-  if (current) return current.answer ? current.answer.value : join(document);
+  if (current?.answer) return current.answer.value;
+  if (current) return join(document, onSlow);
 
   await admit();
-  const claim = { answer: null, expiresAt: fromNow(CLAIM_LIFE) };
-  if (!(await writeIfUnchanged(snapshot, claim))) return join(document);
+  const claim = { answer: null, isSlow: false, expiresAt: fromNow(CLAIM_LIFE) };
+  if (!(await writeIfUnchanged(snapshot, claim))) return join(document, onSlow);
   try {
-    const value = await run();
+    const value = await run(() => {
+      onSlow();
+      // Only a hint, and the call may be over before it lands.
+      document.update({ isSlow: true }).catch(noop);
+    });
     await document.set({ answer: { value }, expiresAt: fromNow(keepMs) });
     return value;
   } catch (error) {
@@ -53,15 +62,17 @@ export async function shareCall<Value>(
   }
 }
 
-async function join<Value>(document: DocumentReference): Promise<Value> {
-  const deadline = AbortSignal.timeout(CALL_DEADLINE);
-  while (!deadline.aborted) {
+async function join<Value>(
+  document: DocumentReference,
+  onSlow: () => void,
+): Promise<Value> {
+  for (;;) {
     await sleep(POLL_INTERVAL);
     const call = liveCall<Value>(await document.get());
-    if (!call) break;
+    if (!call) throw new SourceFailure('shared_call_failed');
     if (call.answer) return call.answer.value;
+    if (call.isSlow) onSlow();
   }
-  throw new SourceFailure('shared_call_failed');
 }
 
 /** Firestore deletes expired documents up to a day late. */
