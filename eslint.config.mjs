@@ -12,7 +12,7 @@ const TESTS = ['**/test/**', '**/*.test.{ts,tsx}', '**/__tests__/**'];
 
 /** Each layer may import the layers after it, and none before it. */
 const WORKSPACE_LAYERS = [
-  ['test'],
+  ['test', 'bench'],
   ['dev'],
   ['apps'],
   ['packages/screening'],
@@ -93,7 +93,7 @@ export default defineConfig(
 
   {
     name: 'Source',
-    files: ['{apps,packages,dev}/**/*.{ts,tsx}'],
+    files: ['{apps,packages,dev,bench}/**/*.{ts,tsx}'],
     ignores: TESTS,
     extends: [tseslint.configs.recommendedTypeCheckedOnly],
     languageOptions: {

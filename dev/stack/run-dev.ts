@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { concurrently } from 'concurrently';
 import waitOn from 'wait-on';
 import { functionsUrl, LOOPBACK, PORTS } from '../addresses';
@@ -31,7 +32,11 @@ async function runDev(): Promise<void> {
         env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
       },
     ],
-    { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },
+    {
+      killOthersOn: ['success', 'failure'],
+      prefixColors: ['auto'],
+      outputStream: quietAfterCtrlC(),
+    },
   );
 
   const appUrl = `http://${host}:${PORTS.app}`;
@@ -47,6 +52,14 @@ async function runDev(): Promise<void> {
   await result.catch(() => {
     throw new Error('Meercart stopped. The reason is above.');
   });
+}
+
+/** The emulators get Ctrl-C from the terminal and from concurrently, and complain of the second. */
+function quietAfterCtrlC(): PassThrough {
+  const output = new PassThrough();
+  output.pipe(process.stdout);
+  process.once('SIGINT', () => output.unpipe().resume());
+  return output;
 }
 
 function whenAnswering(resources: string[]): Promise<void> {
