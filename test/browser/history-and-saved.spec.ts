@@ -3,15 +3,15 @@ import { expect, test } from './support/fixtures';
 import { givenPhone, member } from './support/phone';
 import { pastChecks, productRow, productRows } from './support/products';
 import { checkBarcode, goBack, openTab } from './support/steps';
+import { dragFingers } from './support/touch';
 
 const members = [member({ diet: 'vegan' })];
 
 async function swipeAway(page, row) {
   const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width - 10, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 30, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await dragFingers(page, (share) => [
+    { x: x + width * (0.9 - 0.7 * share), y: y + height / 2 },
+  ]);
 }
 
 for (const tab of ['History', 'Saved']) {
@@ -34,6 +34,21 @@ for (const tab of ['History', 'Saved']) {
     await expect(productRows(page)).toHaveText([/Bar 2/, /Bar 1/]);
   });
 }
+
+test('a swipe with a mouse removes the row without opening it', async ({
+  page,
+}) => {
+  await givenPhone(page, { members, records: pastChecks(1) });
+  await page.goto('/history');
+  const { y } = await productRow(page, 'Oat Bar 1').boundingBox();
+  await page.mouse.move(340, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(60, y + 30, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByText('No checks yet')).toBeVisible();
+  await expect(page).toHaveURL('/history');
+});
 
 test('a green row does not outlive a new allergy', async ({ page }) => {
   await givenPhone(page, { members, records: pastChecks(1, { saved: 1 }) });

@@ -63,6 +63,17 @@ describe('a refresh', () => {
     expect(verdictOf(refreshed(warned, {}), PEANUT)).toBe('likely_ok');
   });
 
+  it('keeps a warning in the old text while its source is down', () => {
+    const usda = listing({
+      source: 'usda',
+      isPartial: true,
+      ingredientsText: 'OATS, SUGAR, PEANUTS.',
+    });
+    expect(verdictOf(refreshed(newRecord(usda), {}, false), PEANUT)).toBe(
+      'concerns',
+    );
+  });
+
   it('completes a partial record', () => {
     const partial = newRecord(listing({ source: 'usda', isPartial: true }));
     expect(verdictOf(partial, PEANUT)).toBe('insufficient');

@@ -25,7 +25,7 @@ export const productRecordSchema = z.object({
   confirmedText: z.string().optional(),
   /** What the source warned of when the shopper put their own text in its place. */
   overruledWarnings: warningsSchema.optional(),
-  /** From a later answer whose text was not taken. */
+  /** From an answer whose text is not the one shown. */
   laterWarnings: warningsSchema.optional(),
 });
 export type ProductRecord = z.infer<typeof productRecordSchema>;
@@ -132,10 +132,10 @@ export function withListing(
   const product = bestOf(record.product, listing, isWhole);
   const { laterWarnings: earlier = NO_WARNINGS, ...rest } = record;
   const next = { ...rest, product };
-  const later = joinWarnings(
-    isWhole ? NO_WARNINGS : earlier,
-    warningsLeftOut(next, listing),
-  );
+  const added = warningsLeftOut(next, listing);
+  const later = isWhole
+    ? added
+    : joinWarnings(added, earlier, warningsLeftOut(next, record.product));
   const hasAny = later.allergenTags.length + later.traceTags.length > 0;
   if (!hasAny) return next;
   return {

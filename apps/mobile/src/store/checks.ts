@@ -42,7 +42,7 @@ export async function finishCheck(
   scope: CheckScope,
 ): Promise<Href> {
   const barcodes = label.barcode === null ? [] : [label.barcode];
-  const [known] = (await openByBarcode(barcodes)).values();
+  const [known] = await openByBarcode(barcodes);
   const ingredientsText = label.ingredientsText ?? '';
   return checkRecord(
     known

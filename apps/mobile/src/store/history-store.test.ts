@@ -32,7 +32,10 @@ beforeEach(() => newPhone({ premium: true }));
 
 describe('History', () => {
   it('with 5,000 entries opens by two reads, and a check writes under 4 KB', async () => {
-    await checkMany(4_999);
+    for (let number = 0; number < 4_999; number += 1) {
+      check(barcodeNumber(number));
+      if (number % 50 === 0) await restart();
+    }
     const changes = await changesMadeBy(() => check(OAT_BAR));
     expect(changes.flat().join('').length).toBeLessThan(4_000);
 

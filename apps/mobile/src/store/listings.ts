@@ -21,6 +21,7 @@ import {
   keepRecord,
   openByBarcode,
   openedRecord,
+  recordWithBarcode,
   useProductRecords,
 } from './product-records';
 
@@ -33,7 +34,7 @@ export async function findByBarcode(
   { digits, candidates }: Barcode,
   controls: LookupControls,
 ): Promise<Lookup<{ record: ProductRecord }>> {
-  const [cached] = (await openByBarcode(candidates)).values();
+  const [cached] = await openByBarcode(candidates);
   if (cached) return { outcome: 'found', record: cached };
 
   const request = { by: 'barcode', barcode: digits } as const;
@@ -45,27 +46,24 @@ export async function findByBarcode(
   return { outcome: 'found', record: recordFor(listing) };
 }
 
-/** The databases' products, each under the id that this phone knows it by. Stores nothing. */
+/** The databases' products, with the phone's own records of them opened. Stores nothing. */
 export async function findListings(
   functions: FunctionsClient,
   request: LookupRequest,
   controls: LookupControls,
 ): Promise<Lookup<LookupResult>> {
   const lookup = await lookUpProducts(functions, request, controls);
-  if (lookup.outcome !== 'found') return lookup;
-  const known = await openByBarcode(
-    lookup.products.flatMap(({ barcode }) => barcode ?? []),
-  );
-  const products = lookup.products.map((listing) => ({
-    ...listing,
-    id: known.get(listing.barcode ?? '')?.product.id ?? listing.id,
-  }));
-  return { ...lookup, products };
+  if (lookup.outcome === 'found') {
+    await openByBarcode(
+      lookup.products.flatMap(({ barcode }) => barcode ?? []),
+    );
+  }
+  return lookup;
 }
 
 /** What keeping a listing would store, with all that the phone already knows of its product. */
 function recordFor(listing: Product): ProductRecord {
-  const kept = openedRecord(listing.id);
+  const kept = recordWithBarcode(listing.barcode);
   return kept
     ? withListing(kept, listing, { isWhole: false })
     : newRecord(listing);
@@ -74,7 +72,7 @@ function recordFor(listing: Product): ProductRecord {
 /** Listings as checking them would store them, so that a row agrees with its Result. */
 export function useListedRecords(listings: Product[]): ProductRecord[] {
   const kept = useProductRecords(
-    useShallow(() => listings.map(({ id }) => openedRecord(id))),
+    useShallow(() => listings.map(({ barcode }) => recordWithBarcode(barcode))),
   );
   const unknown = useMemo(() => listings.map(newRecord), [listings]);
   return useMemo(

@@ -7,13 +7,14 @@ const storedProducts = storedCollection('product', productRecordSchema);
 /** A looked-up product's id is its barcode. These lead from a barcode to any other product. */
 const storedLinks = storedCollection('barcode', z.string());
 
-/** Null once storage has said that it has none, or only a damaged one. */
-type Opened = Map<string, ProductRecord | null>;
+/** What has been opened so far. The maps are changed in place, since they can hold thousands. */
+const nothingOpened = () => ({
+  /** Null once storage has said that it has no such record, or only a damaged one. */
+  opened: new Map<string, ProductRecord | null>(),
+  links: new Map<string, string>(),
+});
 
-/** The records opened so far. The map is changed in place, since it can hold thousands. */
-export const useProductRecords = create<{ opened: Opened }>(() => ({
-  opened: new Map(),
-}));
+export const useProductRecords = create(nothingOpened);
 
 function show(id: string, record: ProductRecord | null): void {
   useProductRecords.setState(({ opened }) => ({
@@ -23,7 +24,7 @@ function show(id: string, record: ProductRecord | null): void {
 
 /** Products are read one by one as they are needed, so start-up reads none. */
 export function closeRecords(): void {
-  useProductRecords.setState({ opened: new Map() });
+  useProductRecords.setState(nothingOpened());
 }
 
 /** Brings records into memory for `openedRecord`. Rejects if storage does not answer. */
@@ -43,31 +44,37 @@ export function openedRecord(id: string): ProductRecord | undefined {
   return useProductRecords.getState().opened.get(id) ?? undefined;
 }
 
-/** The records that have these barcodes, in the barcodes' order. */
+/** Brings records into memory for `recordWithBarcode`, and gives those that it finds. */
 export async function openByBarcode(
   barcodes: string[],
-): Promise<Map<string, ProductRecord>> {
-  const [links] = await Promise.all([
+): Promise<ProductRecord[]> {
+  const { links } = useProductRecords.getState();
+  const [stored] = await Promise.all([
     storedLinks.readMany(barcodes),
     openRecords(barcodes),
   ]);
-  await openRecords([...links.values()]);
-  const records = new Map<string, ProductRecord>();
-  for (const barcode of barcodes) {
-    // A link counts only once its product has been written too.
-    const record = [links.get(barcode) ?? barcode, barcode]
-      .map(openedRecord)
-      .find((candidate) => candidate?.product.barcode === barcode);
-    if (record) records.set(barcode, record);
-  }
-  return records;
+  for (const [barcode, id] of stored) links.set(barcode, id);
+  await openRecords([...stored.values()]);
+  return barcodes.flatMap((barcode) => recordWithBarcode(barcode) ?? []);
+}
+
+export function recordWithBarcode(
+  barcode: string | null,
+): ProductRecord | undefined {
+  if (barcode === null) return undefined;
+  const linkedId = useProductRecords.getState().links.get(barcode);
+  // A link counts only while its product has the barcode too.
+  return [linkedId ?? barcode, barcode]
+    .map(openedRecord)
+    .find((record) => record?.product.barcode === barcode);
 }
 
 /** Shows the record at once; the write follows. */
 export function keepRecord(record: ProductRecord): void {
   const { id, barcode } = record.product;
-  const hadBarcode = openedRecord(id)?.product.barcode === barcode;
-  if (barcode !== null && barcode !== id && !hadBarcode) {
+  const { links } = useProductRecords.getState();
+  if (barcode !== null && barcode !== id && links.get(barcode) !== id) {
+    links.set(barcode, id);
     void storedLinks.write(barcode, id);
   }
   void storedProducts.write(id, record);

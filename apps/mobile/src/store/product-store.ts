@@ -59,7 +59,7 @@ export function useProduct(id: string): StoredProduct {
 export async function findProductByBarcode({
   candidates,
 }: Barcode): Promise<Product | undefined> {
-  const [record] = (await openByBarcode(candidates)).values();
+  const [record] = await openByBarcode(candidates);
   if (!record) return undefined;
   const product = currentProduct(record);
   return { ...product, isSaved: isProductSaved(product.id) };

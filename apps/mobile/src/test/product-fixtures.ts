@@ -1,4 +1,5 @@
-import { productSchema, profileSchema } from '@meercart/shared';
+import { productSchema } from '@meercart/shared';
+import { profile } from '../../../../packages/shared/src/test/profiles';
 import { arrangeHousehold } from '../lib/household';
 
 export const OAT_BAR = '0071234567898';
@@ -58,7 +59,7 @@ export function member(needs = {}) {
 
 export function householdOf(...members) {
   const profiles = members.map((needs, at) =>
-    member({ id: `member-${at}`, name: `Member ${at}`, ...needs }),
+    profile({ id: `member-${at}`, ...needs }),
   );
   return arrangeHousehold(profiles, true, false);
 }

@@ -39,7 +39,7 @@ export function ProductRow({ product, detail, onPress }: ProductRowProps) {
       {/* With large text the verdict drops below the name. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-1/2">
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={2} className="text-left">
             {name}
           </AppText>
           {details.length > 0 && (

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,7 +7,7 @@ import { useProduct } from '../../store/product-store';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-import { productName } from './product-row';
+import { productName, ProductRowBones } from './product-row';
 import { StoredProductRow } from './stored-product-row';
 
 const SWIPE_TO_REMOVE = 120;
@@ -30,6 +30,10 @@ export const RemovableRow = memo(function RemovableRow({
 }: RemovableRowProps) {
   const { t } = useTranslation();
   const stored = useProduct(productId);
+  // In a browser, the release of a mouse drag is a click as well.
+  const [isSwiping, setIsSwiping] = useState(false);
+  if (stored.state === 'loading') return <ProductRowBones />;
+
   const name =
     stored.state === 'found'
       ? productName(t, stored.product)
@@ -39,11 +43,18 @@ export const RemovableRow = memo(function RemovableRow({
       rightThreshold={SWIPE_TO_REMOVE}
       overshootRight={false}
       renderRightActions={() => <RemoveSign />}
-      onSwipeableOpen={() => onRemove(id, name)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableWillOpen={() => onRemove(id, name)}
     >
       <View className="flex-row items-center gap-3 bg-canvas">
         <View className="flex-1">
-          <StoredProductRow id={productId} stored={stored} detail={detail} />
+          <StoredProductRow
+            id={productId}
+            stored={stored}
+            detail={detail}
+            ignoresTaps={isSwiping}
+          />
         </View>
         {isEditing && (
           <IconButton

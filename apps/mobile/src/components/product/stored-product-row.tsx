@@ -13,7 +13,8 @@ import { startCheckAt, startLookup } from './start-check';
 interface StoredProductRowProps {
   id: string;
   stored: StoredProduct;
-  detail?: string | undefined;
+  detail: string | undefined;
+  ignoresTaps?: boolean;
 }
 
 /** A product that the phone holds. It opens its Result with no check spent. */
@@ -21,54 +22,51 @@ export function StoredProductRow({
   id,
   stored,
   detail,
+  ignoresTaps = false,
 }: StoredProductRowProps) {
-  switch (stored.state) {
-    case 'loading':
-      return <ProductRowBones />;
-    case 'failed':
-      return <UnopenedRow remedy="retry" onPress={stored.retry} />;
-    case 'missing':
-      return parseBarcode(id).valid ? (
-        <UnopenedRow remedy="lookUp" onPress={() => startLookup(id, id)} />
-      ) : (
-        <UnopenedRow
-          remedy="photograph"
-          onPress={() => startCheckAt('/capture')}
-        />
-      );
-    case 'found':
-      return (
-        <ProductRow
-          product={stored.product}
-          detail={detail}
-          onPress={() =>
-            router.navigate({ pathname: '/result/[id]', params: { id } })
-          }
-        />
-      );
-  }
-}
-
-interface UnopenedRowProps {
-  remedy: 'retry' | 'lookUp' | 'photograph';
-  onPress: () => void;
-}
-
-function UnopenedRow({ remedy, onPress }: UnopenedRowProps) {
   const { t } = useTranslation();
+  const tap = (action: () => void) => () => {
+    if (!ignoresTaps) action();
+  };
+
+  if (stored.state === 'loading') return <ProductRowBones />;
+  if (stored.state === 'found') {
+    const open = () =>
+      router.navigate({ pathname: '/result/[id]', params: { id } });
+    return (
+      <ProductRow
+        product={stored.product}
+        detail={detail}
+        onPress={tap(open)}
+      />
+    );
+  }
+
+  const { name, action } = remedyFor(id, stored);
   const title = t('products.damaged.title');
-  const detail = t(`products.damaged.${remedy}`);
+  const remedy = t(`products.damaged.${name}`);
   return (
     <Tappable
       label={title}
-      accessibilityHint={detail}
-      onPress={onPress}
+      accessibilityHint={remedy}
+      onPress={tap(action)}
       className={PRODUCT_ROW}
     >
       <View className="h-11 w-11 items-center justify-center rounded-control bg-soft">
         <AppIcon icon={FileX} tone="muted" size={20} />
       </View>
-      <RowText title={title} detail={detail} />
+      <RowText title={title} detail={remedy} />
     </Tappable>
   );
+}
+
+function remedyFor(id: string, stored: StoredProduct) {
+  if (stored.state === 'failed')
+    return { name: 'retry', action: stored.retry } as const;
+  if (parseBarcode(id).valid)
+    return { name: 'lookUp', action: () => startLookup(id, id) } as const;
+  return {
+    name: 'photograph',
+    action: () => startCheckAt('/capture'),
+  } as const;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Lookup, LookupControls } from '../../services/product-lookup';
-import { useServices } from '../../services/services';
+import { useRetryOnReconnect } from './use-retry-on-reconnect';
 
 type Progress<Found> = Lookup<Found> | { outcome: 'pending'; attempt: number };
 
@@ -13,7 +13,6 @@ const STARTED = { outcome: 'pending', attempt: 1 } as const;
 export function useLookup<Found>(
   find: (controls: LookupControls) => Promise<Lookup<Found>>,
 ) {
-  const { network } = useServices();
   const [round, setRound] = useState(0);
   const run = useMemo(() => ({ find, round }), [find, round]);
   const [latest, setLatest] = useState<{
@@ -37,11 +36,7 @@ export function useLookup<Found>(
   }, [run]);
 
   const retry = useCallback(() => setRound((last) => last + 1), []);
-  const hasFailed = progress.outcome === 'failed';
-  useEffect(
-    () => (hasFailed ? network.onReconnect(retry) : undefined),
-    [network, hasFailed, retry],
-  );
+  useRetryOnReconnect(progress.outcome === 'failed', retry);
 
   return { progress, retry };
 }

@@ -2,10 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../services/services';
 import { refreshProduct, wantsRefresh } from '../../store/listings';
 import { useProductRecords } from '../../store/product-records';
+import { useRetryOnReconnect } from './use-retry-on-reconnect';
 
 /** Looks a product up again behind its Result, and after a failure when the connection returns. */
 export function useProductRefresh(id: string) {
-  const { functions, network } = useServices();
+  const { functions } = useServices();
   const isOpen = useProductRecords(({ opened }) => Boolean(opened.get(id)));
   const [state, setState] = useState<'idle' | 'refreshing' | 'failed'>('idle');
   const hasFailed = state === 'failed';
@@ -19,10 +20,7 @@ export function useProductRefresh(id: string) {
     if (isOpen && wantsRefresh(id)) void retry();
   }, [id, isOpen, retry]);
 
-  useEffect(
-    () => (hasFailed ? network.onReconnect(() => void retry()) : undefined),
-    [network, hasFailed, retry],
-  );
+  useRetryOnReconnect(hasFailed, retry);
 
   return { isRefreshing: state === 'refreshing', hasFailed, retry };
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppButton } from '../ui/app-button';
 import { PageMessage } from '../ui/page-message';
-import { CameraRefused } from './camera-refused';
+import { OpenSettingsButton } from './open-settings-button';
 import { useCameraAccess } from './use-camera-access';
 import { Viewfinder } from './viewfinder';
 
@@ -28,12 +28,18 @@ export function BarcodeCamera({ onBarcode, children }: BarcodeCameraProps) {
 
   if (permission?.granted === false) {
     return (
-      <CameraRefused
-        isDenied={permission.status === PermissionStatus.DENIED}
-        onAsk={ask}
+      <PageMessage
+        icon={CameraOff}
+        title={t('scanner.permission.title')}
+        body={t('scanner.permission.body')}
       >
+        {permission.status === PermissionStatus.DENIED ? (
+          <OpenSettingsButton />
+        ) : (
+          <AppButton label={t('scanner.permission.allow')} onPress={ask} />
+        )}
         {children}
-      </CameraRefused>
+      </PageMessage>
     );
   }
   if (hasFailed) {

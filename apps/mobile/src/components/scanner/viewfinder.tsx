@@ -9,6 +9,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../theme/use-palette';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 
@@ -18,13 +19,6 @@ const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', ...SQUARE_CODES],
 };
 
-const CORNERS = [
-  'left-0 top-0 rounded-tl-notice border-l-4 border-t-4',
-  'right-0 top-0 rounded-tr-notice border-r-4 border-t-4',
-  'bottom-0 left-0 rounded-bl-notice border-b-4 border-l-4',
-  'bottom-0 right-0 rounded-br-notice border-b-4 border-r-4',
-];
-
 interface ViewfinderProps {
   onBarcode: (barcode: Barcode) => void;
   onMountError: () => void;
@@ -32,6 +26,7 @@ interface ViewfinderProps {
 
 export function Viewfinder({ onBarcode, onMountError }: ViewfinderProps) {
   const { t } = useTranslation();
+  const { scrim } = usePalette();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [sawOtherCode, setSawOtherCode] = useState(false);
   // The camera fires for as long as a code is in view, faster than a render.
@@ -59,7 +54,7 @@ export function Viewfinder({ onBarcode, onMountError }: ViewfinderProps) {
         onBarcodeScanned={read}
         onMountError={onMountError}
       />
-      <View className="flex-1 items-center justify-between gap-4 p-4">
+      <View className="z-10 flex-1 items-center justify-between gap-4 p-4">
         <View className="rounded-notice bg-black px-4 py-2">
           <AppText
             aria-live="polite"
@@ -70,14 +65,11 @@ export function Viewfinder({ onBarcode, onMountError }: ViewfinderProps) {
             {t(sawOtherCode ? 'scanner.notAProduct' : 'scanner.aim')}
           </AppText>
         </View>
-        <View className="max-h-44 w-11/12 flex-1">
-          {CORNERS.map((corner) => (
-            <View
-              key={corner}
-              className={`absolute h-10 w-10 border-white ${corner}`}
-            />
-          ))}
-        </View>
+        {/* Its shadow dims all around it, so that it shows against a white pack too. */}
+        <View
+          className="-z-10 max-h-48 min-h-24 w-11/12 flex-1 rounded-notice border-4 border-white"
+          style={{ boxShadow: `0 0 0 1000px ${scrim}` }}
+        />
         <IconButton
           icon={Flashlight}
           variant={isTorchOn ? 'light' : 'overlay'}

@@ -45,7 +45,6 @@ export function SearchScreen() {
           <TextField
             role="searchbox"
             label={t('search.field')}
-            placeholder={t('search.placeholder')}
             value={text}
             onChangeText={type}
             onSubmitEditing={submit}

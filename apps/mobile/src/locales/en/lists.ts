@@ -1,7 +1,6 @@
 export const search = {
   title: 'Search',
   field: 'Product or brand',
-  placeholder: 'Oat milk, dark chocolate…',
   clear: 'Clear the search',
   searching: 'Searching…',
   found_one: '{{count}} product',

@@ -2,7 +2,7 @@ import type { BarcodeProblem } from '@meercart/shared';
 
 export const scanner = {
   title: 'Scan a barcode',
-  aim: 'Hold the barcode inside the frame',
+  aim: 'Hold the barcode in the frame',
   notAProduct: 'That code doesn’t name a product. Try the striped barcode.',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
@@ -47,5 +47,5 @@ export const lookup = {
     body: 'It means something different in every shop, so it can’t be looked up. Photograph the ingredient list and we’ll check that.',
   },
   invalid: { title: 'That isn’t a barcode' },
-  photoNeedsNoSignal: 'A label photo is checked on this phone, with no signal.',
+  photoNeedsNoSignal: 'Checking a label photo needs no signal.',
 };
