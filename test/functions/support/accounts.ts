@@ -1,26 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { connectToFirebase } from '@meercart/functions/src/dependencies';
+import type { Reply } from '@meercart/shared';
 import { authUrl, functionsUrl } from '../../../dev/addresses';
 
 export const admin = connectToFirebase();
 
-async function post(url: string, body: unknown, headers = {}) {
+async function post<Answer>(url: string, body: unknown, headers = {}) {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...headers },
     body: JSON.stringify(body),
   });
-  return { status: response.status, ...(await response.json()) };
+  return { status: response.status, ...((await response.json()) as Answer) };
 }
 
 export function callFunction(name: string, body: unknown, token?: string) {
   const headers =
     token === undefined ? {} : { Authorization: `Bearer ${token}` };
-  return post(`${functionsUrl()}/${name}`, body, headers);
+  return post<Reply<unknown>>(`${functionsUrl()}/${name}`, body, headers);
 }
 
 export async function newUser() {
-  const { localId: uid, idToken: token } = await post(
+  const { localId: uid, idToken: token } = await post<
+    Record<'localId' | 'idToken', string>
+  >(
     `${authUrl()}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=emulator`,
     {
       email: `${randomUUID()}@example.com`,

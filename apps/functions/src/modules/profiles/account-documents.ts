@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   compareRecords,
   profileSchema,
@@ -6,28 +7,44 @@ import {
   type Profile,
 } from '@meercart/shared';
 import {
+  FieldValue,
   Timestamp,
-  type DocumentData,
+  type CollectionReference,
   type DocumentReference,
+  type DocumentSnapshot,
   type Firestore,
-  type Transaction,
 } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
+import type { Write } from '../../lib/firestore';
+import { replacing } from '../../lib/optimistic-transaction';
 
 const FORMAT_VERSION = 1;
 
-const headSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  removals: z.array(removalSchema),
-  forgottenUntil: removalSchema.shape.updatedAt.nullable(),
-});
+const headSchema = z
+  .object({
+    version: z.literal(FORMAT_VERSION),
+    removals: z.array(removalSchema),
+    forgottenUntil: removalSchema.shape.updatedAt.nullable(),
+  })
+  .default({ version: FORMAT_VERSION, removals: [], forgottenUntil: null });
 
 const memberSchema = profileSchema.extend({
   updatedAt: z
-    .custom<Timestamp>((value) => value instanceof Timestamp)
+    .instanceof(Timestamp)
     .transform((timestamp) => timestamp.toDate().toISOString()),
 });
+
+interface StoredMember {
+  snapshot: DocumentSnapshot;
+  /** The owner may write these too. One that does not open is passed over, and a phone restores it. */
+  profile: Profile | undefined;
+}
+
+interface OpenAccount {
+  copy: AccountCopy;
+  /** None when nothing differs. */
+  writesFor: (next: AccountCopy) => Write[];
+}
 
 /** Everything of a user's is in this document or under it. */
 export function accountDocument(
@@ -37,73 +54,56 @@ export function accountDocument(
   return firestore.collection('accounts').doc(uid);
 }
 
-interface OpenAccount {
-  copy: AccountCopy;
-  /** Writes what differs, and says whether anything did. */
-  save: (next: AccountCopy) => boolean;
-}
-
-/** Members are stored by position, 0 to 49, which is how the rules limit their number. */
 export async function openAccount(
-  transaction: Transaction,
   account: DocumentReference,
 ): Promise<OpenAccount> {
   const members = account.collection('members');
-  const [headSnapshot, { docs }] = await Promise.all([
-    transaction.get(account),
-    transaction.get(members),
-  ]);
-  const head = headSchema.optional().parse(headSnapshot.data());
-  // The owner may write these too. One that does not open is passed over, and a phone restores it.
-  const stored = new Map(
-    docs.map((doc) => [doc.id, memberSchema.safeParse(doc.data()).data]),
+  const [headSnapshot, { docs }] = await account.firestore.runTransaction(
+    (reader) => Promise.all([reader.get(account), reader.get(members)]),
+    { readOnly: true },
   );
-
-  function save({ profiles, ...rest }: AccountCopy): boolean {
-    const writes = [...memberChanges(stored, profiles)].map(
-      ([position, data]) => ({ document: members.doc(position), data }),
-    );
-    const nextHead = { version: FORMAT_VERSION, ...rest };
-    if (!isDeepStrictEqual(nextHead, head)) {
-      writes.push({ document: account, data: nextHead });
-    }
-    for (const { document, data } of writes) {
-      if (data) transaction.set(document, data);
-      else transaction.delete(document);
-    }
-    return writes.length > 0;
-  }
+  const { version, ...head } = headSchema.parse(headSnapshot.data());
+  const stored = docs.map((snapshot) => ({
+    snapshot,
+    profile: memberSchema.safeParse(snapshot.data()).data,
+  }));
 
   return {
-    copy: {
-      profiles: [...stored.values()].filter((profile) => profile !== undefined),
-      removals: head?.removals ?? [],
-      forgottenUntil: head?.forgottenUntil ?? null,
+    copy: { ...head, profiles: stored.flatMap(({ profile }) => profile ?? []) },
+    writesFor({ profiles, ...nextHead }) {
+      const writes = memberWrites(members, stored, profiles);
+      if (writes.length === 0 && isDeepStrictEqual(nextHead, head)) return [];
+      // Every change touches this document, so of two syncs that overlap only one commits.
+      const revision = FieldValue.increment(1);
+      return [
+        replacing(headSnapshot, { version, revision, ...nextHead }),
+        ...writes,
+      ];
     },
-    save,
   };
 }
 
-/** By position; null empties it. */
-function memberChanges(
-  stored: Map<string, Profile | undefined>,
+/** Members are stored by position, 0 to 49, which is how the rules limit their number. */
+function memberWrites(
+  members: CollectionReference,
+  stored: StoredMember[],
   profiles: Profile[],
-): Map<string, DocumentData | null> {
-  const changes = new Map<string, DocumentData | null>(
-    [...stored.keys()].map((position) => [position, null]),
+): Write[] {
+  const byPosition = new Map(
+    stored.map((member) => [member.snapshot.id, member]),
   );
   const ordered = [...profiles].sort((a, b) => (a.id < b.id ? -1 : 1));
-  for (const [at, profile] of ordered.entries()) {
-    const position = String(at);
-    const before = stored.get(position);
-    if (before && compareRecords(before, profile) === 0) {
-      changes.delete(position);
-    } else {
-      changes.set(position, {
-        ...profile,
-        updatedAt: new Date(profile.updatedAt),
-      });
-    }
-  }
-  return changes;
+
+  const filled = ordered.flatMap((profile, position) => {
+    const ref = members.doc(String(position));
+    const before = byPosition.get(ref.id);
+    if (before?.profile && compareRecords(before.profile, profile) === 0)
+      return [];
+    const data = { ...profile, updatedAt: new Date(profile.updatedAt) };
+    return replacing(before?.snapshot ?? { ref }, data);
+  });
+  const emptied = stored
+    .filter(({ snapshot }) => Number(snapshot.id) >= ordered.length)
+    .map(({ snapshot }) => replacing(snapshot, null));
+  return [...filled, ...emptied];
 }

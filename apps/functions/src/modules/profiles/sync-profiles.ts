@@ -10,6 +10,7 @@ import {
 import type { Auth } from 'firebase-admin/auth';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { FirebaseServices } from '../../dependencies';
+import { optimisticTransaction } from '../../lib/optimistic-transaction';
 import { ServiceError } from '../../lib/service-error';
 import { authenticate } from '../../middleware/authenticate';
 import { endpoint } from '../../middleware/endpoint';
@@ -28,13 +29,15 @@ export function createSyncProfiles({ auth, firestore }: FirebaseServices) {
 }
 
 function merge(account: DocumentReference, request: SyncRequest) {
-  return account.firestore.runTransaction(async (transaction) => {
-    const { copy, save } = await openAccount(transaction, account);
+  return optimisticTransaction(account.firestore, async () => {
+    const { copy, writesFor } = await openAccount(account);
     const merged = mergeIntoAccount(copy, request, Date.now());
     if (merged.account.profiles.length > MAX_MEMBERS) {
       throw new ServiceError('too_large', TOO_MANY_MEMBERS);
     }
-    return { updates: merged.updates, hasWritten: save(merged.account) };
+    const writes = writesFor(merged.account);
+    const result = { updates: merged.updates, hasWritten: writes.length > 0 };
+    return { result, writes };
   });
 }
 

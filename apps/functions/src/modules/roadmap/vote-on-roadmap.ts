@@ -4,9 +4,15 @@ import {
   type VoteRequest,
   type VoteResult,
 } from '@meercart/shared';
+import { difference, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { FirebaseServices } from '../../dependencies';
+import type { Write } from '../../lib/firestore';
+import {
+  optimisticTransaction,
+  replacing,
+} from '../../lib/optimistic-transaction';
 import { endpoint } from '../../middleware/endpoint';
 import { parseBody } from '../../middleware/parse-body';
 
@@ -32,21 +38,26 @@ function castVotes(
   { installationId, itemIds }: VoteRequest,
 ): Promise<string[]> {
   const ballot = firestore.collection(BALLOTS).doc(installationId);
-  return firestore.runTransaction(async (transaction) => {
-    const before = ballotSchema.parse((await transaction.get(ballot)).data());
-    const added = [...new Set(itemIds)].filter(
-      (id) => !before.itemIds.includes(id),
-    );
-    const countedIds = [...before.itemIds, ...added];
-    if (added.length > 0) transaction.set(ballot, { itemIds: countedIds });
-    for (const id of added) {
-      transaction.set(
+  const raise =
+    (id: string): Write =>
+    (batch) =>
+      batch.set(
         firestore.collection(COUNTS).doc(id),
         { votes: FieldValue.increment(1) },
         { merge: true },
       );
-    }
-    return countedIds;
+
+  return optimisticTransaction(firestore, async () => {
+    const snapshot = await ballot.get();
+    const counted = ballotSchema.parse(snapshot.data()).itemIds;
+    const added = difference(uniq(itemIds), counted);
+    if (added.length === 0) return { result: counted, writes: [] };
+
+    const result = [...counted, ...added];
+    return {
+      result,
+      writes: [replacing(snapshot, { itemIds: result }), ...added.map(raise)],
+    };
   });
 }
 

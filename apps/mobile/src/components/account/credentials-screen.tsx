@@ -59,7 +59,7 @@ export function CredentialsScreen({
       <View className="gap-4">
         <EmailField
           control={form.control}
-          enterKeyHint="next"
+          returnKeyType="next"
           onSubmit={() => form.setFocus('password')}
         />
         <PasswordField

@@ -5,7 +5,7 @@ import { FormTextField } from '../ui/form-text-field';
 
 interface EmailFieldProps {
   control: Control<Credentials>;
-  enterKeyHint: 'next' | 'send';
+  returnKeyType: 'next' | 'send';
   onSubmit: () => void;
 }
 

@@ -32,7 +32,7 @@ export function PasswordField({
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      enterKeyHint={onSubmit ? 'go' : 'done'}
+      returnKeyType={onSubmit ? 'go' : 'done'}
       onSubmitEditing={onSubmit}
       trailing={
         <IconButton

@@ -61,7 +61,7 @@ export function ResetPasswordScreen() {
       <AppText tone="muted">{t('account.reset.body')}</AppText>
       <EmailField
         control={form.control}
-        enterKeyHint="send"
+        returnKeyType="send"
         onSubmit={form.submit}
       />
     </AppScreen>
