@@ -8,7 +8,7 @@ export function sampleProduct(now: Date): Product {
     id: SAMPLE_PRODUCT_ID,
     barcode: null,
     name: 'Honey Oat Crunch Bars',
-    brand: 'Sample',
+    brand: null,
     ingredientsText:
       'Whole grain oats, honey, crisp rice (rice flour, sugar), dried apple, milk, sunflower oil, salt. Contains: milk. May contain peanuts.',
     allergenTags: ['milk'],

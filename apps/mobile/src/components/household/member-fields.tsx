@@ -26,7 +26,7 @@ export function MemberFields() {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="done"
+        returnKeyType="done"
       />
       {NEEDS.map((need) => (
         <FieldGroup

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { useGoBack } from './use-go-back';
+import { useIsCramped } from './use-is-cramped';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -17,6 +18,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const variant = useIsCramped() ? 'strong' : 'heading';
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       {!isTab && (
@@ -28,7 +30,7 @@ export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps) {
       )}
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant={variant} numberOfLines={2}>
             {title}
           </AppText>
         )}
