@@ -151,7 +151,7 @@ export default defineConfig(
         'error',
         {
           selector:
-            'JSXAttribute[name.name=/^(alt|body|description|message|placeholder)$|([lL]abel|[hH]int|[tT]itle)$/] > Literal[value=/[a-z]/i]',
+            'JSXAttribute[name.name=/^(accessibilityHint|hint|alt|body|description|message|placeholder)$|([lL]abel|[tT]itle)$/] > Literal[value=/[a-z]/i]',
           message: 'Interface strings belong in src/locales.',
         },
       ],
