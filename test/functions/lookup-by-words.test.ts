@@ -54,6 +54,18 @@ describe('the catalogue', () => {
     expect(Object.keys(page.get('lines'))).toHaveLength(KEPT_PER_KEY + 1);
   });
 
+  test('finds a name however it is spaced or joined', async () => {
+    const { type, catalogue } = await startService([]);
+    await catalogue.add('open', [
+      record(1, 'Oatmilk'),
+      record(2, 'Oat-Milk'),
+      record(3, 'Mac & Cheese'),
+    ]);
+    expect(namesIn(await type('oatmilk'))).toEqual(['Oatmilk', 'Oat-Milk']);
+    expect(namesIn(await type('oat mi'))).toEqual(['Oat-Milk', 'Oatmilk']);
+    expect(namesIn(await type('mac and ch'))).toEqual(['Mac & Cheese']);
+  });
+
   test('follows a change of name', async () => {
     const { type, catalogue } = await startService([]);
     await catalogue.add('open', [record(1, 'Plain Crisps')]);

@@ -1,23 +1,16 @@
 import { chunk } from 'es-toolkit';
-import {
-  GrpcStatus,
-  type DocumentData,
-  type DocumentReference,
-  type DocumentSnapshot,
-  type Firestore,
-  type ReadOptions,
-  type WriteBatch,
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  ReadOptions,
+  WriteBatch,
 } from 'firebase-admin/firestore';
 
 export type Write = (batch: WriteBatch) => unknown;
 
 /** Keeps a commit of our largest documents under Firestore's 10 MiB a request. */
 const WRITES_PER_COMMIT = 150;
-const LOST_RACE: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
 
 export async function readAll(
   firestore: Firestore,
@@ -35,25 +28,5 @@ export async function writeAll(
     const batch = firestore.batch();
     for (const write of part) write(batch);
     await batch.commit();
-  }
-}
-
-/**
- * Writes unless the document has changed since it was read. Unlike a
- * transaction it takes no lock, so a crowd on one document never waits.
- */
-export async function writeIfUnchanged(
-  { ref, updateTime }: DocumentSnapshot,
-  data: DocumentData,
-): Promise<boolean> {
-  try {
-    await (updateTime
-      ? ref.update(data, { lastUpdateTime: updateTime })
-      : ref.create(data));
-    return true;
-  } catch (error) {
-    const code = error instanceof Error && 'code' in error && error.code;
-    if (LOST_RACE.includes(code)) return false;
-    throw error;
   }
 }

@@ -1,2 +1,2 @@
-/** Something an operator can put right. A command prints its message, with no stack. */
+/** Something an operator can put right, in words that need no preface. */
 export class InputError extends Error {}

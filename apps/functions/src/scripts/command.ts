@@ -24,9 +24,9 @@ export function importCommand(
 }
 
 export function run(command: Command): void {
-  command.parseAsync().catch((error: unknown) => {
-    if (error instanceof InputError) command.error(error.message);
-    throw error;
+  command.parseAsync().catch((error: Error) => {
+    const preface = error instanceof InputError ? '' : 'The import stopped: ';
+    command.error(preface + error.message);
   });
 }
 

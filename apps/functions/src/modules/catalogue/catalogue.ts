@@ -4,7 +4,7 @@ import { readAll, writeAll } from '../../lib/firestore';
 import { barcodeOf, codesOf } from './codes';
 import { NOT_FOUND_LIFE } from './freshness';
 import { createSearchIndex } from './search-index';
-import { categoryKey, keysToRead, listingOf } from './search-keys';
+import { listingOf } from './search-keys';
 import {
   CATALOGUE_SOURCES,
   changedAt,
@@ -14,6 +14,7 @@ import {
   type Slot,
   type SourceRecord,
 } from './source-record';
+import type { IndexQuery } from './word-query';
 
 /** All that the catalogue holds on one product. */
 export interface Holding {
@@ -122,15 +123,17 @@ export function createCatalogue(firestore: Firestore) {
       return changes.length;
     },
 
-    async findByWords(words: string[], limit: number): Promise<string[]> {
-      return firstBarcodes(await index.find(keysToRead(words), words), limit);
-    },
-
-    async findInCategory(category: string, limit: number): Promise<string[]> {
-      return firstBarcodes(
-        await index.find([categoryKey(category)], []),
-        limit,
-      );
+    /** Barcodes, best first. A later query is run only if the earlier ones leave room. */
+    async find(queries: IndexQuery[], limit: number): Promise<string[]> {
+      const barcodes = new Set<string>();
+      for (const query of queries) {
+        for (const code of await index.find(query)) {
+          const barcode = barcodeOf(code);
+          if (barcode) barcodes.add(barcode);
+          if (barcodes.size === limit) return [...barcodes];
+        }
+      }
+      return [...barcodes];
     },
   };
 }
@@ -138,14 +141,4 @@ export function createCatalogue(firestore: Firestore) {
 function supersedes(record: SourceRecord, fetchedAt: Date, held: Entry) {
   const lead = held.record ? changedAt(record) - changedAt(held.record) : 1;
   return lead === 0 ? fetchedAt > held.fetchedAt : lead > 0;
-}
-
-function firstBarcodes(codes: string[], limit: number): string[] {
-  const barcodes = new Set<string>();
-  for (const code of codes) {
-    if (barcodes.size === limit) break;
-    const barcode = barcodeOf(code);
-    if (barcode) barcodes.add(barcode);
-  }
-  return [...barcodes];
 }

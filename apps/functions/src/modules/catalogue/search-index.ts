@@ -8,6 +8,7 @@ import {
 import { readAll, writeAll, type Write } from '../../lib/firestore';
 import type { Listing } from './search-keys';
 import { CATALOGUE_SOURCES, type CatalogueSource } from './source-record';
+import type { IndexQuery } from './word-query';
 
 /** A key keeps this many of its most popular products. */
 export const KEPT_PER_KEY = 1000;
@@ -37,18 +38,18 @@ export function createSearchIndex(firestore: Firestore) {
   const pageAt = (source: CatalogueSource, key: string) =>
     firestore.collection(`${source}Index`).doc(key);
 
-  /** The codes under any of `keys` that have a word beginning with each of `words`, best first. */
-  async function find(keys: string[], words: string[]): Promise<string[]> {
+  /** The matching codes under any of the keys, best first. */
+  async function find({ keys, matches }: IndexQuery): Promise<string[]> {
     const pages = await readAll(
       firestore,
       CATALOGUE_SOURCES.flatMap((source) =>
         keys.map((key) => pageAt(source, key)),
       ),
     );
-    const beginnings = words.map((word) => ` ${word}`);
+
     return pages
       .flatMap((page) => Object.entries(pageOf(page).lines))
-      .filter(([, line]) => beginnings.every((start) => line.includes(start)))
+      .filter(([, line]) => matches(line))
       .sort(bestFirst)
       .map(([code]) => code);
   }

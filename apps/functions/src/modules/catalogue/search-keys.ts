@@ -1,10 +1,9 @@
-import { deburr, sortBy, uniq } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 import type { SourceRecord } from './source-record';
 
 const MAX_PREFIX_LENGTH = 10;
 const MAX_WORDS_INDEXED = 16;
 const MAX_CATEGORIES_INDEXED = 5;
-const MAX_KEYS_READ = 4;
 
 /** How the index knows a record. */
 export interface Listing {
@@ -18,29 +17,23 @@ export function searchWords(text: string): string[] {
   const folded = deburr(text.normalize('NFKC'))
     .toLowerCase()
     .replace(/['’](?=[st]\b)/g, '');
-  return uniq(folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []);
+  return uniq(folded.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? []);
+}
+
+export function nameWords({
+  brand,
+  name,
+}: Pick<SourceRecord, 'brand' | 'name'>): string[] {
+  return searchWords(`${brand ?? ''} ${name}`);
 }
 
 export function categoryKey(category: string): string {
   return `category:${searchWords(category).join('-').slice(0, 200)}`;
 }
 
-/** Longer words are rarer, so their lists are the likeliest to hold every match. */
-export function keysToRead(words: string[]): string[] {
-  return sortBy(
-    words.map((word) => ({ keys: prefixKeys(word) })),
-    [({ keys }) => -keys.length],
-  )
-    .slice(0, MAX_KEYS_READ)
-    .flatMap(({ keys }) => keys.slice(-1));
-}
-
 export function listingOf(record: SourceRecord | null): Listing | null {
   if (!record || record.isDiscontinued || record.name === '') return null;
-  const words = searchWords(`${record.brand ?? ''} ${record.name}`).slice(
-    0,
-    MAX_WORDS_INDEXED,
-  );
+  const words = nameWords(record).slice(0, MAX_WORDS_INDEXED);
   // Without a list a product cannot pass, so it is nobody's alternative.
   const categories = record.ingredientsText
     ? record.categories.slice(-MAX_CATEGORIES_INDEXED)
@@ -53,7 +46,7 @@ export function listingOf(record: SourceRecord | null): Listing | null {
 }
 
 /** Shortest first. A single letter is a key only as a whole word. */
-function prefixKeys(word: string): string[] {
+export function prefixKeys(word: string): string[] {
   const letters = [...word].slice(0, MAX_PREFIX_LENGTH);
   const keys = letters.map(
     (_, at) => `word:${letters.slice(0, at + 1).join('')}`,

@@ -1,5 +1,5 @@
 import type { LookupResult } from '@meercart/shared';
-import { searchWords } from '../catalogue/search-keys';
+import { categoryKey, searchWords } from '../catalogue/search-keys';
 import { collectAnswers } from '../upstream/collect-answers';
 import { productsOf } from './candidates';
 import { lookupResult } from './lookup-result';
@@ -17,7 +17,10 @@ export async function lookupByCategory(
   const { catalogue, sources } = context;
   if (searchWords(category).length === 0) return lookupResult([], []);
 
-  const listed = await catalogue.findInCategory(category, PAGE_SIZE);
+  const listed = await catalogue.find(
+    [{ keys: [categoryKey(category)], matches: () => true }],
+    PAGE_SIZE,
+  );
   const found = await collectAnswers(
     listed.length < PAGE_SIZE ? [sources.category(category, PAGE_SIZE)] : [],
     () => listed.length >= WORTH_SHOWING,

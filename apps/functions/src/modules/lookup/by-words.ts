@@ -1,6 +1,7 @@
 import type { LookupResult, Product } from '@meercart/shared';
 import { partition } from 'es-toolkit';
-import { searchWords } from '../catalogue/search-keys';
+import { nameWords } from '../catalogue/search-keys';
+import { queriesFor, type IndexQuery } from '../catalogue/word-query';
 import { collectAnswers } from '../upstream/collect-answers';
 import { productsOf } from './candidates';
 import { lookupResult } from './lookup-result';
@@ -17,10 +18,10 @@ export async function lookupByWords(
   context: LookupContext,
 ): Promise<LookupResult> {
   const { catalogue, sources } = context;
-  const words = searchWords(text);
-  if (words.length === 0) return lookupResult([], []);
+  const queries = queriesFor(text);
+  if (queries.length === 0) return lookupResult([], []);
 
-  const listed = await catalogue.findByWords(words, PAGE_SIZE);
+  const listed = await catalogue.find(queries, PAGE_SIZE);
   const isShort = listed.length < (submitted ? PAGE_SIZE : ENOUGH_WHILE_TYPING);
   const found = await collectAnswers(
     [
@@ -38,12 +39,12 @@ export async function lookupByWords(
   );
   // The sources also match on ingredients, or on just one of the words.
   const [close, loose] = partition(products, (product) =>
-    isNamedBy(words, product),
+    isNamedBy(queries, product),
   );
   return lookupResult([...close, ...loose], [...found.failures, ...failures]);
 }
 
-function isNamedBy(words: string[], { name, brand }: Product): boolean {
-  const own = searchWords(`${name} ${brand ?? ''}`);
-  return words.every((word) => own.some((other) => other.startsWith(word)));
+function isNamedBy(queries: IndexQuery[], product: Product): boolean {
+  const line = ` ${nameWords(product).join(' ')}`;
+  return queries.some(({ matches }) => matches(line));
 }

@@ -84,7 +84,7 @@ export function readOpenProduct(raw: unknown): SourceRecord | null {
 
   return {
     code,
-    name: name.slice(0, MAX_NAME_LENGTH),
+    name: name.replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH),
     brand: brand?.trim().slice(0, MAX_NAME_LENGTH) ?? null,
     ingredientsText: listOf(product),
     ...readTags(product),

@@ -7,7 +7,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import { digest } from '../../lib/digest';
-import { writeIfUnchanged } from '../../lib/firestore';
+import { isLostRace, replacing } from '../../lib/optimistic-transaction';
 import { CALL_DEADLINE } from './limits';
 import { SourceFailure } from './source-failure';
 
@@ -46,8 +46,7 @@ export async function shareCall<Value>(
   if (current) return join(document, onSlow);
 
   await admit();
-  const claim = { answer: null, isSlow: false, expiresAt: fromNow(CLAIM_LIFE) };
-  if (!(await writeIfUnchanged(snapshot, claim))) return join(document, onSlow);
+  if (!(await claim(snapshot))) return join(document, onSlow);
   try {
     const value = await run(() => {
       onSlow();
@@ -58,6 +57,20 @@ export async function shareCall<Value>(
     return value;
   } catch (error) {
     await document.delete();
+    throw error;
+  }
+}
+
+/** False if another request has claimed the call since `snapshot` was read. */
+async function claim(snapshot: DocumentSnapshot): Promise<boolean> {
+  const batch = snapshot.ref.firestore.batch();
+  const call = { answer: null, isSlow: false, expiresAt: fromNow(CLAIM_LIFE) };
+  replacing(snapshot, call)(batch);
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (isLostRace(error)) return false;
     throw error;
   }
 }

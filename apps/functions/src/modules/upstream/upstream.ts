@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { PublicSource } from '../catalogue/source-record';
-import { createBudget } from './budgets';
+import { createBudget } from './budget';
 import {
   SLOW_AFTER,
   type BudgetName,

@@ -1,12 +1,13 @@
 import { memoize, Mutex } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { digest } from '../../lib/digest';
-import { writeIfUnchanged } from '../../lib/firestore';
+import {
+  optimisticTransaction,
+  replacing,
+} from '../../lib/optimistic-transaction';
 import type { BudgetName, Limit } from './limits';
 import { SourceFailure } from './source-failure';
 
-/** Each lost race means that another request got its call, so a crowd drains quickly. */
-const MAX_RACES = 50;
 /** Enough to tell an hour's callers apart, and too little to give an address back. */
 const CALLER_DIGITS = 6;
 
@@ -58,11 +59,10 @@ export function createBudget(
     async spend(address) {
       await turnFor(name).acquire();
       try {
-        for (let race = 0; race < MAX_RACES; race++) {
+        await optimisticTransaction(firestore, async () => {
           const { snapshot, calls } = await check(address);
-          if (await writeIfUnchanged(snapshot, { calls })) return;
-        }
-        throw new SourceFailure('budget_spent');
+          return { result: null, writes: [replacing(snapshot, { calls })] };
+        });
       } finally {
         turnFor(name).release();
       }
