@@ -51,7 +51,7 @@ const TABLE = {
   },
   mollusc: {
     fails:
-      'calamari, squid ink, escargot, abalone, conpoy, oyster sauce, cherry stone, top shell, Mytilus edulis',
+      'calamari, squid ink, escargot, abalone, conpoy, oyster sauce, top shell, Mytilus edulis',
     maybe: 'seafood, shellfish',
     ok: 'oyster mushrooms, oyster plant, scallions, shrimp',
   },

@@ -123,9 +123,10 @@ export const dairy: Family = [
     is: [],
     may: ['milk', 'soy', 'tree_nut'],
     entries: `
-      dairy free cheese, non dairy cheese
-      dairy free yogurt, dairy free yoghurt, non dairy yogurt/yoghurt
-      dairy free butter, non dairy butter; dairy free cream; dairy free milk, non dairy milk
+      dairy free cheese, non dairy cheese, nondairy cheese
+      dairy free yogurt, dairy free yoghurt, non dairy yogurt/yoghurt, nondairy yogurt/yoghurt
+      dairy free butter, non dairy butter, nondairy butter; dairy free cream
+      dairy free milk, non dairy milk, nondairy milk
       coconut yogurt, coconut milk? yogurt/yoghurt < coconut`,
   },
 ];

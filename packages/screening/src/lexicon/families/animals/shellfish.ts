@@ -26,7 +26,7 @@ export const shellfish: Family = [
     entries: `
       mollusc, mollusk, molluscan shellfish?; bivalve; cephalopod; gastropod; oyster
       mussel, green lipped mussel, greenshell; clam, surf/razor/sea clam; quahog < clam
-      littleneck, little neck < clam; cherrystone, cherry stone < clam; steamer < clam
+      littleneck, little neck < clam; cherrystone < clam; steamer < clam
       geoduck < clam; vongole < clam; pipi; cockle
       scallop, sea scallop; conpoy < scallop; squid, calamari, calamar
       cuttlefish, cuttle fish, sepia; squid ink, cuttlefish/sepia ink, nero di seppia

@@ -70,7 +70,7 @@ export const fruits: Family = [
       monk fruit, monkfruit, luo/lo han guo; genipap, huito, jagua; cashew apple
       jaboticaba; canistel; sweetsop; buriti; santol; karonda; phalsa; ambarella
       finger lime; davidson plum; blood plum; blood peach; hog plum; brown turkey fig
-      coconut, coco, cocoanut, copra, nariyal; nata de coco < coconut
+      coconut, coco, cocoanut, copra, nariyal; nata de coco < coconut; macaroon coconut
       cream of coconut, creamed coconut < coconut; palm; palmyra`,
   },
   {

@@ -112,6 +112,7 @@ export const grains: Family = [
     type: 'compound',
     is: [],
     may: ['wheat_sugar', 'soy', 'lupin', 'tree_nut'],
-    entries: 'gluten free flour, gluten free flour blend/mix',
+    entries:
+      'gluten free flour, gluten free flour blend/mix, glutenfree flour blend/mix?',
   },
 ];

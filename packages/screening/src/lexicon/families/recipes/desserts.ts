@@ -40,7 +40,7 @@ export const desserts: Family = [
     from: 'vegan',
     entries: `
       creme brulee, brulee; creme caramel, flan; creme anglaise; creme patissiere, pastry cream
-      eggnog, nog; eton mess; clafoutis; baked alaska; floating island`,
+      eggnog, egg nog; eton mess; clafoutis; baked alaska; floating island`,
   },
   {
     type: 'compound',
