@@ -1,3 +1,4 @@
+import { splitCompound } from '../lexicon/compounds';
 import { fold } from '../lexicon/fold';
 import type { Language } from '../lexicon/language';
 import { LANGUAGES } from '../lexicon/languages';
@@ -28,7 +29,9 @@ function languagesCuedBy(word: string): Language[] {
 
 function unknownIn(language: Language, words: readonly string[]): string[] {
   const vocabulary = vocabularyOf(language);
-  return words.filter((word) => !vocabulary.find(word)?.sense);
+  return words.filter(
+    (word) => !vocabulary.find(word)?.sense && !splitCompound(word, vocabulary),
+  );
 }
 
 function readingMost(

@@ -81,7 +81,11 @@ function lookBefore(
       !(role === 'part' && terms[index - 1]?.entry.isFood)
     ) {
       sourcing.source = term;
-      sourcing.isShaky = isApart || (!isJoined && isPlural(term));
+      // German and Dutch join a source to its form, so "Mandeln Eiweiß" has lost a comma.
+      const mayBeTwo = form.language.compounding
+        ? terms[index + 1]?.gap !== 'hyphen'
+        : isPlural(term);
+      sourcing.isShaky = isApart || (!isJoined && mayBeTwo);
       linkAlternatives(terms, index, form);
       return;
     } else if (isConjunction(term) && isTwin(form, terms[index - 1])) {

@@ -1,5 +1,5 @@
 import { findAdditive } from '../lexicon/additive-codes';
-import { splitCompound } from '../lexicon/compounds';
+import { splitCompound, splitMisreadCompound } from '../lexicon/compounds';
 import type { Role } from '../lexicon/entry';
 import { entriesOfWord, longestName } from '../lexicon/names';
 import { findMisread, findMisspelt } from '../lexicon/slips';
@@ -101,14 +101,30 @@ function rejoin(
   whole.word = isCode
     ? findAdditive(whole.text, vocabulary)
     : vocabulary.find(whole.text);
+  if (whole.word?.sense) return whole;
   // "E 999" must stay whole even though no such additive exists, or it would pass as a number.
-  return whole.word?.sense || (isCode && /^\d{3,4}$/.test(second.text))
-    ? whole
-    : null;
+  if (isCode) return /^\d{3,4}$/.test(second.text) ? whole : null;
+  return isBrokenCompound(first, second, vocabulary) ? whole : null;
+}
+
+/** "Sonnenblu-menöl": a line's end can fall inside one of a compound's words. */
+function isBrokenCompound(
+  first: Token,
+  second: Token,
+  vocabulary: Vocabulary,
+): boolean {
+  return (
+    vocabulary.language.compounding !== undefined &&
+    [first, second].some(
+      ({ word, text }) => !word && !splitCompound(text, vocabulary),
+    ) &&
+    splitCompound(first.text + second.text, vocabulary) !== null
+  );
 }
 
 function mayBeOneWord(first: Token, second: Token): boolean {
-  if (second.gap === 'hyphen') return true;
+  // The "en" of Dutch "kokos- en melkpoeder" is no ending.
+  if (second.gap === 'hyphen' && !hasRole(second.word, 'and')) return true;
   return (
     (!first.word || !second.word) &&
     !startsWithDigit(first.text) &&
@@ -133,14 +149,15 @@ function mend(
   isLast: boolean,
 ): Word[] | null {
   const additive = findAdditive(text, vocabulary);
-  const parts = additive
-    ? [additive]
-    : splitCompound(vocabulary.respell(text), vocabulary);
+  const parts = additive ? [additive] : splitCompound(text, vocabulary);
   if (parts || word || !MENDABLE.test(text)) return parts;
 
   const misread =
     findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary);
-  const mended = misread ? [misread] : splitRunTogether(text, vocabulary);
+  const mended = misread
+    ? [misread]
+    : (splitMisreadCompound(text, vocabulary) ??
+      splitRunTogether(text, vocabulary));
   if (mended) return mended;
   const misspelt = findMisspelt(text, vocabulary);
   // A last word that lacks its last letter shows a cut-off text, not a slip.

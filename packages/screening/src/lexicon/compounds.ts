@@ -1,5 +1,6 @@
 import type { Role } from './entry';
 import { entriesOfWord } from './names';
+import { findMisread } from './slips';
 import type { Vocabulary, Word } from './vocabulary';
 
 const SHORTEST_PART = 4;
@@ -35,9 +36,31 @@ export function splitCompound(
   text: string,
   vocabulary: Vocabulary,
 ): Word[] | null {
+  return splitWith(text, vocabulary, (letters, isLast) =>
+    isLast || vocabulary.listed.has(letters) ? vocabulary.find(letters) : null,
+  );
+}
+
+/** The compound that an unknown word looks like on camera: "magermilchpuiver". */
+export function splitMisreadCompound(
+  text: string,
+  vocabulary: Vocabulary,
+): Word[] | null {
+  return splitWith(
+    text,
+    vocabulary,
+    (letters) => vocabulary.find(letters) ?? findMisread(letters, vocabulary),
+  );
+}
+
+function splitWith(
+  spelling: string,
+  vocabulary: Vocabulary,
+  findPart: (letters: string, isLast: boolean) => Word | null,
+): Word[] | null {
   const rules = vocabulary.language.compounding;
-  if (!rules || text.length > LONGEST_WORD) return null;
-  const joints = ['', ...rules.joints];
+  if (!rules || spelling.length > LONGEST_WORD) return null;
+  const text = vocabulary.respell(spelling);
   const splitsFrom = new Map<number, Split | null>([
     [text.length, { parts: [], risks: 0 }],
   ]);
@@ -46,12 +69,19 @@ export function splitCompound(
     const letters = text.slice(start, end);
     if (letters.length < SHORTEST_PART && !rules.shortParts.includes(letters))
       return null;
-    // Only the last part can be inflected.
-    if (end < text.length && !vocabulary.listed.has(letters)) return null;
-    const word = vocabulary.find(letters);
+    const word = findPart(letters, end === text.length);
     const entries = entriesOfWord(word);
     return entries.some((entry) => !NEVER_A_PART.has(entry.role)) ? word : null;
   };
+
+  // A listed word is never a shorter one and a joint: "Eisen" is iron, and holds no "Eis".
+  const jointsAfter = (start: number, end: number): string[] =>
+    rules.joints.filter(
+      (joint) =>
+        text.startsWith(joint, end) &&
+        end + joint.length < text.length &&
+        !vocabulary.listed.get(text.slice(start, end) + joint)?.sense,
+    );
 
   const splitFrom = (start: number): Split | null => {
     let best = splitsFrom.get(start);
@@ -61,10 +91,8 @@ export function splitCompound(
       const part = partAt(start, end);
       if (!part) continue;
       const risk = entriesOfWord(part).some((entry) => entry.hasKinds) ? 1 : 0;
-      for (const joint of joints) {
-        const rest = text.startsWith(joint, end)
-          ? splitFrom(end + joint.length)
-          : null;
+      for (const joint of ['', ...jointsAfter(start, end)]) {
+        const rest = splitFrom(end + joint.length);
         const split = rest && {
           parts: [part, ...rest.parts],
           risks: risk + rest.risks,

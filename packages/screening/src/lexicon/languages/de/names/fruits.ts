@@ -1,0 +1,51 @@
+/** Kirsch alone is the spirit, so the cherry's compounds are listed. */
+export const fruits = `
+  fruit: frucht, obst; fruit pulp: fruchtfleisch; apple: apfel; baked apple: bratapfel
+  pear: birne; quince: quitte; medlar: mispel; rosehip: hagebutte; hawthorn: weißdorn
+  cherry: kirsche; sour cherry: sauerkirsche, sauerkirsch, weichsel, schattenmorelle; amarena
+  glace cherry: belegkirsche, cocktailkirsche; peach: pfirsich, weinbergpfirsich
+  nectarine: nektarine; apricot: aprikose, marille; plum: pflaume, zwetschge, zwetschke, zwetsche
+  prune: backpflaume, trockenpflaume; plum jam: powidl; mirabelle; greengage: reneklode
+  sloe: schlehe
+
+  cherry juice: kirschsaft; cherry puree: kirschmark, kirschpüree
+  cherry flavoring: kirscharoma, kirschgeschmack; cherry filling: kirschfüllung
+  cherry preparation: kirschzubereitung; cherry pieces: kirschstück, kirschstückchen
+  cherry jam: kirschkonfitüre; cherry powder: kirschpulver; cherry syrup: kirschsirup
+  cherry concentrate: kirschkonzentrat; cherry extract: kirschextrakt; cherry sauce: kirschsauce
+  cherry: kirschfrucht, süßkirsch; acerola: acerolakirsch
+
+  grape: traube, weintraube; grape must: traubenmost
+  grape concentrate: traubenkonzentrat, traubensüße; grape syrup: traubensirup
+  grape puree: traubenmark, traubenpüree; verjuice: verjus; raisin: rosine, weinbeere
+  sultana: sultanine, sultana; currant: korinthe, johannisbeere, johannisbeer, ribisel; fig: feige
+  date: dattel; medjool, deglet nour, olive, kalamata, kalamon
+
+  berry: beere, beer; strawberry: erdbeere, erdbeer; raspberry: himbeere, himbeer
+  blackberry: brombeere, brombeer
+  blueberry: heidelbeere, heidelbeer, blaubeere, blaubeer, kulturheidelbeere
+  wild blueberry: wildheidelbeere, wildblaubeere
+  cranberry: cranberry, cranberries, moosbeere, kranbeere
+  lingonberry: preiselbeere, preiselbeer, wildpreiselbeere
+  blackcurrant: cassis, schwarz johannisbeere/johannisbeer; gooseberry: stachelbeere, stachelbeer
+  elderberry: holunder, holunderbeere, holunderbeer, holler, fliederbeere; mulberry: maulbeere
+  boysenberry: boysenbeere; cloudberry: moltebeere; rowanberry: vogelbeere, eberesche
+  barberry: berberitze; sea buckthorn: sanddorn; aronia: aronia, apfelbeere
+  goji, açaí, acerola, physalis, camu camu; wild fruit: wildfrucht, wildbeere
+
+  citrus: citrus, agrumen; lemon: citrone, zitrone; lime: limette, limone
+  orange: orange, apfelsine; blood orange: blutorange; bitter orange: pomeranze
+  mandarin: mandarine; clementine: clementine, klementine; grapefruit: grapefruit, pampelmuse
+  bergamot: bergamotte; citron: zedrat, cedrat; tangerine, pomelo, yuzu, kumquat
+  candied orange peel: orangeat; candied citron peel: zitronat, sukkade
+
+  melon: melone; watermelon: wassermelone; honeydew: honigmelone; cantaloupe, galia
+  banana: banane; plantain: kochbanane; pineapple: ananas
+  passion fruit: maracuja, marakuja, passionsfrucht; pomegranate: granatapfel; guava: guave
+  lychee: litschi, lychee, litchi; dragon fruit: drachenfrucht, pitahaya
+  jackfruit: jackfrucht, jackfruit; starfruit: sternfrucht, karambole; prickly pear: kaktusfeige
+  tamarind: tamarinde
+  mango, papaya, kiwi, avocado, kaki, baobab, lucuma, guanábana, cherimoya, noni
+
+  coconut: kokos, kokosnuss, cocos; coconut blossom: kokosblüte; palm: palm, ölpalme; palmolein
+`;
