@@ -1,6 +1,10 @@
+import { readLabel } from '@meercart/screening';
 import { parseBarcode } from '@meercart/shared';
 import { z } from 'zod';
 import { checkScopeIn } from './check-scope';
+
+/** With more unread words than this, another photo is quicker than the keyboard. */
+const MOST_WORTH_CORRECTING = 12;
 
 /** What a capture is for: a new product, perhaps with a scanned barcode, or correcting a known one. */
 const captureTargetSchema = z.object({
@@ -12,8 +16,8 @@ export type CaptureTarget = z.infer<typeof captureTargetSchema>;
 
 const labelPhotoSchema = z.object({
   uri: z.string(),
-  state: z.enum(['reading', 'read', 'blank', 'unreadable']),
-  /** All that was read; empty in every other state. */
+  state: z.enum(['reading', 'read', 'patchy', 'blank', 'unreadable']),
+  /** All that was read, before any trimming. */
   text: z.string(),
 });
 export type LabelPhoto = z.infer<typeof labelPhotoSchema>;
@@ -40,6 +44,13 @@ export function captureTargetIn(
 
 export function newPhoto(uri: string): LabelPhoto {
   return { uri, state: 'reading', text: '' };
+}
+
+export function readPhoto(uri: string, reading: string): LabelPhoto {
+  const text = reading.trim();
+  if (!text) return { uri, state: 'blank', text };
+  const isPatchy = readLabel(text).unread.length > MOST_WORTH_CORRECTING;
+  return { uri, state: isPatchy ? 'patchy' : 'read', text };
 }
 
 export function readingsOf(photos: readonly LabelPhoto[]): string[] {

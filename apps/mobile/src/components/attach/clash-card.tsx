@@ -1,6 +1,6 @@
 import type { Product } from '@meercart/shared';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +49,7 @@ export function ClashCard({
     >
       <View className="flex-row items-start justify-between">
         <ProductThumbnail product={product} size={56} />
-        <AppIcon icon={isChosen ? CircleDot : Circle} />
+        <AppIcon icon={isChosen ? CircleCheck : Circle} />
       </View>
       <View className="items-start">
         {hasVerdict ? (

@@ -15,7 +15,6 @@ import { LabelFields } from './label-fields';
 import { PhotoGuide } from './photo-guide';
 import { PhotoList } from './photo-list';
 import { PhotoTextOffer } from './photo-text-offer';
-import { CropToggle } from './picker-parts';
 import { useLabelForm } from './use-label-form';
 import { useLabelPhotos } from './use-label-photos';
 import { usePhotoPicker } from './use-photo-picker';
@@ -86,7 +85,6 @@ export function CaptureScreen({ target, product }: CaptureScreenProps) {
         barcode={target.barcode}
         autoFocus={step === 'typing'}
       />
-      <CropToggle picker={picker} />
       {question}
     </AppScreen>
   );

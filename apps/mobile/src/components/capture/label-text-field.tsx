@@ -11,6 +11,7 @@ import type { LabelForm } from './use-label-form';
 
 /** Reading waits for a pause, so it neither slows a keystroke nor objects to half a word. */
 const PAUSE_MS = 300;
+const SHORT_LIST = 200;
 
 interface LabelTextFieldProps {
   form: LabelForm;
@@ -57,7 +58,7 @@ export function LabelTextField({ form, autoFocus }: LabelTextFieldProps) {
         // It would turn a rare ingredient into a common word.
         autoCorrect={false}
         autoComplete="off"
-        className="h-48"
+        className={field.value.length > SHORT_LIST ? 'h-72' : 'h-48'}
       />
       <ReadingNotes text={settledText} onPickWords={select} />
     </View>

@@ -1,16 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Crop from 'lucide-react-native/icons/crop';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Mascot } from '../mascot/mascot';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
 import { AppText } from '../ui/app-text';
 import { PageTitle } from '../ui/page-title';
 import { ScreenHeader } from '../ui/screen-header';
+import { ToggleRow } from '../ui/toggle';
 import { LabelDrawing } from './label-drawing';
-import { CropToggle, PickerNotice } from './picker-parts';
+import { PickerNotice } from './picker-notice';
 import type { PhotoPicker } from './use-photo-picker';
 
 interface PhotoGuideProps {
@@ -50,7 +52,6 @@ export function PhotoGuide({ picker, onType }: PhotoGuideProps) {
         <Mascot pose="lookout" height={130} />
       </View>
       <View className="gap-2">
-        <CropToggle picker={picker} />
         <View className="flex-row flex-wrap gap-2">
           <AppButton
             variant="secondary"
@@ -67,6 +68,15 @@ export function PhotoGuide({ picker, onType }: PhotoGuideProps) {
             className="grow"
           />
         </View>
+        <ToggleRow
+          icon={Crop}
+          title={t('capture.photos.crop')}
+          detail={Platform.select(
+            t('capture.photos.cropDetail', { returnObjects: true }),
+          )}
+          isOn={picker.crop}
+          onChange={picker.setCrop}
+        />
       </View>
     </AppScreen>
   );

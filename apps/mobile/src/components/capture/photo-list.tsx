@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppButton } from '../ui/app-button';
 import { AppText } from '../ui/app-text';
+import { ChoiceChip } from '../ui/chip';
 import { PhotoRow } from './photo-row';
-import { PickerNotice } from './picker-parts';
+import { PickerNotice } from './picker-notice';
 import type { LabelPhotos } from './use-label-photos';
 import type { PhotoPicker } from './use-photo-picker';
 
@@ -16,6 +17,7 @@ interface PhotoListProps {
 
 export function PhotoList({ photos, picker }: PhotoListProps) {
   const { t } = useTranslation();
+  const hint = hintFor(photos, picker);
   return (
     <View className="gap-3">
       {photos.all.map((photo, at) => (
@@ -44,12 +46,28 @@ export function PhotoList({ photos, picker }: PhotoListProps) {
           className="grow"
         />
       </View>
-      {photos.readings.length === 1 && (
-        <AppText variant="detail" tone="muted">
-          {t('capture.photos.more')}
+      <View className="flex-row flex-wrap items-center gap-3">
+        <AppText
+          aria-live="polite"
+          className="shrink grow basis-3/5"
+          variant="detail"
+          tone={hint === 'patchy' ? 'doubt' : 'muted'}
+        >
+          {t(`capture.photos.hints.${hint}`)}
         </AppText>
-      )}
+        <ChoiceChip
+          role="checkbox"
+          label={t('capture.photos.cropShort')}
+          isChosen={picker.crop}
+          onPress={() => picker.setCrop(!picker.crop)}
+        />
+      </View>
       <PickerNotice picker={picker} />
     </View>
   );
+}
+
+function hintFor({ all }: LabelPhotos, { crop }: PhotoPicker) {
+  if (crop) return 'willCrop';
+  return all.some(({ state }) => state === 'patchy') ? 'patchy' : 'more';
 }

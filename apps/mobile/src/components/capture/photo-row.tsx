@@ -29,7 +29,7 @@ export function PhotoRow({ photo, number, onRemove }: PhotoRowProps) {
       <Tappable
         label={t('capture.photos.enlarge', { number })}
         onPress={() => setShown('photo')}
-        className="h-14 w-14 overflow-hidden rounded-control bg-soft"
+        className="h-14 w-14 overflow-hidden rounded-control border border-divider bg-soft"
       >
         <Image
           accessibilityIgnoresInvertColors
@@ -38,7 +38,7 @@ export function PhotoRow({ photo, number, onRemove }: PhotoRowProps) {
           style={StyleSheet.absoluteFill}
         />
       </Tappable>
-      {state === 'read' ? (
+      {state === 'read' || state === 'patchy' ? (
         <Tappable
           label={t('capture.photos.seeAllOf', { number })}
           onPress={() => setShown('text')}

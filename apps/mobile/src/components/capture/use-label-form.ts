@@ -12,12 +12,10 @@ function labelFormSchema(t: TFunction) {
     ingredientsText: z
       .string()
       .regex(/\S/, t('capture.text.missing'))
-      .max(MAX_LABEL_LENGTH, {
-        error: ({ input }) =>
-          t('capture.text.tooLong', {
-            length: String(input).length,
-            most: MAX_LABEL_LENGTH,
-          }),
+      .superRefine(({ length }, context) => {
+        const most = MAX_LABEL_LENGTH;
+        if (length <= most) return;
+        context.addIssue(t('capture.text.tooLong', { length, most }));
       }),
     name: z
       .string()

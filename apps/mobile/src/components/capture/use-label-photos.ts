@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { newPhoto, readingsOf, type LabelPhoto } from '../../lib/label-capture';
+import {
+  newPhoto,
+  readingsOf,
+  readPhoto,
+  type LabelPhoto,
+} from '../../lib/label-capture';
 import { addReading, removeReading } from '../../lib/label-text';
 import { useServices } from '../../services/services';
 import type { LabelForm } from './use-label-form';
@@ -28,10 +33,7 @@ export function useLabelPhotos(
   useEffect(() => {
     if (nextUri === undefined) return;
     textReader.read(nextUri).then(
-      (reading) => {
-        const text = reading.trim();
-        settle({ uri: nextUri, state: text ? 'read' : 'blank', text });
-      },
+      (reading) => settle(readPhoto(nextUri, reading)),
       () => settle({ uri: nextUri, state: 'unreadable', text: '' }),
     );
   }, [nextUri, textReader]);

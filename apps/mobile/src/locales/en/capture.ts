@@ -7,7 +7,7 @@ export const capture = {
   forBarcode: 'Kept with barcode {{barcode}} for your next scan.',
   guide: {
     title: 'Photograph the ingredients',
-    body: 'Get close, with the whole list and any allergen warning in view. A curved pack can take several photos.',
+    body: 'Get close, with the whole list and any allergen warning in view.',
     privacy: 'Photos are read on this phone and never leave it.',
     type: 'Type it in',
   },
@@ -24,7 +24,13 @@ export const capture = {
         'We found no text. Try again closer and in good light, or type the list.',
       unreadable: 'We couldn’t read it. Try another photo, or type the list.',
     },
-    more: 'Does the text go on around the pack? Add a photo that overlaps the last.',
+    hints: {
+      more: 'For a curved pack, take several photos that overlap.',
+      patchy:
+        'Many words were hard to read. Remove the photo and try again: closer, upright and with no glare.',
+      willCrop: 'You’ll crop the next photo before it is read.',
+    },
+    cropShort: 'Crop',
     crop: 'Crop each photo',
     cropDetail: {
       android: 'Trim it to the list and its warnings.',

@@ -1,27 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Crop from 'lucide-react-native/icons/crop';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { OpenSettingsButton } from '../scanner/open-settings-button';
 import { Notice } from '../ui/notice';
-import { ToggleRow } from '../ui/toggle';
 import type { PhotoPicker } from './use-photo-picker';
-
-export function CropToggle({ picker }: { picker: PhotoPicker }) {
-  const { t } = useTranslation();
-  return (
-    <ToggleRow
-      icon={Crop}
-      title={t('capture.photos.crop')}
-      detail={Platform.select(
-        t('capture.photos.cropDetail', { returnObjects: true }),
-      )}
-      isOn={picker.crop}
-      onChange={picker.setCrop}
-    />
-  );
-}
 
 /** Says why the last try brought no photo. */
 export function PickerNotice({ picker }: { picker: PhotoPicker }) {
