@@ -9,7 +9,12 @@ import {
   storedMembers,
   tap,
 } from './support/household-steps';
-import { checkLabel, keptPhotos, photographLabel } from './support/labels';
+import {
+  checkLabel,
+  keptPhotos,
+  labelBox,
+  photographLabel,
+} from './support/labels';
 import { givenPhone, member } from './support/phone';
 import { checkBarcode } from './support/steps';
 
@@ -64,6 +69,7 @@ test('Acceptance 11: Clear all data returns to Onboarding, and leaves no profile
   });
   await page.goto('/');
   await photographLabel(page, ['Ingredients: oats, sugar, salt.']);
+  await labelBox(page).fill('Oats, sugar, salt.');
   await checkLabel(page, 'Market flapjack');
   await tap(page, 'Save', 'Back', 'Settings', 'Clear all data', 'Cancel');
   expect(await storedMembers(page)).toHaveLength(2);
