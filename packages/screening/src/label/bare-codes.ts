@@ -44,6 +44,7 @@ export function readBareCodes(clause: Clause): void {
       term.entry = additive;
       term.sense = word.sense;
       clause.foods++;
+      clause.matters = true;
     } else if (followsClass) {
       term.entry = UNKNOWN;
       clause.unknowns++;

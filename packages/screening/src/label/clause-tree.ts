@@ -113,8 +113,11 @@ class ClauseTree {
     }
     const clause = (this.current ??= this.begin(term, null));
     clause.terms.push(term);
-    if (term.entry.isFood) clause.foods++;
-    else if (term.entry.role === 'unknown') clause.unknowns++;
+    const { role, roleBit, isFood, hasKinds } = term.entry;
+    clause.roles |= roleBit;
+    clause.matters ||= hasKinds || role === 'form';
+    if (isFood) clause.foods++;
+    else if (role === 'unknown') clause.unknowns++;
   }
 
   addOpener(term: Term, opener: Opener): void {
@@ -162,7 +165,10 @@ class ClauseTree {
   }
 
   closeBracket(): void {
-    if (this.latest?.foods && !this.hasStarted) this.latest.isUnbalanced = true;
+    const { latest } = this;
+    const isItemNumber = latest?.terms.at(-1)?.entry.role === 'number';
+    if (latest?.foods && !this.hasStarted && !isItemNumber)
+      latest.isUnbalanced = true;
     this.level = this.outer.pop() ?? this.level;
   }
 
@@ -179,6 +185,8 @@ class ClauseTree {
       parent: level.colonParent ?? level.bracketParent,
       children: [],
       isUnbalanced: false,
+      roles: 0,
+      matters: false,
       foods: 0,
       unknowns: 0,
       denials: 0,

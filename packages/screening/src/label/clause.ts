@@ -1,4 +1,4 @@
-import type { Punctuation, Role } from '../lexicon/entry';
+import { ROLE_BITS, type NotedRole, type Punctuation } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
 import type { Term } from './terms';
 
@@ -47,17 +47,25 @@ export interface Clause {
   children: Clause[];
   /** A bracket that opens after it never closes, or one that never opened closes. */
   isUnbalanced: boolean;
+  /** Its terms' roles, one bit each. */
+  roles: number;
+  /** One of its terms has a kind, or can change another's. */
+  matters: boolean;
   foods: number;
   unknowns: number;
   denials: number;
   zone: Zone;
 }
 
-export function hasRole(clause: Clause, role: Role): boolean {
-  return clause.terms.some((term) => term.entry.role === role);
+export function hasRole({ roles }: Clause, role: NotedRole): boolean {
+  return roles !== 0 && (roles & (ROLE_BITS.get(role) ?? 0)) !== 0;
 }
 
 /** Whether it holds any of a list of English names and `@type`s. */
 export function names(clause: Clause | null, entries: string): boolean {
   return clause?.terms.some(({ entry }) => isAmong(entry, entries)) ?? false;
+}
+
+export function isListed({ zone }: Clause): boolean {
+  return zone === 'list' || zone === 'optional';
 }

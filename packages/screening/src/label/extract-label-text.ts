@@ -1,7 +1,7 @@
 import type { Span } from '../screening';
 import { readLabel, type LabelReading } from './read-label';
 
-const LINE_END = /(-?)[ \t\r]*\n\s*/g;
+const BLANKS = /(-?)\s+/g;
 
 /**
  * Trims what a camera read off a pack to the list and its allergen statements, with wrapped lines
@@ -60,9 +60,10 @@ function unwrap({ text, clauses }: LabelReading, { start, end }: Span): string {
   return text
     .slice(start, end)
     .trimEnd()
-    .replace(LINE_END, (lineEnd, hyphen: string, offset: number) => {
+    .replace(BLANKS, (blanks, hyphen: string, offset: number) => {
+      if (!blanks.includes('\n')) return blanks;
       const at = start + offset;
-      if (itemStarts.has(at + lineEnd.length)) return ', ';
+      if (itemStarts.has(at + blanks.length)) return ', ';
       return splitWords.some((word) => word.start < at && at < word.end)
         ? ''
         : hyphen || ' ';

@@ -3,6 +3,7 @@ import { fold } from '../lexicon/fold';
 import type { Language } from '../lexicon/language';
 import { LANGUAGES } from '../lexicon/languages';
 import { english } from '../lexicon/languages/en';
+import { entriesOfWord } from '../lexicon/names';
 import { vocabularyOf } from '../lexicon/vocabulary';
 import { lookUp } from './spelling';
 import { termsOf, type Term } from './terms';
@@ -11,7 +12,8 @@ import { startsWithDigit, type Token } from './tokens';
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
 const CUES_FOR_ANOTHER_LANGUAGE = 2;
 
-const LONGEST_UNCUED_TEXT = 14;
+/** A list of more words than this would hold a cue, were its language one of ours. */
+const LONGEST_UNCUED_TEXT = 30;
 
 let cueLanguages: Map<string, Language[]> | undefined;
 
@@ -65,10 +67,12 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
     if (!token.word?.sense && isWord(token)) foreign.push(token.text);
   if (foreign.length === 0) return [english];
 
-  const cued = mostCued(foreign, 1);
-  if (cued.length === 0 && tokens.length > LONGEST_UNCUED_TEXT)
-    return [english];
   const words = tokens.filter(isWord).map(({ text }) => text);
+  const isMostlyEnglish = foreign.length < words.length / 5;
+  const cued = mostCued(
+    foreign,
+    isMostlyEnglish ? CUES_FOR_ANOTHER_LANGUAGE : 1,
+  );
   if (cued.length === 0) return [guessWithoutCues(words, foreign)];
 
   const languages: Language[] = [];
@@ -89,17 +93,17 @@ function isWord({ sign, text }: Token): boolean {
   return !sign && !startsWithDigit(text);
 }
 
-/** A list as short as "Lentilles vertes" may hold no cue. A language must then read all of it. */
+/** A short list, such as "Lentilles vertes", may hold no cue. A language must then read most of it. */
 function guessWithoutCues(
   words: readonly string[],
   foreign: readonly string[],
 ): Language {
-  if (foreign.length * 2 < words.length) return english;
+  const aThird = words.length / 3;
+  if (foreign.length < aThird || words.length > LONGEST_UNCUED_TEXT)
+    return english;
   if (mostCued(words, 1).includes(english)) return english;
-  return (
-    LANGUAGES.find((language) => unknownIn(language, words).length === 0) ??
-    english
-  );
+  const best = readingMost(LANGUAGES, words) ?? english;
+  return unknownIn(best, words).length <= aThird ? best : english;
 }
 
 /** Reads each stretch between signs in the one language that suits it best. */
@@ -110,51 +114,55 @@ export function termsInLanguages(
   let current = languages[0] ?? english;
   if (languages.length < 2) return termsOf(tokens, current);
 
-  const terms: Term[] = [];
+  const runs: Term[][] = [];
+  let runStart = 0;
   let start = 0;
-  tokens.forEach((token, at) => {
-    if (at < tokens.length - 1 && (!token.sign || token.sign === 'unit'))
-      return;
-    const stretch = tokens.slice(start, at + 1);
-    let best = termsOf(stretch, current);
-    for (const language of languages.filter((other) => other !== current)) {
-      const reading = termsOf(
-        stretch.map((shared) => ({ ...shared })),
-        language,
-      );
-      if (isBetterReading(reading, best)) best = reading;
-    }
-    current = best[0]?.language ?? current;
-    terms.push(...best);
-    start = at + 1;
-  });
-  return terms;
-}
-
-/** A mended word counts as half read, so a language that knows it outright wins. */
-function unreadShare(terms: readonly Term[]): number {
-  let share = 0;
-  for (const { entry, token, language } of terms) {
-    if (entry.role === 'unknown') share += 1;
-    else if (
-      token.word &&
-      token.gap !== 'joined' &&
-      !vocabularyOf(language).find(token.text)
+  for (let end = 1; end <= tokens.length; end++) {
+    const next = tokens[end];
+    if (
+      next &&
+      next.gap !== 'break' &&
+      (next.sign || !endsStretch(tokens[end - 1]))
     )
-      share += 0.5;
+      continue;
+    const best = suitedTo(
+      tokens.slice(start, end).filter(isWord),
+      current,
+      languages,
+    );
+    if (best !== current) {
+      runs.push(termsOf(tokens.slice(runStart, start), current));
+      runStart = start;
+      current = best;
+    }
+    start = end;
   }
-  return share;
+  return [...runs, termsOf(tokens.slice(runStart), current)].flat();
 }
 
-/** Where two languages read the same words, the riskier meaning holds. */
-function isBetterReading(
-  reading: readonly Term[],
-  other: readonly Term[],
-): boolean {
-  const difference = unreadShare(reading) - unreadShare(other);
-  const isRisky = (terms: readonly Term[]) =>
-    terms.some((term) => term.entry.hasKinds);
-  return difference === 0
-    ? isRisky(reading) && !isRisky(other)
-    : difference < 0;
+function endsStretch(token: Token | undefined): boolean {
+  return Boolean(token?.sign) && token?.sign !== 'unit';
+}
+
+/** The language that knows most of the words. Of two that know them all, the riskier meaning holds. */
+function suitedTo(
+  words: readonly Token[],
+  current: Language,
+  languages: readonly Language[],
+): Language {
+  const scores = languages.map((language) => {
+    const vocabulary = vocabularyOf(language);
+    let score = language === current ? 1 : 0;
+    let isRisky = false;
+    for (const { text } of words) {
+      const word = vocabulary.find(text);
+      if (
+        word ? word.sense || words.length > 1 : splitCompound(text, vocabulary)
+      )
+        score += 4;
+      isRisky ||= entriesOfWord(word).some((entry) => entry.hasKinds);
+    }
+    return isRisky ? score + 2 : score;
+  });
+  return languages[scores.indexOf(Math.max(...scores))] ?? current;
 }

@@ -77,14 +77,15 @@ function turn(kind: Kind, clause: Clause, form: Term): Kind | null {
     : turned;
 }
 
-/** "Butter flavor", "arôme de beurre". */
+/** "Butter flavor", "arôme de beurre". A natural chicken flavor, though, is made of chicken. */
 function isImitated({ terms }: Clause, at: number, term: Term): boolean {
   const next = terms[at + 1];
   if (term.language.head === 'last' || next?.gap === 'joined') {
     return (
       next !== undefined &&
       next.entry.traits.imitates &&
-      !term.entry.traits.imitates
+      !term.entry.traits.imitates &&
+      terms[at - 1]?.entry.id !== 'natural'
     );
   }
   const before = terms[terms[at - 1]?.entry.role === 'of' ? at - 2 : at - 1];

@@ -10,7 +10,7 @@ import { isAmong } from '../lexicon/names';
 import type { Clause, Zone } from './clause';
 import { meaningsOf, type Certainty } from './meanings';
 import { isDeclaredFreeOf } from './negation';
-import { NUTRIENTS } from './other-print';
+import { isDefinite } from './other-print';
 import { findSourcing } from './sources';
 import type { Term } from './terms';
 
@@ -33,6 +33,7 @@ export function mentionsOf(clauses: readonly Clause[]): Mention[] {
     const { terms, zone } = clause;
     if (zone === 'aside' || zone === 'denial') continue;
     if (clause.opener === 'warning') addUnsuitedDiets(mentions, clause);
+    if (!clause.matters) continue;
     // Every form finds its source first, since a form can change what its source means.
     terms.forEach((term, at) => {
       if (term.entry.traits.from)
@@ -41,7 +42,7 @@ export function mentionsOf(clauses: readonly Clause[]): Mention[] {
     terms.forEach((term, at) => {
       if (!term.entry.hasKinds || term.denied) return;
       for (const { kind, certainty, isGuess } of meaningsOf(clause, at, term)) {
-        let affects = affectedIn(zone, kind, term, isGuess);
+        let affects = affectedIn(zone, kind, term);
         if (hasClaims) affects &= ~declaredFree(kind, clause, at, isGuess);
         if (affects) mentions.push({ kind, certainty, affects, clause, term });
       }
@@ -66,18 +67,12 @@ function addUnsuitedDiets(mentions: Mention[], clause: Clause): void {
   }
 }
 
-function affectedIn(
-  zone: Zone,
-  kind: Kind,
-  term: Term,
-  isGuess: boolean,
-): RequirementSet {
+function affectedIn(zone: Zone, kind: Kind, term: Term): RequirementSet {
   const { fails, touches } = EFFECTS[kind];
   if (zone === 'traces')
     return kind === 'natural_flavor' ? 0 : touches & ALERTS;
   if (zone !== 'print') return touches;
-  const isPanelWord = isGuess && isAmong(term.entry, NUTRIENTS);
-  return !isPanelWord && (fails || isAllergenKind(kind)) ? touches : 0;
+  return isDefinite(term) && (fails || isAllergenKind(kind)) ? touches : 0;
 }
 
 /** "Gluten-free" speaks for oats or a bread, but never for a listed wheat. */

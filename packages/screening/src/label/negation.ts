@@ -1,9 +1,13 @@
+import { rolesOf } from '../lexicon/entry';
 import { entriesOfWord, isAmong } from '../lexicon/names';
 import type { Clause } from './clause';
 import type { Term } from './terms';
 
+const NEGATIONS = rolesOf('no', 'not', 'free');
+
 /** Marks the foods that "no", "non" and "-free" deny. Each reaches only the word beside it. */
 export function markDenied(clause: Clause): void {
+  if (!(clause.roles & NEGATIONS)) return;
   const { terms } = clause;
   let isReversed = false;
   for (let at = 0; at < terms.length; at++) {
@@ -93,7 +97,8 @@ function hidesAnotherFood(term: Term): boolean {
   );
 }
 
-function claimAt({ terms }: Clause, name: string): number {
+function claimAt({ terms, denials }: Clause, name: string): number {
+  if (denials === 0) return -1;
   return terms.findIndex((term) => term.denied && isAmong(term.entry, name));
 }
 

@@ -1,6 +1,6 @@
 import { OTHER_LANGUAGE_WARNINGS } from '../lexicon/languages/other';
 import { isAmong } from '../lexicon/names';
-import { hasRole, type Clause } from './clause';
+import { hasRole, names, type Clause } from './clause';
 import { readsAsIngredient } from './passages';
 import { namesOnlyClasses, setZone } from './statements';
 import type { Term } from './terms';
@@ -8,7 +8,7 @@ import type { Term } from './terms';
 /** What kind of print a passage is. A title is whatever stands before the list's heading. */
 export type PrintKind = 'title' | 'nutrition' | 'maker' | 'serving' | 'print';
 
-export const NUTRIENTS =
+const NUTRIENTS =
   '@additive, fat, protein, protein or egg white, sugar, salt, starch, fiber, fatty acid, carbohydrate, cholesterol';
 /** Directions name a food or two as a matter of course. */
 const FOODS_IN_DIRECTIONS = 2;
@@ -17,6 +17,18 @@ function isNutrient({ entry }: Term): boolean {
   return (
     isAmong(entry, NUTRIENTS) &&
     (entry.role !== 'additive' || entry.traits.is.length === 0)
+  );
+}
+
+/** In print, neither a panel's "fat" nor its "per biscuit" says what the food holds. */
+export function isDefinite(term: Term): boolean {
+  const { role, isFood, traits } = term.entry;
+  return (
+    traits.is.length > 0 ||
+    (isFood &&
+      traits.usually.length > 0 &&
+      role !== 'compound' &&
+      !isNutrient(term))
   );
 }
 
@@ -34,6 +46,20 @@ function isPanelLine(clause: Clause): boolean {
   );
 }
 
+/** A nutrition panel that was saved in place of the list: "Fat 3 g, sugars 9 g". */
+export function isPanel(clauses: readonly Clause[]): boolean {
+  return (
+    clauses.every(
+      (clause) =>
+        clause.foods === 0 ||
+        (hasRole(clause, 'number') && isPanelLine(clause)),
+    ) &&
+    clauses.some((clause) =>
+      names(clause, 'fat, protein, protein or egg white'),
+    )
+  );
+}
+
 /** A panel's column "with 1/2 cup skim milk". */
 function isPanelColumn({ terms }: Clause): boolean {
   const added = terms.findIndex(({ entry }) => entry.role === 'with');
@@ -41,9 +67,7 @@ function isPanelColumn({ terms }: Clause): boolean {
     added >= 0 &&
     terms.every(
       (term, at) =>
-        !term.entry.hasKinds ||
-        isNutrient(term) ||
-        (at > added && term.entry.id === 'milk'),
+        !isDefinite(term) || (at > added && term.entry.id === 'milk'),
     )
   );
 }
@@ -66,39 +90,44 @@ function isRegion(clause: Clause | undefined): boolean {
 export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
   const clauses = passage.filter((clause) => clause.zone !== 'denial');
   const hasOpener = Boolean(clauses[0]?.opener);
-  const isAddress =
+  // Only a postcode or the like shows that a later sentence is still the address.
+  const hasLeftAddress =
     kind === 'maker' &&
-    (hasOpener || clauses.some((clause) => hasRole(clause, 'number')));
-
+    !hasOpener &&
+    !clauses.some((clause) => hasRole(clause, 'number'));
   const needed = kind === 'serving' && hasOpener ? FOODS_IN_DIRECTIONS + 1 : 1;
 
   for (const run of runsOf(clauses)) {
-    run.forEach((clause, at) => {
-      const isAside = isAddress
-        ? !endsWithFood(clause) || isRegion(run[at + 1])
-        : kind === 'title' ||
-          kind === 'serving' ||
-          (kind === 'nutrition' && isPanelColumn(clause));
-      clause.zone = clause.terms.some(isForeignWarning)
-        ? 'traces'
-        : isAside
-          ? 'aside'
-          : 'print';
-    });
     const ingredients = run.filter((clause, at) =>
       isIngredient(clause, run[at + 1], kind),
     );
-    setZone(ingredients, 'print');
     const isList =
       kind === 'title'
         ? ingredients.some(
             ({ endedBy }) => endedBy === 'comma' || endedBy === 'stop',
           )
         : ingredients.length >= needed;
-    // Whatever commas tie to an ingredient is an ingredient too, read or not.
-    if (isList)
-      for (const clause of run) clause.zone = clause.opener ? 'print' : 'list';
+    run.forEach((clause, at) => {
+      // Whatever commas tie to an ingredient is an ingredient too, read or not.
+      if (isList) clause.zone = clause.opener ? 'print' : 'list';
+      else if (clause.terms.some(isForeignWarning)) clause.zone = 'traces';
+      else
+        clause.zone =
+          !hasLeftAddress && isAside(clause, run[at + 1], kind)
+            ? 'aside'
+            : 'print';
+    });
+    if (!isList) setZone(ingredients, 'print');
   }
+}
+
+function isAside(
+  clause: Clause,
+  next: Clause | undefined,
+  kind: PrintKind,
+): boolean {
+  if (kind === 'maker') return !endsWithFood(clause) || isRegion(next);
+  return kind === 'nutrition' ? isPanelColumn(clause) : kind !== 'print';
 }
 
 /** Parts clauses at the line ends that no comma carries over. */

@@ -2,6 +2,7 @@ import type { Role } from '../lexicon/entry';
 import { OTHER_LANGUAGE_CUES } from '../lexicon/languages/other';
 import type { LabelProblem } from '../screening';
 import { hasRole, type Clause } from './clause';
+import { isPanel } from './other-print';
 import type { Term } from './terms';
 
 const EXPECTS_MORE: readonly Role[] = [
@@ -18,29 +19,23 @@ const FOREIGN_SHARE = 0.3;
 /** Camera noise can look foreign here and there, but not as often as this. */
 const CUED_SHARE = 0.025;
 
-export function problemOf(
-  clauses: readonly Clause[],
-  list: readonly Clause[],
-): LabelProblem | null {
-  if (isInOtherLanguage(list)) return 'unsupported_language';
-  if (
-    !list.some(
-      (clause) => clause.zone === 'list' && clause.foods + clause.unknowns > 0,
-    )
-  )
-    return 'no_list';
+export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
+  let foods = 0;
+  let unknowns = 0;
+  for (const clause of clauses) {
+    if (clause.zone !== 'list') continue;
+    foods += clause.foods;
+    unknowns += clause.unknowns;
+  }
+  if (foods + unknowns === 0 || isPanel(clauses)) return 'no_list';
+  if (unknowns > (unknowns + foods) * FOREIGN_SHARE) {
+    const foreign = clauses.reduce(
+      (count, { terms }) => count + terms.filter(isForeign).length,
+      0,
+    );
+    if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
+  }
   return isCutOff(clauses) ? 'cut_off' : null;
-}
-
-function isInOtherLanguage(list: readonly Clause[]): boolean {
-  const unknown = list.reduce((count, clause) => count + clause.unknowns, 0);
-  const foods = list.reduce((count, clause) => count + clause.foods, 0);
-  if (unknown <= (unknown + foods) * FOREIGN_SHARE) return false;
-  const foreign = list.reduce(
-    (count, clause) => count + clause.terms.filter(isForeign).length,
-    0,
-  );
-  return foreign > unknown * CUED_SHARE;
 }
 
 function isForeign({ entry, token }: Term): boolean {
@@ -69,7 +64,7 @@ function isCutOff(clauses: readonly Clause[]): boolean {
     )
       return true;
     const next = clauses[at + 1];
-    if (!next) return endsTextEarly(clause, clauses[at - 1]);
+    if (!next) return endsTextEarly(clause, clauses);
     return (
       clause.zone === 'list' &&
       (next.zone !== 'list' || clause.endedBy === 'stop') &&
@@ -78,39 +73,50 @@ function isCutOff(clauses: readonly Clause[]): boolean {
   });
 }
 
-/** The list stops at "and" or at a colon, and something else follows. */
+/** The list stops at "and" or at "2% or less of:", and something else follows. */
 function endsListEarly(clause: Clause): boolean {
-  const last = clause.terms.at(-1)?.entry.role;
   if (clause.endedBy === 'colon') return hasRole(clause, 'minor');
-  return (
-    clause.foods > 0 &&
-    (last === 'and' || last === 'or') &&
-    clause.terms.at(-1)?.token.text !== '&' &&
-    !clause.terms.at(-1)?.token.sign
-  );
+  const last = clause.terms.at(-1);
+  const isConjunction =
+    last?.entry.role === 'and' ||
+    (last?.entry.role === 'or' && !last.token.sign);
+  return clause.foods > 0 && isConjunction;
 }
 
-function endsTextEarly(clause: Clause, previous: Clause | undefined): boolean {
-  const { endedBy, terms, opener } = clause;
-  if (endedBy === 'comma' || endedBy === 'colon') return true;
-  if (opener === 'heading' && terms.length === 0) return true;
+function endsTextEarly(clause: Clause, clauses: readonly Clause[]): boolean {
+  const { endedBy, terms, opener, zone } = clause;
+  const previous = clauses.at(-2);
   const last = terms.at(-1);
-  if (!last)
+  if (endedBy === 'comma' || endedBy === 'colon') return true;
+  if (!last) {
+    const isStatement = opener === 'contains' || opener === 'mayContain';
     return (
-      (opener === 'contains' || opener === 'mayContain') &&
       endedBy === 'end' &&
-      previous?.zone !== 'traces'
+      (opener === 'heading' || (isStatement && previous?.zone !== 'traces'))
     );
+  }
   if (EXPECTS_MORE.includes(last.entry.role)) return endedBy !== 'close';
-  // "Salt, natural" lacks its noun, but "salt, *organic" is a footnote.
-  return (
-    endedBy === 'end' &&
-    clause.zone === 'list' &&
-    previous?.endedBy === 'comma' &&
-    previous.foods > 0 &&
-    terms[0]?.gap !== 'footnote' &&
-    terms.every(
-      (term) => term.entry.role === 'qualifier' && term.token.text.length > 3,
-    )
+  if (endedBy !== 'end' || zone !== 'list' || previous?.endedBy !== 'comma')
+    return false;
+  if (
+    terms.length === 1 &&
+    /^[a-z]$/.test(last.token.text) &&
+    last.rest.length === 0
+  )
+    return !clauses.some(namesVitamin);
+  return previous.foods > 0 && lacksNoun(terms);
+}
+
+function namesVitamin({ terms }: Clause): boolean {
+  return terms.some(({ token }) => token.text.startsWith('vit'));
+}
+
+/** "Salt, natural" lacks its noun. "Salt, *organic" is a footnote, and "Äpfel, getrocknet" is German. */
+function lacksNoun(terms: readonly Term[]): boolean {
+  return terms.every(
+    ({ entry, gap, language }) =>
+      entry.role === 'qualifier' &&
+      gap !== 'footnote' &&
+      language.code === 'en',
   );
 }

@@ -1,17 +1,20 @@
+import { rolesOf } from '../lexicon/entry';
 import type { Ingredient, LabelProblem, Span } from '../screening';
 import { readBareCodes } from './bare-codes';
-import { hasRole, type Clause } from './clause';
+import { hasRole, isListed, type Clause } from './clause';
 import { clausesOf, surveyBrackets } from './clause-tree';
 import { languagesOf, termsInLanguages } from './languages';
 import { mentionsOf, type Mention } from './mentions';
 import { markDenied } from './negation';
 import { problemOf } from './problems';
+import { markRemnant } from './remnants';
 import { tokenize } from './tokens';
 import { spanOf, unreadSpansOf } from './wording';
 import { assignZones } from './zones';
 
 export const MAX_LABEL_LENGTH = 20_000;
 const MAX_BRACKET_DEPTH = 20;
+const NOUNS = rolesOf('origin', 'part', 'preparation');
 
 /** What a label says, before any member's requirements are known. */
 export interface LabelReading {
@@ -34,25 +37,22 @@ export function readLabel(text: string): LabelReading {
   const clauses = clausesOf(terms, brackets.unclosed);
   clauses.forEach(markDenied);
   assignZones(clauses);
-  const list = clauses.filter(
-    ({ zone }) => zone === 'list' || zone === 'optional',
-  );
-  for (const clause of list)
-    if (hasRole(clause, 'number')) readBareCodes(clause);
 
+  const ingredients: Ingredient[] = [];
+  const unread: Span[] = [];
+  for (const clause of clauses) {
+    if (isListed(clause)) {
+      if (hasRole(clause, 'number')) readBareCodes(clause);
+      if (clause.foods === 0) markRemnant(clause);
+      if (isIngredient(clause)) ingredients.push(ingredientOf(clause, text));
+    }
+    if (hasUnreadWords(clause)) unread.push(...unreadSpansOf(clause));
+  }
   return {
     text,
-    ingredients: list.filter(isIngredient).map((clause) => {
-      const { start, end } = spanOf(clause);
-      return {
-        text: text.slice(start, end),
-        recognised: clause.unknowns === 0,
-        start,
-        end,
-      };
-    }),
-    unread: clauses.filter(hasUnreadWords).flatMap(unreadSpansOf),
-    problem: problemOf(clauses, list),
+    ingredients,
+    unread,
+    problem: problemOf(clauses),
     clauses,
     mentions: mentionsOf(clauses),
   };
@@ -65,16 +65,18 @@ export function hasUnreadWords({ unknowns, zone }: Clause): boolean {
 }
 
 /** A percentage or a footnote is read, but is no ingredient. */
-function isIngredient(clause: Clause): boolean {
-  return (
-    clause.foods + clause.unknowns > 0 ||
-    clause.terms.some(
-      ({ entry }) =>
-        entry.role === 'origin' ||
-        entry.role === 'part' ||
-        entry.role === 'preparation',
-    )
-  );
+function isIngredient({ foods, unknowns, roles }: Clause): boolean {
+  return foods + unknowns > 0 || (roles & NOUNS) !== 0;
+}
+
+function ingredientOf(clause: Clause, text: string): Ingredient {
+  const { start, end } = spanOf(clause);
+  return {
+    text: text.slice(start, end),
+    recognised: clause.unknowns === 0,
+    start,
+    end,
+  };
 }
 
 function refusal(text: string, problem: LabelProblem): LabelReading {

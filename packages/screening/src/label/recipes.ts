@@ -4,7 +4,7 @@ import { hasRole, names, type Clause } from './clause';
 import type { Term } from './terms';
 
 const BODIES =
-  '@grain, @pulse, @root, @nut, @seed, @meat, @seafood, @egg, @dairy, @form, @lookalike, coconut';
+  '@grain, @pulse, @root, @nut, @seed, @meat, @seafood, @egg, @dairy, @lookalike, flour, semolina, starch, oil, fat, protein, coconut';
 
 function isBaseFood({ entry }: Term): boolean {
   return entry.isFood && entry.role !== 'additive' && entry.role !== 'class';
@@ -77,9 +77,12 @@ export function hasSubList(clause: Clause, at: number): boolean {
   );
 }
 
-/** "Pasta (spinach, tomato)" names varieties, and nothing that could be the pasta itself. */
-export function subListHasBody({ children }: Clause): boolean {
-  return children.some((child) => names(child, BODIES));
+/**
+ * "Pasta (spinach, tomato)" names varieties, and nothing that could be the pasta itself. And the
+ * bracket of "chorizo, (rice, salt)" may belong to a word that was lost.
+ */
+export function subListHasBody({ children, endedBy }: Clause): boolean {
+  return endedBy !== 'comma' && children.some((child) => names(child, BODIES));
 }
 
 function isSubstance(term: Term): boolean {

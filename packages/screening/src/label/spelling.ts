@@ -9,6 +9,8 @@ import { createToken, startsWithDigit, type Token } from './tokens';
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
 const AMOUNT = /^[\d.,]+([a-z]*)$/;
 const WORD_WITH_AMOUNT = /^[\d.,]*([a-z]{3,}|kj)\d*$/;
+const FEW_UNREAD = 6;
+const FOREIGN_SHARE = 0.3;
 const MENDABLE = /^[ -~]{3,30}$/;
 
 /** Gives each token the vocabulary's word for it, or none. */
@@ -31,6 +33,7 @@ export function spell(
 ): Token[] {
   lookUp(tokens, vocabulary);
   const spelt: Token[] = [];
+  let unread = 0;
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
     if (!token) continue;
@@ -41,10 +44,17 @@ export function spell(
     } else if (token.sign || isSettled(token, vocabulary)) {
       spelt.push(token);
     } else {
+      // Among so many unknown words, a near miss is chance and no slip.
+      const mayGuess = unread < FEW_UNREAD || unread < at * FOREIGN_SHARE;
+      const words =
+        partsOf(token, vocabulary) ??
+        (mayGuess ? guess(token, vocabulary, at === tokens.length - 1) : null);
+      if (!words) {
+        unread++;
+        spelt.push(token);
+      }
       let { gap } = token;
-      for (const word of mend(token, vocabulary, at === tokens.length - 1) ?? [
-        token.word,
-      ]) {
+      for (const word of words ?? []) {
         const part = createToken(null, token.text, token.start, token.end, gap);
         part.word = word;
         spelt.push(part);
@@ -143,27 +153,25 @@ function isSpacedCode(tokens: readonly Token[], at: number): boolean {
   );
 }
 
-function mend(
+function partsOf({ text }: Token, vocabulary: Vocabulary): Word[] | null {
+  const additive = findAdditive(text, vocabulary);
+  return additive ? [additive] : splitCompound(text, vocabulary);
+}
+
+function guess(
   { text, word }: Token,
   vocabulary: Vocabulary,
   isLast: boolean,
 ): Word[] | null {
-  const additive = findAdditive(text, vocabulary);
-  const parts = additive ? [additive] : splitCompound(text, vocabulary);
-  if (parts || word || !MENDABLE.test(text)) return parts;
-
+  if (word || !MENDABLE.test(text)) return null;
   const misread =
     findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary);
-  const mended = misread
-    ? [misread]
-    : (splitMisreadCompound(text, vocabulary) ??
-      splitRunTogether(text, vocabulary));
+  const mended = misread ? [misread] : splitRunTogether(text, vocabulary);
   if (mended) return mended;
   const misspelt = findMisspelt(text, vocabulary);
+  if (!misspelt) return splitMisreadCompound(text, vocabulary);
   // A last word that lacks its last letter shows a cut-off text, not a slip.
-  return misspelt && !(isLast && misspelt.text.startsWith(text))
-    ? [misspelt]
-    : null;
+  return isLast && misspelt.text.startsWith(text) ? null : [misspelt];
 }
 
 function findBesideAmount(text: string, vocabulary: Vocabulary): Word | null {

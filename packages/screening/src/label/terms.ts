@@ -88,14 +88,14 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
     if (!token) continue;
-    const match = token.word?.startsName ? nameAt(tokens, at) : null;
+    if (token.sign) {
+      terms.push(createTerm(SIGNS[token.sign], token, language));
+      continue;
+    }
+    const match = nameAt(tokens, at);
     const sense = match ? match.sense : token.word?.sense;
     if (!sense) {
-      const entry = token.sign
-        ? SIGNS[token.sign]
-        : isAmount(token.text, vocabulary)
-          ? NUMBER
-          : UNKNOWN;
+      const entry = isAmount(token.text, vocabulary) ? NUMBER : UNKNOWN;
       terms.push(createTerm(entry, token, language));
       continue;
     }
@@ -117,6 +117,9 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
 }
 
 function nameAt(tokens: readonly Token[], at: number): Match | null {
+  const word = tokens[at]?.word;
+  if (!word?.startsName || (word.sense && tokens[at + 1]?.sign === 'comma'))
+    return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
     if (inner < match.end && !maySpan(match, tokens[inner], tokens[inner - 1]))

@@ -29,7 +29,7 @@ export interface Token extends Span {
 }
 
 const DECIMALS = /[.,]\d+/y;
-const LIST_SIGN = /[,;，]/;
+const RUNNING_TEXT = /[,;，]|: *\w[^:.]*\./;
 
 export function tokenize(original: string): Token[] {
   const text = withoutMarkup(original);
@@ -75,6 +75,9 @@ export function tokenize(original: string): Token[] {
     }
     at = token ? token.end : at + 1;
   }
+  // A last word that ends in a hyphen lacks its other half.
+  if (gap === 'hyphen')
+    tokens.push(createToken('ellipsis', '', text.length, text.length, gap));
   return tokens;
 }
 
@@ -117,7 +120,7 @@ function wordAt(text: string, start: number, gap: Gap): Token {
 /** Where commas part the ingredients, a line end does not. */
 function isWrap(text: string, at: number): boolean {
   const nextEnd = text.indexOf('\n', at + 1);
-  return LIST_SIGN.test(
+  return RUNNING_TEXT.test(
     text.slice(
       text.lastIndexOf('\n', at - 1) + 1,
       nextEnd < 0 ? text.length : nextEnd,

@@ -25,7 +25,7 @@ export function assignZones(clauses: readonly Clause[]): void {
 
   for (const passage of passages) {
     zoneDeniedSeries(passage.clauses, followsList || print !== null);
-    if (!print && followsList && isProse(passage)) print = 'print';
+    if (followsList) print ??= unmarkedPrint(passage);
     print = zonePassage(passage, print);
 
     const listed = passage.clauses.filter(
@@ -100,12 +100,21 @@ function isSubjectOf(warning: Passage, subject: Passage): boolean {
   );
 }
 
-function isProse({ opener, first, clauses }: Passage): boolean {
-  return (
-    opener === null &&
-    first.depth === 0 &&
-    clauses.some((clause) => clause.unknowns > 0) &&
-    clauses.some((clause) => hasRole(clause, 'prose')) &&
-    !clauses.some(readsAsIngredient)
+/** A sentence with no opening wording is print if it lists nothing, and is prose or an address. */
+function unmarkedPrint({ opener, first, clauses }: Passage): PrintKind | null {
+  if (
+    opener ||
+    first.depth > 0 ||
+    clauses.every(({ unknowns }) => unknowns === 0) ||
+    clauses.some(readsAsIngredient)
+  )
+    return null;
+  if (clauses.some(hasZipCode)) return 'maker';
+  return clauses.some((clause) => hasRole(clause, 'prose')) ? 'print' : null;
+}
+
+function hasZipCode({ terms }: Clause): boolean {
+  return /\b[a-z]{2} \d{5}\b/.test(
+    terms.map(({ token }) => token.text).join(' '),
   );
 }

@@ -1,5 +1,7 @@
+import { remembered } from '../remembered';
 import { createEntry, NUMBER, traitsOf, type Entry, type Role } from './entry';
 import { FAMILIES } from './families';
+import type { Group } from './family';
 import type { Language } from './language';
 import { linesOf, namesOf } from './notation';
 
@@ -13,29 +15,30 @@ export interface Sense {
 const E_NUMBER = /^e\d{3}/;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi'];
 
-let familyDefinitions: { all: Sense[]; international: Sense[] } | undefined;
+const defineGroup = remembered((group: Group) => {
+  const traits = traitsOf(group);
+  return linesOf(group.entries).map((line): Sense => {
+    const arrow = line.indexOf('<');
+    const names = namesOf(arrow < 0 ? line : line.slice(0, arrow));
+    const madeOf = arrow < 0 ? null : line.slice(arrow + 1);
+    const english = names[0] ?? '';
+    return {
+      english,
+      entries: [createEntry(group.type, english, traits, madeOf)],
+      names,
+    };
+  });
+});
 
-function defineFamilies() {
-  const all: Sense[] = [];
-  const international: Sense[] = [];
-  for (const group of FAMILIES.flat()) {
-    const traits = traitsOf(group);
-    for (const line of linesOf(group.entries)) {
-      const sides = line.split('<');
-      const names = namesOf(sides[0] ?? '');
-      const english = names[0] ?? '';
-      const entries = [
-        createEntry(group.type, english, traits, sides[1]?.trim()),
-      ];
-      all.push({ english, entries, names });
-      const shared = group.international
-        ? names
-        : names.filter((name) => E_NUMBER.test(name));
-      if (shared.length > 0)
-        international.push({ english, entries, names: shared });
-    }
-  }
-  return { all, international };
+/** Latin names and E numbers, which every language shares. */
+function defineInternational(group: Group): Sense[] {
+  if (group.international) return defineGroup(group);
+  if (!/\be\d{3}/.test(group.entries)) return [];
+  return defineGroup(group).map(({ english, entries, names }) => ({
+    english,
+    entries,
+    names: names.filter((name) => E_NUMBER.test(name)),
+  }));
 }
 
 function defineTranslation(line: string): Sense[] {
@@ -52,20 +55,20 @@ function defineRole(role: Role, names: string): Sense {
 
 /** The names that a language's own files give. */
 export function ownDefinitions(language: Language): Sense[] {
-  familyDefinitions ??= defineFamilies();
   return [
-    ...(language.code === 'en' ? familyDefinitions.all : []),
+    ...(language.code === 'en' ? FAMILIES.flat().flatMap(defineGroup) : []),
     ...language.names.flatMap(linesOf).flatMap(defineTranslation),
   ];
 }
 
 /** Every name of a language. Where two are spelt alike, the later one holds. */
 export function definitionsOf(language: Language): Sense[] {
-  familyDefinitions ??= defineFamilies();
   return [
     { english: '', entries: [NUMBER], names: ROMAN_NUMERALS },
     defineRole('qualifier', language.qualifiers),
-    ...(language.code === 'en' ? [] : familyDefinitions.international),
+    ...(language.code === 'en'
+      ? []
+      : FAMILIES.flat().flatMap(defineInternational)),
     ...ownDefinitions(language),
     ...Object.entries(language.wordings).map(([role, names]) =>
       defineRole(role as Role, names as string),

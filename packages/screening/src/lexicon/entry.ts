@@ -12,6 +12,8 @@ export type Role =
 export interface Entry {
   id: string;
   role: Role;
+  /** Its bit in a set of roles, if a clause is ever asked about that role. */
+  roleBit: number;
   /** The name of what it is made of. */
   madeOf: string | null;
   /** Can be an ingredient by itself. */
@@ -28,6 +30,34 @@ export interface Traits extends Required<
   turns: Group['turns'];
   suits: Group['suits'];
   imitates: boolean;
+}
+
+const NOTED_ROLES = [
+  'and',
+  'or',
+  'with',
+  'but',
+  'no',
+  'not',
+  'free',
+  'minor',
+  'placeholder',
+  'prose',
+  'number',
+  'unit',
+  'class',
+  'pantry',
+  'origin',
+  'part',
+  'preparation',
+] as const;
+export type NotedRole = (typeof NOTED_ROLES)[number];
+export const ROLE_BITS = new Map<Role, number>(
+  NOTED_ROLES.map((role, at) => [role, 1 << at]),
+);
+
+export function rolesOf(...roles: NotedRole[]): number {
+  return roles.reduce((set, role) => set | (ROLE_BITS.get(role) ?? 0), 0);
 }
 
 const FOOD_ROLES = new Set<Role>([
@@ -66,6 +96,7 @@ export function createEntry(
   return {
     id,
     role,
+    roleBit: ROLE_BITS.get(role) ?? 0,
     madeOf,
     isFood: FOOD_ROLES.has(role) || (hasKinds && role !== 'qualifier'),
     hasKinds,

@@ -5,6 +5,7 @@ const LIGATURES: Record<string, string> = {
   ı: 'i',
   μ: 'u',
 };
+const PLAIN = /^[a-z0-9]*$/;
 const NOT_PLAIN = /[^ -^`-~]/gu;
 const UNSEEN = /[\u0300-\u036f]|[_\u00ad\u200b-\u200f\u2060\ufeff]/g;
 
@@ -22,7 +23,5 @@ export function foldCharacter(character: string): string {
 
 /** Rids lower-case text of accents, ligatures, wide forms and unseen characters. */
 export function fold(text: string): string {
-  return text.search(NOT_PLAIN) < 0
-    ? text
-    : text.replace(NOT_PLAIN, foldCharacter);
+  return PLAIN.test(text) ? text : text.replace(NOT_PLAIN, foldCharacter);
 }

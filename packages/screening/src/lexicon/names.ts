@@ -3,7 +3,7 @@ import { NUMBER, UNKNOWN, type Entry } from './entry';
 import { fold } from './fold';
 import { english } from './languages/en';
 import { namesOf } from './notation';
-import { vocabularyOf, type Phrase, type Word } from './vocabulary';
+import { vocabularyOf, type Form, type Phrase, type Word } from './vocabulary';
 
 export interface Match {
   sense: Sense;
@@ -43,8 +43,8 @@ function longestFrom(
   const word = at < limit ? words[at]?.word : null;
   if (!word) return null;
   let best: Match | null = null;
-  for (const form of word.forms) {
-    const longer = phrase ? phrase.next?.get(form) : form;
+  for (let form: Form | null = word; form; form = form.other) {
+    const longer = phrase ? phrase.next?.get(form.listed) : form.listed;
     if (!longer) continue;
     const match =
       (longer.next && longestFrom(longer, words, at + 1, limit)) ??

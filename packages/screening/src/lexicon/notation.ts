@@ -1,8 +1,12 @@
 function parts(text: string, separator: string): string[] {
+  const oneLine = text.includes('\n') ? text.replaceAll('\n', separator) : text;
   const found: string[] = [];
-  for (const part of text.replaceAll('\n', separator).split(separator)) {
-    const trimmed = part.trim();
-    if (trimmed !== '') found.push(trimmed);
+  for (let start = 0; start < oneLine.length;) {
+    const next = oneLine.indexOf(separator, start);
+    const end = next < 0 ? oneLine.length : next;
+    const part = oneLine.slice(start, end).trim();
+    if (part !== '') found.push(part);
+    start = end + 1;
   }
   return found;
 }

@@ -4,7 +4,7 @@ import { entriesOfWord } from './names';
 import type { Vocabulary, Word } from './vocabulary';
 
 /** Characters that a camera mistakes for one another, each with the one that stands for them all. */
-const SHAPES: Record<string, string> = {
+const SHAPES = Object.entries({
   0: 'o',
   1: 'i',
   l: 'i',
@@ -14,11 +14,10 @@ const SHAPES: Record<string, string> = {
   rn: 'm',
   vv: 'w',
   v: 'u',
-};
-const CONFUSABLE = /rn|vv|[0158lqv]/g;
+});
 const SHORTEST_MISREAD = 3;
 /** In a shorter word, one letter's difference is too often another real word. */
-const SHORTEST_MISSPELT = 7;
+const SHORTEST_MISSPELT = 8;
 const EDGE = 3;
 /** A guess must never be what sets words aside. */
 const NEVER_GUESSED = new Set<Role>([
@@ -32,17 +31,11 @@ const NEVER_GUESSED = new Set<Role>([
   'prose',
 ]);
 
-interface SlipIndex {
-  byShape: Map<string, string[]>;
-  /** One slip leaves either the first or the last letters as they were. */
-  byEdge: Map<number, string[]>;
-}
-
 function shapeOf(text: string): string {
-  return text.replace(
-    CONFUSABLE,
-    (characters) => SHAPES[characters] ?? characters,
-  );
+  let shape = text;
+  for (const pair of SHAPES)
+    if (shape.includes(pair[0])) shape = shape.replaceAll(pair[0], pair[1]);
+  return shape;
 }
 
 /** Packs three letters and a word's length into one number. */
@@ -61,17 +54,23 @@ function file<Key>(index: Map<Key, string[]>, key: Key, text: string): void {
   else index.set(key, [text]);
 }
 
-const indexOf = remembered((vocabulary: Vocabulary) => {
-  const index: SlipIndex = {
-    byShape: new Map(),
-    byEdge: new Map(),
-  };
+const wordsByShape = remembered((vocabulary: Vocabulary) => {
+  const texts = [...vocabulary.listed.keys()].filter(
+    (text) => !/\d/.test(text),
+  );
+  const shapes = shapeOf(texts.join(' ')).split(' ');
+  const index = new Map<string, string[]>();
+  texts.forEach((text, at) => file(index, shapes[at] ?? '', text));
+  return index;
+});
+
+/** One slip leaves either the first or the last letters as they were. */
+const wordsByEdge = remembered((vocabulary: Vocabulary) => {
+  const index = new Map<number, string[]>();
   for (const text of vocabulary.listed.keys()) {
-    if (/\d/.test(text)) continue;
-    file(index.byShape, shapeOf(text), text);
     if (text.length < SHORTEST_MISSPELT - 1) continue;
-    file(index.byEdge, edgeKey(text, 0, text.length), text);
-    file(index.byEdge, edgeKey(text, text.length - EDGE, text.length), text);
+    file(index, edgeKey(text, 0, text.length), text);
+    file(index, edgeKey(text, text.length - EDGE, text.length), text);
   }
   return index;
 });
@@ -114,7 +113,7 @@ function onlyMeaning(
 /** The word that an unknown one looks like on camera: "m1lk", "lodised". */
 export function findMisread(text: string, vocabulary: Vocabulary): Word | null {
   if (text.length < SHORTEST_MISREAD) return null;
-  const { byShape } = indexOf(vocabulary);
+  const byShape = wordsByShape(vocabulary);
   for (const stem of vocabulary.stemsOf(text)) {
     const candidates = byShape.get(shapeOf(stem));
     if (candidates) return onlyMeaning(candidates, vocabulary);
@@ -128,7 +127,7 @@ export function findMisspelt(
   vocabulary: Vocabulary,
 ): Word | null {
   if (text.length < SHORTEST_MISSPELT - 1) return null;
-  const { byEdge } = indexOf(vocabulary);
+  const byEdge = wordsByEdge(vocabulary);
   const candidates: string[] = [];
   for (const stem of vocabulary.stemsOf(text)) {
     for (let length = stem.length - 1; length <= stem.length + 1; length++) {

@@ -10,19 +10,23 @@ export interface Phrase {
   next: Map<Phrase, Phrase> | null;
 }
 
+/** A listed word that a spelling stands for, and a chain of any others: "pâtes", then "pâte". */
+export interface Form {
+  listed: Phrase;
+  other: Form | null;
+}
+
 /** A word as a label spells it. */
-export interface Word {
+export interface Word extends Form {
   text: string;
-  /** The listed words that it is, or may be an inflection of. */
-  forms: readonly Phrase[];
+
   /** What it means when it stands alone. */
   sense: Sense | null;
   startsName: boolean;
   language: Language;
 }
 
-/** Anything more than words with single spaces between them. */
-const HAS_CHOICES = /[/?&'’-]| {2}/;
+const SEVERAL_WORDS = /[ /?&'’-]/;
 const WORD_BREAK = /['’]s\b|[\s'’-]+/;
 
 const SHORTEST_INFLECTED = 4;
@@ -59,10 +63,17 @@ export class Vocabulary {
       const form = this.listed.get(stem);
       if (form) forms.push(form);
     }
-    if (forms.length === 0) return null;
+    const [listed] = forms;
+    if (!listed) return null;
     const word = {
       text,
-      forms,
+      listed,
+      other: forms
+        .slice(1)
+        .reduceRight<Form | null>(
+          (other, form) => ({ listed: form, other }),
+          null,
+        ),
       sense: forms.find((form) => form.sense)?.sense ?? null,
       startsName: forms.some((form) => form.next),
       language: this.language,
@@ -86,7 +97,7 @@ export class Vocabulary {
   }
 
   respell(text: string): string {
-    if (!this.respellable || text.search(this.respellable) < 0) return text;
+    if (!this.respellable || !this.respellable.test(text)) return text;
     return text.replace(
       this.respellable,
       (letters) => this.respellings.get(letters) ?? letters,
@@ -105,10 +116,8 @@ export class Vocabulary {
   }
 
   private define(name: string, sense: Sense): void {
-    if (!HAS_CHOICES.test(name)) {
-      let end: Phrase | null = null;
-      for (const word of name.split(' ')) end = extend(end, this.intern(word));
-      if (end) end.sense = sense;
+    if (!SEVERAL_WORDS.test(name)) {
+      this.intern(name).sense = sense;
       return;
     }
     let ends: (Phrase | null)[] = [null];

@@ -1,4 +1,4 @@
-import type { Clause } from '../label/clause';
+import { isListed, type Clause } from '../label/clause';
 import { languagesOf, termsInLanguages } from '../label/languages';
 import type { LabelReading } from '../label/read-label';
 import type { Term } from '../label/terms';
@@ -6,13 +6,7 @@ import { tokenize } from '../label/tokens';
 import type { Sense } from '../lexicon/definitions';
 import { remembered } from '../remembered';
 import type { Finding } from '../screening';
-import {
-  stemOfToken,
-  stemsIn,
-  wordsOfKind,
-  wordsOfSense,
-  wordsOfTerm,
-} from './avoid-words';
+import { stemOfToken, stemsIn, wordsOfSense, wordsOfTerm } from './avoid-words';
 import { quotationOf } from './findings';
 
 const compile = remembered((avoidList: readonly string[]) => {
@@ -43,34 +37,43 @@ const compile = remembered((avoidList: readonly string[]) => {
 });
 
 export function findAvoided(
-  reading: LabelReading,
+  { text, clauses }: LabelReading,
   avoidList: readonly string[],
 ): Finding[] {
   const { index, isLead } = compile(avoidList);
   const findings: Finding[] = [];
-  for (const clause of reading.clauses) {
-    const { zone, terms } = clause;
-    if (zone !== 'list' && zone !== 'optional' && zone !== 'statement')
+  for (const clause of clauses) {
+    if (!isListed(clause) && clause.zone !== 'statement') continue;
+    if (
+      !clause.terms.some(
+        (term) => isLead(term) || (term.form && isLead(term.form)),
+      )
+    )
       continue;
-    if (!terms.some((term) => isLead(term) || (term.form && isLead(term.form))))
-      continue;
-    const mentions = reading.mentions.filter(
-      (mention) => mention.clause === clause && mention.certainty === 'named',
-    );
-    const words = ([] as string[]).concat(
-      ...terms.map(wordsOfTerm),
-      ...mentions.map(({ kind }) => wordsOfKind(kind)),
-    );
-    const avoided = words.find((word) =>
-      index.get(word)?.some((all) => all.every((one) => words.includes(one))),
-    );
-    const term =
-      avoided &&
-      (terms.find((one) => wordsOfTerm(one).includes(avoided)) ??
-        mentions[0]?.term);
-    if (term) findings.push(avoidFinding(reading.text, clause, term));
+    const term = avoidedIn(clause, index);
+    if (term) findings.push(avoidFinding(text, clause, term));
   }
   return findings;
+}
+
+function avoidedIn(
+  clause: Clause,
+  index: Map<string, string[][]>,
+): Term | undefined {
+  const wordsByTerm = clause.terms.map((term, at) =>
+    wordsOfTerm(clause, at, term),
+  );
+  return clause.terms.find((_, at) =>
+    wordsByTerm[at]?.some((word) =>
+      index
+        .get(word)
+        ?.some((needed) =>
+          needed.every((one) =>
+            wordsByTerm.some((words) => words.includes(one)),
+          ),
+        ),
+    ),
+  );
 }
 
 function avoidFinding(text: string, clause: Clause, term: Term): Finding {

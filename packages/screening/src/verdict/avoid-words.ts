@@ -1,3 +1,5 @@
+import type { Clause } from '../label/clause';
+import { meaningsOf } from '../label/meanings';
 import type { Term } from '../label/terms';
 import { startsWithDigit, tokenize, type Token } from '../label/tokens';
 import type { Sense } from '../lexicon/definitions';
@@ -59,7 +61,7 @@ export function stemOfToken({ word, text }: Token): string {
   return word ? stemOfWord(word) : startsWithDigit(text) ? text : stemOf(text);
 }
 
-export function wordsOfKind(kind: Kind): readonly string[] {
+function wordsOfKind(kind: Kind): readonly string[] {
   return KIND_WORDS[kind] ?? [];
 }
 
@@ -70,19 +72,17 @@ export const wordsOfSense = remembered((sense: Sense) => [
   ...entriesOf(sense).flatMap(kindsOf).flatMap(wordsOfKind),
 ]);
 
-/** What the label calls it, what it is, and what form it takes. */
-export function wordsOfTerm({
-  entry,
-  token,
-  rest,
-  denied,
-  form,
-}: Term): string[] {
+/** What the label calls it, what it is, what kind of thing that is, and what form it takes. */
+export function wordsOfTerm(clause: Clause, at: number, term: Term): string[] {
+  const { entry, token, rest, denied, form } = term;
   if (denied) return [];
-  return [stemOfToken(token)].concat(
-    rest.map(stemOfToken),
-    wordsOfEntry(entry),
-
-    form ? wordsOfEntry(form.entry) : [],
-  );
+  const words = [stemOfToken(token), ...wordsOfEntry(entry)];
+  for (const other of rest) words.push(stemOfToken(other));
+  for (const { kind, certainty } of entry.hasKinds
+    ? meaningsOf(clause, at, term)
+    : []) {
+    if (certainty === 'named') words.push(...wordsOfKind(kind));
+  }
+  if (form) words.push(...wordsOfEntry(form.entry));
+  return words;
 }

@@ -3,10 +3,16 @@ import { quote } from '../label/markup';
 import type { Mention } from '../label/mentions';
 import { hasUnreadWords, type LabelReading } from '../label/read-label';
 import { unreadSpansOf } from '../label/wording';
-import { setOf } from '../lexicon/effects';
+import { setOf, type RequirementSet } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { Finding } from '../screening';
-import { clueOf, gapFinding, quotationOf, type Clue } from './findings';
+import {
+  clueOf,
+  gapFinding,
+  isQuotedWhole,
+  quotationOf,
+  type Clue,
+} from './findings';
 import { marksOf, type Marks } from './marks';
 import { readTags } from './tags';
 
@@ -15,6 +21,8 @@ export interface Evidence {
   reading: LabelReading;
   product: Product;
   clues: Clue[];
+  /** The requirements that any clue bears on. */
+  affected: RequirementSet;
   marks: Marks;
   /** Unread words of the list or of a "Contains" statement. */
   unread: Finding[];
@@ -48,7 +56,8 @@ export function gatherEvidence(
     gapFinding('unread_tag', words),
   );
   if (product.isPartial) allergenGaps.push(gapFinding('partial_record'));
-  for (const clause of clauses.filter(hasUnreadWords)) {
+  for (const clause of clauses) {
+    if (!hasUnreadWords(clause)) continue;
     for (const span of unreadSpansOf(clause)) {
       (clause.zone === 'traces' ? allergenGaps : unread).push(
         gapFinding('unread', quote(text.slice(span.start, span.end)), span),
@@ -57,12 +66,16 @@ export function gatherEvidence(
   }
 
   const readShare =
-    ingredients.filter(({ recognised }) => recognised).length /
-    Math.max(ingredients.length, 1);
+    ingredients.reduce(
+      (count, { recognised }) => count + Number(recognised),
+      0,
+    ) / Math.max(ingredients.length, 1);
+  const clues = cluesOf(reading, tags.clues);
   return {
     reading,
     product,
-    clues: cluesOf(reading, tags.clues),
+    clues,
+    affected: clues.reduce((set, clue) => set | clue.affects, 0),
     marks: marksOf(product),
     unread,
     allergenGaps,
@@ -90,7 +103,9 @@ function cluesOf({ text, mentions }: LabelReading, tagClues: Clue[]): Clue[] {
   mentions.forEach((mention, at) => {
     const { clause, term } = mention;
     const known =
-      at > 0 && mentions[at - 1]?.term === term
+      at > 0 &&
+      (mentions[at - 1]?.term === term ||
+        (mentions[at - 1]?.clause === clause && isQuotedWhole(clause)))
         ? clues[at - 1]?.quotation
         : undefined;
     const clue = clueOf(mention, known ?? quotationOf(text, clause, term));

@@ -32,13 +32,16 @@ export interface Clue {
 /** A longer clause is several ingredients run together, so only the name in it is quoted. */
 const LONGEST_QUOTED_CLAUSE = 8;
 
+export function isQuotedWhole({ zone, terms }: Clause): boolean {
+  return zone === 'list' && terms.length <= LONGEST_QUOTED_CLAUSE;
+}
+
 export function quotationOf(
   text: string,
   clause: Clause,
   term: Term,
 ): Quotation {
-  const isWhole =
-    clause.zone === 'list' && clause.terms.length <= LONGEST_QUOTED_CLAUSE;
+  const isWhole = isQuotedWhole(clause);
   const span = isWhole ? spanOf(clause) : { start: term.start, end: term.end };
   return {
     ingredient: quote(text.slice(span.start, span.end)),

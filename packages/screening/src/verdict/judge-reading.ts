@@ -102,15 +102,17 @@ function overallOf(
   members: MemberResult[],
   lacksData: boolean,
 ): OverallVerdict {
-  const results = ([] as RequirementResult[]).concat(
-    ...members.map(({ requirements }) => requirements),
-  );
-  if (results.some(({ status }) => status === 'conflict')) return 'concerns';
-  if (lacksData || results.some(({ status }) => status === 'doubt'))
-    return 'insufficient';
-  const faiths = results.filter(({ requirement }) => isFaith(requirement));
-  return faiths.length > 0 &&
-    faiths.every(({ status }) => status === 'certified')
-    ? 'certified'
-    : 'likely_ok';
+  let hasDoubt = lacksData;
+  let hasMark = false;
+  let lacksMark = false;
+  for (const { requirements } of members) {
+    for (const { requirement, status } of requirements) {
+      if (status === 'conflict') return 'concerns';
+      hasDoubt ||= status === 'doubt';
+      hasMark ||= status === 'certified';
+      lacksMark ||= status === 'clear' && isFaith(requirement);
+    }
+  }
+  if (hasDoubt) return 'insufficient';
+  return hasMark && !lacksMark ? 'certified' : 'likely_ok';
 }

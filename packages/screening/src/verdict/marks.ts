@@ -1,10 +1,5 @@
-import {
-  ALERT_CODES,
-  isAlertCode,
-  type Product,
-  type Requirement,
-} from '@meercart/shared';
-import { setOf, type RequirementSet } from '../lexicon/effects';
+import { ALERT_CODES, type Product } from '@meercart/shared';
+import { bitOf, setOf, type RequirementSet } from '../lexicon/effects';
 import type { Finding } from '../screening';
 import type { Clue } from './findings';
 
@@ -41,14 +36,15 @@ export function marksOf({ certificationTags }: Product): Marks {
 export function markSettles(
   clue: Clue,
   finding: Finding,
-  requirement: Requirement,
+  requirement: RequirementSet,
 ): boolean {
-  if (requirement === 'lactose') return true;
+  if (requirement === bitOf('lactose')) return true;
   if (clue.cause === 'may_contain') return false;
-  if (requirement === 'gluten' && clue.kind === 'wheat_starch') return true;
-  const mayBeWarning =
-    clue.weakness === 'optional' || clue.weakness === 'elsewhere';
-  return (
-    finding.effect === 'unknown' && !(mayBeWarning && isAlertCode(requirement))
-  );
+  if (requirement === bitOf('gluten')) {
+    // A food that is mentioned outside the list may be a warning in other words.
+    if (clue.weakness === 'optional' || clue.weakness === 'elsewhere')
+      return false;
+    if (clue.kind === 'wheat_starch') return true;
+  }
+  return finding.effect === 'unknown';
 }

@@ -32,7 +32,15 @@ export function pollenFoodsOf({ clauses }: LabelReading): PollenFood[] {
   for (const { zone, terms } of clauses) {
     if (zone !== 'list') continue;
     for (const { entry, denied, form } of terms) {
-      if (!entry.isFood || entry.role === 'additive' || denied) continue;
+      const { isFood, role } = entry;
+      if (
+        !isFood ||
+        role === 'additive' ||
+        role === 'form' ||
+        role === 'class' ||
+        denied
+      )
+        continue;
       for (const reaction of crossReactionsOf(entry)) {
         if (!form || !isAmong(form.entry, 'oil, fat, lecithin, starch'))
           found.push(reaction);

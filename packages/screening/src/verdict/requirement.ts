@@ -1,5 +1,5 @@
 import { isFaith, type Profile, type Requirement } from '@meercart/shared';
-import { ALERTS, bitOf } from '../lexicon/effects';
+import { ALERTS, bitOf, type RequirementSet } from '../lexicon/effects';
 import type {
   Finding,
   RequirementResult,
@@ -26,7 +26,7 @@ export function judgeRequirement(
   const findings =
     requirement === 'avoid'
       ? findAvoided(reading, profile.avoidList)
-      : weighClues(evidence, profile, requirement, hasMark);
+      : weighClues(evidence, profile, bit);
   if (requirement === 'kosher')
     findings.push(...findMixtures(evidence.clues, hasMark));
 
@@ -48,20 +48,19 @@ export function judgeRequirement(
 }
 
 function weighClues(
-  { clues }: Evidence,
-  profile: Profile,
-  requirement: Requirement,
-  hasMark: boolean,
+  { clues, affected, marks }: Evidence,
+  { strictness }: Profile,
+  requirement: RequirementSet,
 ): Finding[] {
-  const bit = bitOf(requirement);
   const findings: Finding[] = [];
+  if (!(affected & requirement)) return findings;
   for (const clue of clues) {
-    if (!(clue.affects & bit)) continue;
-    if (clue.kind === 'natural_flavor' && profile.strictness !== 'strict')
+    if (!(clue.affects & requirement)) continue;
+    if (clue.kind === 'natural_flavor' && strictness !== 'strict') continue;
+    const finding = findingOf(clue, requirement);
+    if (marks.source & requirement && markSettles(clue, finding, requirement))
       continue;
-    const finding = findingOf(clue, bit);
-    if (!hasMark || !markSettles(clue, finding, requirement))
-      findings.push(finding);
+    findings.push(finding);
   }
   return findings;
 }

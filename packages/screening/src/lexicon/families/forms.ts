@@ -103,7 +103,8 @@ export const forms: Family = [
     type: 'form',
     is: [],
     usually: ['egg', 'maybe_soy', 'unnamed_cereal'],
-    from: ANY_SOURCE,
+    // Not a bird, whose egg it would be, nor the nuts that macaroons mix it with.
+    from: '@origin, @grain, @pulse, @seed, @root, @microbe, @dairy, @egg, @seafood, milk, pork, beef',
     entries: 'protein or egg white',
   },
   {

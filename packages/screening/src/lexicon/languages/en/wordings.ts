@@ -6,7 +6,7 @@ const MADE =
 export const wordings: Wordings = {
   heading: 'ingredient, ingredient list/statement, list of ingredients, ingr',
   minor: `less than/then, or less, one/1 or more, some or all, not/no more than
-    other/inactive ingredient`,
+    other/inactive natural/minor? ingredient`,
   placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
     not available/listed/provided/given/specified/known
     see pack/package/packaging/label/back/side/individual for? ingredients?`,
@@ -24,7 +24,8 @@ export const wordings: Wordings = {
     not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
 
   freeFrom: `free from/of, does/do not contain/use/process/handle/include
-    doesn/don t contain/use/process/handle, contain no/none/neither, made without, made with no`,
+    doesn/don t contain/use/process/handle, contain no/none/neither, made without, made with no, never made with
+    not a significant source of`,
   no: 'no/without any? added? artificial/synthetic/hydrogenated?',
   not: 'non, not',
   free: 'free',
@@ -60,6 +61,7 @@ export const wordings: Wordings = {
     not suitable/recommended for small/young/home? children/infants/babies/pregnant/freezing/microwave
     small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
     phenylketonurics, traded in compliance, numbers referred, international numbering system
+    not tested on animals, may contain small/some? fish? bones
     proprietary food, adds a dietarily? trivial/negligible/insignificant, for feedback
     sold by weight, this pack contains/serves, portions per pack`,
   prose: `is, are, was, were, be, been, has, have, will, can, should, do, does, it, its, this, these, our
@@ -82,5 +84,5 @@ export const qualifiers = `
   shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
   other/following/some/any/major/food/these/this/and allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
   due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
-  may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
+  none, may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
 `;
