@@ -16,13 +16,13 @@ async function importReviewed(file: string, { project, dryRun }: Options) {
     throw new InputError([...problems, 'Nothing was written.'].join('\n'));
   }
 
-  const products = counted(records.length, 'reviewed product');
+  const products = (count: number) => counted(count, 'reviewed product');
   if (dryRun) {
     for (const record of records) console.log(describe(record));
-    console.log(`Dry run: ${products} would be written.`);
+    console.log(`Dry run: ${products(records.length)} would be written.`);
   } else {
-    await openCatalogue(project).add('reviewed', records);
-    console.log(`Wrote ${products}.`);
+    const written = await openCatalogue(project).add('reviewed', records);
+    console.log(`Wrote ${products(written)}.`);
   }
 }
 
