@@ -75,7 +75,7 @@ const TABLE = {
     maybe:
       'soy sauce, modified starch, bran, whole grain, whole grains, gluten-free flour, cereal extract, asafoetida',
     ok: `buckwheat, gram flour, corn meal, rice noodles, corn tortilla, whole grain rice, wholemeal rye flour,
-      spaghetti squash, rice flour blend`,
+      spaghetti squash, corn gluten meal, invert syrup, rice flour blend`,
   },
   gluten: {
     fails:

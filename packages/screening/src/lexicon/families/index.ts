@@ -6,9 +6,11 @@ import { forms } from './forms';
 import { pantry } from './pantry';
 import { plants } from './plants';
 import { recipes } from './recipes';
+import { twoMeanings } from './two-meanings';
 
 export const FAMILIES: readonly Family[] = [
   forms,
+  twoMeanings,
   ...additives,
   ...animals,
   ...descriptions,

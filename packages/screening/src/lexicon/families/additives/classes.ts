@@ -64,10 +64,10 @@ export const classes: Family = [
       raising agent, leavening, leavening/rising agent, leavener, gasifier, gasifying agent
       firming agent, firming; carbonating agent; bulking agent, bulking
       sequestrant, sequestering/chelating agent
-      emulsifying salt, melting salt; mineral salt; propellant, propellent; gas, packaging gas
-      bleaching agent, maturing/oxidizing agent; mold inhibitor, mould? inhibitor
-      antimicrobial, antimycotic; mineral; nutrient, micronutrient; electrolyte
-      enrichment, fortification, fortificant; yeast nutrient, yeast food
+      emulsifying salt, melting salt; mineral salt; propellant, propellent
+      gas, gases, packaging gas/gases; bleaching agent, maturing/oxidizing agent
+      mold inhibitor, mould? inhibitor; antimicrobial, antimycotic; mineral; nutrient, micronutrient
+      electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
       prebiotic; ins, ins no, e no/number`,
   },
 ];

@@ -21,7 +21,7 @@ export const colors: Family = [
     entries: `
       curcumin, curcuminoid, e100; alkanet, e103; chlorophyll, e140
       chlorophyllin, copper chlorophyll/chlorophyllin, e141
-      caramel color, caramel coloring, color caramel, e150
+      caramel color, caramel coloring, carmel color/coloring, color caramel, e150
       plain caramel, caustic caramel, caramel i, e150a
       ammonia caramel, caramel iii, e150c; vegetable carbon, carbon black, e153
       carotenoid, e160; carotene, beta carotene, betacarotene, provitamin a, e160a

@@ -30,6 +30,6 @@ export const mineralSalts: Family = [
       sodium aluminosilicate, sodium silicoaluminate, sodium silico aluminate, e554
       potassium aluminum silicate, e555; calcium aluminum silicate, e556; zinc silicate, e557
       bentonite, e558; kaolin, aluminum silicate, e559; potassium silicate, e560
-      diatomaceous earth; dolomite; alkali`,
+      diatomaceous earth; dolomite; alkali, alkalai`,
   },
 ];

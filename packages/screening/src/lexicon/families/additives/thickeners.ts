@@ -11,7 +11,7 @@ export const thickeners: Family = [
       processed eucheuma seaweed, e407a; furcellaran, e408
       locust bean gum, carob bean? gum, locust gum, e410 < carob; guar gum, e412 < guar
       tragacanth, e413; gum arabic, arabic gum?, acacia gum?, gum acacia, e414
-      xanthan gum, xanthan, xantham, xanthum, e415
+      xanthan gum, xanthan, xantham, xanthum, zanthan, e415
       karaya, sterculia, e416; tara gum, e417; gellan gum, gellan, e418; ghatti, e419; e423
       curdlan, e424; glucomannan, konjac gum, e425; cassia gum, e427; pectin, pectine, e440
       cyclodextrin, e459; e457; e458; cellulose, e460; methylcellulose, methyl cellulose, e461

@@ -20,7 +20,7 @@ export const dairy: Family = [
       kefir; skyr; labneh, labne, labna; laban, leben; ayran; doogh; kumis, koumiss; amasi
       filmjolk; viili; ymer; ryazhenka; matsoni; kashk; jameed; tvorog, twarog
       dahi; lassi; chaas; malai; khoa, khoya, mawa, khova; chhena, chhana, chenna; doodh
-      rabri, rabdi; basundi; shrikhand; dulce de leche, cajeta, arequipe, manjar`,
+      rabri, rabdi; basundi; shrikhand; dulce de leche, dulche de leche, cajeta, arequipe, manjar`,
   },
   {
     type: 'dairy',

@@ -43,7 +43,7 @@ export const places: Family = [
       sumatra, sumatran; java; kona; tasmania, tasmanian
       carolina; kentucky; minnesota; tennessee; southwestern; yucatan; puglia; campania; camargue
       goa, goan; bali, balinese; kalahari; cotswold; nova scotia; santo domingo; sao tome; piemonte
-      ratnagiri; siberian; arabian; cypriot`,
+      ratnagiri; siberian; arabian; cypriot; genovese`,
   },
   {
     type: 'qualifier',

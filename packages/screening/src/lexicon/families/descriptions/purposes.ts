@@ -34,6 +34,7 @@ export const purposes: Family = [
       providing; expressed; corresponding; portion; sachet, pouch, packet; material; inside; over
       through; day; month; year; million; billion; fold
       strength; purity; potency; formation; production; certification; prior; together; make; stop
-      colony forming unit; booster; protectant; uniform; dipping`,
+      colony forming unit; booster; protectant; uniform; dipping; acidify; resultant; middle
+      included; supplementary`,
   },
 ];

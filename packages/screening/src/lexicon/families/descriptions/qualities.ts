@@ -16,7 +16,8 @@ export const qualities: Family = [
       smoky, smokey; fruity; spicy; hot; fiery; mild; mellow; sharp; strong; aromatic; fragrant
       plain; neutral; unflavored; cold; cool; warm; fresh, freshly; ripe; unripe; young; mature
       vintage; new; old fashioned; pastel; shade; speckled; semisoft; intense; very; mildly; hearty
-      rustic; fizzy; picante, piccante; umami; loose; striped; marbled`,
+      rustic; fizzy; picante, piccante; umami; loose; striped; marbled; piquant; delicate; robust
+      sugary; grainless; paleo`,
   },
   {
     type: 'qualifier',

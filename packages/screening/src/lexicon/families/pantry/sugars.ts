@@ -14,7 +14,8 @@ export const sugars: Family = [
       molasses, molass, blackstrap; treacle; golden syrup, lyle golden syrup, refiner/refinery syrup
       maple; agave; nectar; caramelized sugar, burnt sugar < sugar
       caramel sugar, caramel sugar syrup < sugar
-      fructose, levulose; high fructose corn syrup, hfcs < corn; isoglucose; maltose; trehalose
+      fructose, levulose; high fructose corn syrup, hfcs < corn; isoglucose
+      invert syrup, inverted syrup < sugar; simple syrup < sugar; maltose; trehalose
       isomaltulose, palatinose; allulose, psicose; xylose, d xylose; ribose, d ribose; arabinose
       mannose, d mannose; saccharide; monosaccharide; disaccharide; polysaccharide; carbohydrate`,
   },

@@ -6,7 +6,7 @@ export const botanicals: Family = [
     type: 'herb',
     is: [],
     entries: `
-      cocoa, cacao, cocoa/cacao bean; cocoa butter, cacao butter < cocoa
+      cocoa, cacao, cacoa, cocoa/cacao bean; cocoa butter, cacao butter < cocoa
       cocoa mass, cocoamass, cocoa/cacao bean paste, cocoa/cacao/chocolate liquor, \
         unsweetened chocolate < cocoa
       coffee, coffee bean; espresso < coffee; arabica < coffee; robusta < coffee

@@ -14,10 +14,11 @@ export const grains: Family = [
       bulgur, bulgar, bulghur, burghul < wheat; freekeh, frikeh, farik < wheat; trahana < wheat
       couscous, cous cous < wheat; maftoul, moghrabieh < wheat; ptitim < wheat; farina < wheat
       cream of wheat < wheat; graham flour < wheat; middlings, pollard < wheat; semola < wheat
-      atta < wheat; maida < wheat; sooji, suji, rava, rawa < wheat; dalia, daliya < wheat
-      seitan < wheat; vital gluten < wheat; gluten flour < wheat; mock duck < wheat
-      enriched flour, fortified flour < wheat; bleached flour < wheat; unbleached flour < wheat
-      bread flour, strong flour, baker flour < wheat; cake flour, pastry/biscuit flour < wheat
+      atta, resultant atta < wheat; maida < wheat; sooji, suji, rava, rawa < wheat
+      dalia, daliya < wheat; seitan < wheat; vital gluten < wheat; gluten flour < wheat
+      mock duck < wheat; enriched flour, fortified flour < wheat; bleached flour < wheat
+      unbleached flour < wheat; bread flour, strong flour, baker flour < wheat
+      cake flour, pastry/biscuit flour < wheat
       pizza flour, pasta flour < wheat; chapati flour < wheat; patent flour < wheat`,
   },
   {
@@ -43,7 +44,8 @@ export const grains: Family = [
       sushi rice; japonica < rice; riceberry < rice; risotto rice; paella rice; pudding rice
       brewer rice; cream of rice; wild rice; poha, aval < rice; murmura, kurmura < rice
       sona masoori < rice; idli rava, rice rava/sooji/suji < rice
-      corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn; polenta < corn
+      corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn
+      corn gluten meal < corn; polenta < corn
       hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
       millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
       kodo < millet; proso < millet; barnyard < millet; little millet, samai; browntop < millet

@@ -28,7 +28,7 @@ export const herbsAndSpices: Family = [
     entries: `
       pepper; peppercorn, pepper corn < pepper; kali mirch < pepper; peppered < pepper
       pippali, pipal; cubeb; sansho; grain of paradise, alligator pepper; pepperberry
-      paprika, pimenton; cayenne < chili; gochugaru < chili
+      paprika, paprica, pimenton; cayenne < chili; gochugaru < chili
       espelette < chili; aleppo < chili; cumin, cummin, comino, jeera, zeera; caraway
       anise, aniseed; star anise, badian; ajwain, ajowan, carom, bishop seed/weed
       nigella, kalonji, black seed; cardamom, cardamon, elaichi; clove, laung
@@ -36,7 +36,7 @@ export const herbsAndSpices: Family = [
       ginger, adrak, sonth; galangal, galanga; fingerroot, krachai; zedoary; kencur
       turmeric, tumeric, haldi, curcuma; saffron, kesar; sumac, sumach; horseradish, horse radish
       stone flower, dagad phool; nagkesar
-      vanilla, vanilla bean/pod, bourbon vanilla, vanilla bourbon; tonka
+      vanilla, vanila, vanilla bean/pod, bourbon vanilla, vanilla bourbon; tonka
       vanilla speck, vanilla bean speck, vanilla bean? caviar < vanilla
       licorice root, liquorice root, mulethi; licorice extract, liquorice extract
       licorice powder, liquorice powder`,

@@ -11,7 +11,7 @@ export const vegetables: Family = [
     type: 'vegetable',
     is: [],
     entries: `
-      tomato; passata < tomato; san marzano < tomato; datterini < tomato; campari tomato
+      tomato, tomatoe; passata < tomato; san marzano < tomato; datterini < tomato; campari tomato
       beef tomato, beefsteak tomato < tomato; cherry tomato < tomato; plum tomato < tomato
       grape tomato < tomato; tomatillo; eggplant, egg plant, aubergine, brinjal; okra, bhindi
       cucumber; gherkin < cucumber; zucchini, courgette; squash; pumpkin < squash
@@ -39,10 +39,10 @@ export const vegetables: Family = [
       chard, swiss chard, silverbeet; callaloo
       lettuce; romaine, cos < lettuce; iceberg < lettuce; butterhead, butter lettuce < lettuce
       batavia < lettuce; lollo, lollo/lolla rosso/rossa/rosa/biondo/bionda < lettuce
-      little gem < lettuce; oakleaf < lettuce; tango < lettuce; lamb lettuce, mache, corn salad
-      arugula, rocket, roquette; endive; escarole; frisee; radicchio; chicory, chickory; cress
-      watercress; sorrel; purslane; mesclun; microgreen; molokhia; lamb quarter
-      salad leaf, salad leaves/green; salad onion`,
+      little gem < lettuce; oakleaf < lettuce; multileaf < lettuce; apollo lettuce; tango < lettuce
+      lamb lettuce, mache, corn salad; arugula, rocket, roquette; endive; escarole; frisee
+      radicchio; chicory, chickory; cress; watercress; sorrel; purslane; mesclun; microgreen
+      molokhia; lamb quarter; salad leaf, salad leaves/green; salad onion`,
   },
   {
     type: 'vegetable',

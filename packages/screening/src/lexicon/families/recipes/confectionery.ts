@@ -27,7 +27,7 @@ export const confectionery: Family = [
     entries:
       'fudge; toffee; butterscotch, butter scotch; ganache; brigadeiro; penuche',
   },
-  { type: 'compound', is: [], may: ['milk'], entries: 'caramel' },
+  { type: 'compound', is: [], may: ['milk'], entries: 'caramel, carmel' },
   {
     type: 'compound',
     is: [],

@@ -18,9 +18,9 @@ export const names = `
 
   baby corn: babycorn; red beet: redbeet; black pepper: blackpepper; soybean oil: soy/soya bean oil
   candy: candy floss, candyfloss, cotton candy, fairy floss; syrup: pancake/waffle syrup
-  hydrolyzed vegetable protein: hvp; extra virgin olive oil: evoo
+  hydrolyzed vegetable protein: hvp; protein: protien; extra virgin olive oil: evoo
 
   non dairy: nondairy; non hydrogenated: nonhydrogenated; vegetarian: meat free
-  gluten free: gf, glutenfree; sugar free: sugarfree, sugarless
+  gluten free: gf, glutenfree; sugar free: sugarfree, sugarless; egg free: eggless
   with seeds: seeded, multiseed; with lecithin: lecithinated, relecithinated; with yeast: yeasted
 `;
