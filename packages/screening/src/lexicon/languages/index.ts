@@ -1,7 +1,9 @@
 import type { Language } from '../language';
 import { german } from './de';
 import { english } from './en';
+import { spanish } from './es';
 import { french } from './fr';
+import { italian } from './it';
 import { dutch } from './nl';
 
 export const LANGUAGES: readonly Language[] = [
@@ -9,5 +11,7 @@ export const LANGUAGES: readonly Language[] = [
   english,
   french,
   german,
+  spanish,
+  italian,
   dutch,
 ];
