@@ -88,7 +88,8 @@ const TABLE = {
   soy: {
     fails:
       'edamame, tempeh, natto, okara, kinako, yuba, bean curd, miso, shoyu, TVP, black bean sauce',
-    maybe: 'lecithin, vegetable oil, soya bean oil, HVP, vegan chicken',
+    maybe:
+      'lecithin, vegetable oil, soya bean oil, HVP, vegan chicken, meat-free mince',
     ok: 'tamarind, black beans, red bean paste, vanilla bean paste, sunflower lecithin',
   },
   sesame: {

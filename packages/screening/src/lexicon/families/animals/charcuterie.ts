@@ -122,6 +122,6 @@ export const charcuterie: Family = [
     may: ['soy', 'wheat', 'egg', 'milk', 'unnamed_spice'],
     entries: `
       meat substitute, meat alternative/analog/analogue, mock meat/chicken, \
-        vegetarian/veggie meat/bacon/ham/mince`,
+        vegetarian/veggie/meatless meat/bacon/ham/mince, meat free bacon/ham/mince/steak/fillet`,
   },
 ];
