@@ -2,6 +2,7 @@ import type { TextReader } from '@meercart/mobile/src/services/text-reader';
 import { createWorker, OEM } from 'tesseract.js';
 
 const LONGEST_SIDE = 2000;
+const BLUR_SIZE = 80;
 /** What Tesseract makes of a pack's creases and edges. */
 const STRAY_MARKS = /(?<!\S)[|~§©_=\\'"“”‘’]+(?: |$)/gm;
 
@@ -35,8 +36,15 @@ async function evenlyLit(photoUri: string): Promise<Blob> {
     context.filter = filter;
     context.drawImage(layer, 0, 0, canvas.width, canvas.height);
   };
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
   draw(photo, 'grayscale(1)');
-  draw(canvas, 'blur(40px) invert(1) opacity(0.5)');
+  // Blurred by shrinking, because the blur filter fades out at the edges.
+  const lighting = await createImageBitmap(canvas, {
+    resizeWidth: Math.ceil(canvas.width / BLUR_SIZE),
+    resizeQuality: 'high',
+  });
+  draw(lighting, 'invert(1) opacity(0.5)');
   draw(canvas, 'contrast(3)');
   return canvas.convertToBlob();
 }

@@ -1,5 +1,6 @@
 import '../locales/i18n';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { ResumeCapture } from '../components/capture/resume-capture';
 import { PlanRefresh } from '../components/paywall/plan-refresh';
 import { BackgroundSync } from '../components/account/background-sync';
 import { AppFrame } from '../components/shell/app-frame';
@@ -19,6 +20,7 @@ export default function RootLayout() {
         <StorageNotices />
         <BackgroundSync />
         <PlanRefresh />
+        <ResumeCapture />
       </Startup>
     </AppFrame>
   );

@@ -26,6 +26,7 @@ export const shell = {
       product: 'a product',
       barcode: 'an attached barcode',
       cache: 'a list of recent lookups',
+      capture: 'an unfinished label',
       history: 'part of your history',
       saved: 'a saved product',
       settings: 'your settings',
