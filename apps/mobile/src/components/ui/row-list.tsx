@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
-import { FlatList, ScrollView, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  Platform,
+  ScrollView,
+  type FlatListProps,
+} from 'react-native';
 import { CONTENT_COLUMN } from './app-screen';
 import { Divider } from './rows';
 
 /** The screen in view, and one above and below it. */
 const RENDERED_SCREENS = 3;
+const SCREENS_READ_AHEAD = 2;
+const FRAME_MS = 16;
+
+// Without a deadline the next rows wait for an idle callback, which a browser may never give.
+if (Platform.OS === 'web') InteractionManager.setDeadline(FRAME_MS);
 
 const LIST_FRAME = {
   contentContainerClassName: `${CONTENT_COLUMN} grow pb-6`,
@@ -19,6 +30,7 @@ export function RowList<Item>(props: FlatListProps<Item>) {
       {...LIST_FRAME}
       ItemSeparatorComponent={Divider}
       windowSize={RENDERED_SCREENS}
+      onEndReachedThreshold={SCREENS_READ_AHEAD}
       {...props}
     />
   );
