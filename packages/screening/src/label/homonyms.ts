@@ -1,5 +1,5 @@
 import { isAmong } from '../lexicon/names';
-import { names, type Clause } from './clause';
+import { hasRole, names, type Clause } from './clause';
 import type { Term } from './terms';
 
 const CROPS = '@fruit, @vegetable, @nut, @pulse, @herb, @seed';
@@ -11,15 +11,17 @@ export function isHarmlessHomonym(
   { entry }: Term,
 ): boolean {
   if (entry.id === 'caramel') return isColor(clause);
+  if (entry.id === 'fat') return isFatContent(clause, at);
   if (entry.id === 'turkey') return isCountry(clause, at);
   return entry.role === 'meat' && namesDairyAnimals(clause);
 }
 
-/** "Color (caramel, annatto)". */
-function isColor({ parent, depth, foods }: Clause): boolean {
+/** "Color (caramel, annatto)", "color: caramel". */
+function isColor(clause: Clause): boolean {
+  const { parent, depth, foods } = clause;
   return (
     parent !== null &&
-    parent.depth < depth &&
+    (parent.depth < depth || parent.children[0] === clause) &&
     foods === 1 &&
     names(parent, 'color')
   );
@@ -52,5 +54,18 @@ function namesDairyAnimals({ parent }: Clause): boolean {
           !entry.isFood || isAmong(entry, 'goat, sheep, buffalo, milk'),
       ),
     )
+  );
+}
+
+/** "Crème à 30% de matière grasse", "cream (30% fat)". */
+function isFatContent(clause: Clause, at: number): boolean {
+  const { terms, parent, foods } = clause;
+  const amount = terms[terms[at - 1]?.entry.role === 'of' ? at - 2 : at - 1];
+  const food = foods === 1 && parent?.children.length === 1 ? parent : clause;
+  return (
+    amount?.entry.role === 'unit' &&
+    at === terms.length - 1 &&
+    names(food, 'milk, cream, cheese, yogurt, fromage frais, quark, @dairy') &&
+    !hasRole(clause, 'and')
   );
 }

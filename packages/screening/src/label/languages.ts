@@ -15,6 +15,12 @@ const CUES_FOR_ANOTHER_LANGUAGE = 2;
 /** A list of more words than this would hold a cue, were its language one of ours. */
 const LONGEST_UNCUED_TEXT = 30;
 
+/** English knows every word of "pâte de cacao", but never of a longer list in another language. */
+const LONGEST_BORROWED_TEXT = 8;
+
+/** This many words, spread over a text, tell which language reads most of it. */
+const SAMPLE = 24;
+
 let cueLanguages: Map<string, Language[]> | undefined;
 
 function languagesCuedBy(word: string): Language[] {
@@ -41,13 +47,16 @@ function readingMost(
   words: readonly string[],
 ): Language | undefined {
   if (languages.length < 2) return languages[0];
+  const step = Math.ceil(words.length / SAMPLE);
+  const sample = words.filter((_, at) => at % step === 0);
   const unknown = languages.map(
-    (language) => unknownIn(language, words).length,
+    (language) => unknownIn(language, sample).length,
   );
   return languages[unknown.indexOf(Math.min(...unknown))];
 }
 
 function mostCued(words: readonly string[], atLeast: number): Language[] {
+  if (words.length < atLeast) return [];
   const cues = words.filter((word) => languagesCuedBy(word).length > 0);
   if (cues.length < atLeast) return [];
   const counts = new Map<Language, number>();
@@ -65,7 +74,13 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
   const foreign: string[] = [];
   for (const token of tokens)
     if (!token.word?.sense && isWord(token)) foreign.push(token.text);
-  if (foreign.length === 0) return [english];
+  const isPlainlyEnglish =
+    tokens.length > LONGEST_BORROWED_TEXT * (foreign.length + 1);
+  if (
+    isPlainlyEnglish &&
+    mostCued(foreign, CUES_FOR_ANOTHER_LANGUAGE).length === 0
+  )
+    return [english];
 
   const words = tokens.filter(isWord).map(({ text }) => text);
   const isMostlyEnglish = foreign.length < words.length / 5;
@@ -86,7 +101,10 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
     rest = unknownIn(next, rest);
     next = readingMost(mostCued(rest, CUES_FOR_ANOTHER_LANGUAGE), rest);
   }
-  return languages;
+  if (rest.length <= words.length / 3) return languages;
+  // A word that two languages share, such as "Mais", can cue the wrong one.
+  const guess = guessWithoutCues(words, foreign);
+  return guess === english ? languages : [guess];
 }
 
 function isWord({ sign, text }: Token): boolean {
@@ -98,10 +116,12 @@ function guessWithoutCues(
   words: readonly string[],
   foreign: readonly string[],
 ): Language {
-  const aThird = words.length / 3;
-  if (foreign.length < aThird || words.length > LONGEST_UNCUED_TEXT)
-    return english;
+  if (words.length > LONGEST_UNCUED_TEXT) return english;
   if (mostCued(words, 1).includes(english)) return english;
+  const [lender] = mostCued(words, CUES_FOR_ANOTHER_LANGUAGE);
+  if (lender && unknownIn(lender, words).length === 0) return lender;
+  const aThird = words.length / 3;
+  if (foreign.length === 0 || foreign.length < aThird) return english;
   const best = readingMost(LANGUAGES, words) ?? english;
   return unknownIn(best, words).length <= aThird ? best : english;
 }

@@ -1,7 +1,6 @@
 import { bitOf, EFFECTS } from '../lexicon/effects';
 
 import type { Kind } from '../lexicon/kinds';
-import { isAmong } from '../lexicon/names';
 import { names, type Clause } from './clause';
 import { isHarmlessHomonym } from './homonyms';
 import {

@@ -80,11 +80,12 @@ function denyBefore(clause: Clause, at: number): void {
     !terms
       .slice(at)
       .some(({ entry }) => entry.id !== '' && entry.role !== 'qualifier');
+  const link = terms[at - 2];
+  // The hyphen of "gluten- und laktosefrei" stands for the same ending.
   if (
     partner &&
-    isWholeClause &&
-    clause.startsSentence &&
-    terms[1]?.entry.role === 'and'
+    link?.entry.role === 'and' &&
+    (link.gap === 'hyphen' || (isWholeClause && clause.startsSentence))
   )
     deny(clause, partner);
 }

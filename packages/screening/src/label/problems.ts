@@ -1,7 +1,7 @@
 import type { Role } from '../lexicon/entry';
-import { OTHER_LANGUAGE_CUES } from '../lexicon/languages/other';
 import type { LabelProblem } from '../screening';
 import { hasRole, type Clause } from './clause';
+import { isCue, isNeighbourLanguage } from './neighbour-languages';
 import { isPanel } from './other-print';
 import type { Term } from './terms';
 
@@ -35,13 +35,14 @@ export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
     );
     if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
   }
+  if (isNeighbourLanguage(clauses)) return 'unsupported_language';
   return isCutOff(clauses) ? 'cut_off' : null;
 }
 
-function isForeign({ entry, token }: Term): boolean {
+function isForeign(term: Term): boolean {
   return (
-    entry.role === 'unknown' &&
-    (OTHER_LANGUAGE_CUES.has(token.text) || NOT_LATIN.test(token.text))
+    isCue(term) ||
+    (term.entry.role === 'unknown' && NOT_LATIN.test(term.token.text))
   );
 }
 

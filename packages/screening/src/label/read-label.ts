@@ -4,11 +4,14 @@ import { readBareCodes } from './bare-codes';
 import { hasRole, isListed, type Clause } from './clause';
 import { clausesOf, surveyBrackets } from './clause-tree';
 import { languagesOf, termsInLanguages } from './languages';
+import { markLoneAdjectives } from './lone-adjectives';
 import { mentionsOf, type Mention } from './mentions';
+import { readMilkedAnimals } from './milked-animals';
 import { markDenied } from './negation';
 import { problemOf } from './problems';
 import { markRemnant } from './remnants';
 import { tokenize } from './tokens';
+import { readVitaminLetters } from './vitamin-letters';
 import { spanOf, unreadSpansOf } from './wording';
 import { assignZones } from './zones';
 
@@ -30,7 +33,13 @@ export interface LabelReading {
 export function readLabel(text: string): LabelReading {
   if (text.length > MAX_LABEL_LENGTH) return refusal(text, 'too_long');
   const tokens = tokenize(text);
-  const terms = termsInLanguages(tokens, languagesOf(tokens));
+  const languages = languagesOf(tokens);
+  const terms = termsInLanguages(tokens, languages);
+  if (languages.some(({ head }) => head === 'first')) {
+    readVitaminLetters(terms);
+    readMilkedAnimals(terms);
+    markLoneAdjectives(terms);
+  }
   const brackets = surveyBrackets(terms);
   if (brackets.depth > MAX_BRACKET_DEPTH) return refusal(text, 'too_deep');
 
@@ -40,14 +49,14 @@ export function readLabel(text: string): LabelReading {
 
   const ingredients: Ingredient[] = [];
   const unread: Span[] = [];
-  for (const clause of clauses) {
+  clauses.forEach((clause, at) => {
     if (isListed(clause)) {
       if (hasRole(clause, 'number')) readBareCodes(clause);
-      if (clause.foods === 0) markRemnant(clause);
+      if (clause.foods === 0) markRemnant(clause, clauses[at + 1]);
       if (isIngredient(clause)) ingredients.push(ingredientOf(clause, text));
     }
     if (hasUnreadWords(clause)) unread.push(...unreadSpansOf(clause));
-  }
+  });
   return {
     text,
     ingredients,

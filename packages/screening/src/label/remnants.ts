@@ -2,7 +2,7 @@ import { UNKNOWN } from '../lexicon/entry';
 import { hasRole, type Clause } from './clause';
 
 /** Known words can add up to no ingredient: "proprietary blend", "E G G". Those count as unread. */
-export function markRemnant(clause: Clause): void {
+export function markRemnant(clause: Clause, next: Clause | undefined): void {
   const { terms, parent, children, opener, endedBy } = clause;
   if (
     parent ||
@@ -14,6 +14,8 @@ export function markRemnant(clause: Clause): void {
     return;
   const lacksFood =
     hasRole(clause, 'preparation') &&
+    // A stray comma: "purée, de fraises".
+    next?.terms[0]?.entry.role !== 'of' &&
     terms.every(
       ({ entry }) => entry.role === 'preparation' || entry.role === 'qualifier',
     );

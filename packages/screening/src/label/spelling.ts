@@ -4,6 +4,7 @@ import type { Role } from '../lexicon/entry';
 import { entriesOfWord, longestName } from '../lexicon/names';
 import { findMisread, findMisspelt } from '../lexicon/slips';
 import type { Vocabulary, Word } from '../lexicon/vocabulary';
+import { guessRomance, withoutStraySigns } from './romance-slips';
 import { createToken, startsWithDigit, type Token } from './tokens';
 
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
@@ -28,12 +29,14 @@ export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
 
 /** Looks the tokens up, and mends what print and cameras break. */
 export function spell(
-  tokens: readonly Token[],
+  printed: readonly Token[],
   vocabulary: Vocabulary,
 ): Token[] {
-  lookUp(tokens, vocabulary);
+  lookUp(printed, vocabulary);
+  const tokens = withoutStraySigns(printed, vocabulary);
   const spelt: Token[] = [];
   let unread = 0;
+  let lastUnread = 0;
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
     if (!token) continue;
@@ -45,12 +48,18 @@ export function spell(
       spelt.push(token);
     } else {
       // Among so many unknown words, a near miss is chance and no slip.
-      const mayGuess = unread < FEW_UNREAD || unread < at * FOREIGN_SHARE;
+      const mayGuess =
+        unread < FEW_UNREAD ||
+        (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
       const words =
         partsOf(token, vocabulary) ??
-        (mayGuess ? guess(token, vocabulary, at === tokens.length - 1) : null);
+        (mayGuess
+          ? (guess(token, vocabulary, at === tokens.length - 1) ??
+            guessRomance(tokens, at, vocabulary))
+          : null);
       if (!words) {
         unread++;
+        lastUnread = at;
         spelt.push(token);
       }
       let { gap } = token;

@@ -1,4 +1,6 @@
+import { remembered } from '../remembered';
 import type { Role } from './entry';
+import type { Language } from './language';
 import { entriesOfWord } from './names';
 import { findMisread } from './slips';
 import type { Vocabulary, Word } from './vocabulary';
@@ -25,6 +27,15 @@ const NEVER_A_PART = new Set<Role>([
   'mayContain',
 ]);
 
+interface Search {
+  text: string;
+  vocabulary: Vocabulary;
+  rules: NonNullable<Language['compounding']>;
+  mayBeMisread: boolean;
+  /** The best split of the rest, for each place that has been tried. */
+  found: (Split | null)[];
+}
+
 interface Split {
   parts: Word[];
   /** How many of the parts have a kind. */
@@ -36,9 +47,7 @@ export function splitCompound(
   text: string,
   vocabulary: Vocabulary,
 ): Word[] | null {
-  return splitWith(text, vocabulary, (letters, isLast) =>
-    isLast || vocabulary.listed.has(letters) ? vocabulary.find(letters) : null,
-  );
+  return split(text, vocabulary, false);
 }
 
 /** The compound that an unknown word looks like on camera: "magermilchpuiver". */
@@ -46,65 +55,112 @@ export function splitMisreadCompound(
   text: string,
   vocabulary: Vocabulary,
 ): Word[] | null {
-  return splitWith(
-    text,
-    vocabulary,
-    (letters) => vocabulary.find(letters) ?? findMisread(letters, vocabulary),
-  );
+  return split(text, vocabulary, true);
 }
 
-function splitWith(
+function split(
   spelling: string,
   vocabulary: Vocabulary,
-  findPart: (letters: string, isLast: boolean) => Word | null,
+  mayBeMisread: boolean,
 ): Word[] | null {
   const rules = vocabulary.language.compounding;
   if (!rules || spelling.length > LONGEST_WORD) return null;
   const text = vocabulary.respell(spelling);
-  const splitsFrom = new Map<number, Split | null>([
-    [text.length, { parts: [], risks: 0 }],
-  ]);
+  return (
+    splitFrom(0, { text, vocabulary, rules, mayBeMisread, found: [] })?.parts ??
+    null
+  );
+}
 
-  const partAt = (start: number, end: number): Word | null => {
-    const letters = text.slice(start, end);
-    if (letters.length < SHORTEST_PART && !rules.shortParts.includes(letters))
-      return null;
-    const word = findPart(letters, end === text.length);
-    const entries = entriesOfWord(word);
-    return entries.some((entry) => !NEVER_A_PART.has(entry.role)) ? word : null;
-  };
-
-  // A listed word is never a shorter one and a joint: "Eisen" is iron, and holds no "Eis".
-  const jointsAfter = (start: number, end: number): string[] =>
-    rules.joints.filter(
-      (joint) =>
-        text.startsWith(joint, end) &&
-        end + joint.length < text.length &&
-        !vocabulary.listed.get(text.slice(start, end) + joint)?.sense,
-    );
-
-  const splitFrom = (start: number): Split | null => {
-    let best = splitsFrom.get(start);
-    if (best !== undefined) return best;
-    best = null;
-    for (let end = text.length; end > start + 1; end--) {
-      const part = partAt(start, end);
-      if (!part) continue;
-      const risk = entriesOfWord(part).some((entry) => entry.hasKinds) ? 1 : 0;
-      for (const joint of ['', ...jointsAfter(start, end)]) {
-        const rest = splitFrom(end + joint.length);
-        const split = rest && {
-          parts: [part, ...rest.parts],
-          risks: risk + rest.risks,
-        };
-        if (split && (!best || isBetter(split, best))) best = split;
-      }
+function splitFrom(start: number, search: Search): Split | null {
+  const { text, found } = search;
+  if (start === text.length) return { parts: [], risks: 0 };
+  let best = found[start];
+  if (best !== undefined) return best;
+  best = null;
+  for (const end of endsFrom(start, search)) {
+    const part = partAt(start, end, search);
+    if (!part) continue;
+    const risk = entriesOfWord(part).some((entry) => entry.hasKinds) ? 1 : 0;
+    for (const joint of ['', ...jointsAfter(start, end, search)]) {
+      const rest = splitFrom(end + joint.length, search);
+      const whole = rest && {
+        parts: [part, ...rest.parts],
+        risks: risk + rest.risks,
+      };
+      if (whole && (!best || isBetter(whole, best))) best = whole;
     }
-    splitsFrom.set(start, best);
-    return best;
-  };
+  }
+  found[start] = best;
+  return best;
+}
 
-  return splitFrom(0)?.parts ?? null;
+/** For the first letters of a word, the lengths of the listed words that start so, longest first. */
+const lengthsByStart = remembered((vocabulary: Vocabulary) => {
+  const lengths = new Map<string, number[]>();
+  for (const text of vocabulary.listed.keys()) {
+    const start = text.slice(0, SHORTEST_PART);
+    const known = lengths.get(start) ?? [];
+    if (!known.includes(text.length))
+      lengths.set(
+        start,
+        [...known, text.length].sort((a, b) => b - a),
+      );
+  }
+  return lengths;
+});
+
+/** Where a part could end. A misread first part may start unlike any listed word. */
+function endsFrom(
+  start: number,
+  { text, vocabulary, mayBeMisread }: Search,
+): number[] {
+  const lengths =
+    mayBeMisread && start === 0
+      ? Array.from(text, (_, at) => text.length - at).filter(
+          (length) => length >= SHORTEST_PART,
+        )
+      : lengthsByStart(vocabulary).get(
+          text.slice(start, start + SHORTEST_PART),
+        );
+  const ends = [text.length];
+  for (const length of [...(lengths ?? []), 3, 2]) {
+    if (start + length < text.length) ends.push(start + length);
+  }
+  return ends;
+}
+
+function partAt(
+  start: number,
+  end: number,
+  { text, vocabulary, rules, mayBeMisread }: Search,
+): Word | null {
+  const letters = text.slice(start, end);
+  if (letters.length < SHORTEST_PART && !rules.shortParts.includes(letters))
+    return null;
+  // Only the last part can be inflected.
+  let word =
+    end === text.length || vocabulary.listed.has(letters)
+      ? vocabulary.find(letters)
+      : null;
+  if (mayBeMisread) word ??= findMisread(letters, vocabulary);
+  return entriesOfWord(word).some((entry) => !NEVER_A_PART.has(entry.role))
+    ? word
+    : null;
+}
+
+/** A listed word is never a shorter one and a joint: "Eisen" is iron, and holds no "Eis". */
+function jointsAfter(
+  start: number,
+  end: number,
+  { text, vocabulary, rules }: Search,
+): string[] {
+  return rules.joints.filter(
+    (joint) =>
+      text.startsWith(joint, end) &&
+      end + joint.length < text.length &&
+      !vocabulary.listed.get(text.slice(start, end) + joint)?.sense,
+  );
 }
 
 function isBetter(split: Split, other: Split): boolean {

@@ -67,6 +67,8 @@ export interface Language {
   respellings: readonly (readonly [string, string])[];
   /** Accents are ignored, except in these words: "pâté" is not "pâte". */
   keepsAccents?: readonly string[];
+  /** Adjectives that name a food where they have no noun: Italian "cotto" is then ham. */
+  nounsWhenAlone?: readonly string[];
   /** Given for a language that writes several words as one. */
   compounding?: {
     /** Letters that may join two parts. */

@@ -19,6 +19,10 @@ const SHORTEST_MISREAD = 3;
 /** In a shorter word, one letter's difference is too often another real word. */
 const SHORTEST_MISSPELT = 8;
 const EDGE = 3;
+/** What a wrong encoding leaves of a letter with an accent. */
+const LOST_LETTER = /[?\ufffd]/;
+const ACCENTED_LETTERS = ['a', 'c', 'e', 'i', 'n', 'o', 'u', 'oe', 'ss'];
+const MOST_LOST_LETTERS = 3;
 /** A guess must never be what sets words aside. */
 const NEVER_GUESSED = new Set<Role>([
   'no',
@@ -75,9 +79,14 @@ const wordsByEdge = remembered((vocabulary: Vocabulary) => {
   return index;
 });
 
+const wordsByLength = remembered((vocabulary: Vocabulary) => {
+  const index = new Map<number, string[]>();
+  for (const text of vocabulary.listed.keys()) file(index, text.length, text);
+  return index;
+});
+
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
 function differByOneSlip(a: string, b: string): boolean {
-  if (Math.max(a.length, b.length) < SHORTEST_MISSPELT) return false;
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
   let endA = a.length;
@@ -96,7 +105,7 @@ function differByOneSlip(a: string, b: string): boolean {
 }
 
 /** The word that the candidates agree on. "Sulfote" could be two things, so it stays unread. */
-function onlyMeaning(
+export function onlyMeaning(
   candidates: string[],
   vocabulary: Vocabulary,
 ): Word | null {
@@ -133,7 +142,11 @@ export function findMisspelt(
     for (let length = stem.length - 1; length <= stem.length + 1; length++) {
       for (const at of [0, stem.length - EDGE]) {
         for (const listed of byEdge.get(edgeKey(stem, at, length)) ?? []) {
-          if (differByOneSlip(stem, listed)) candidates.push(listed);
+          if (
+            Math.max(stem.length, length) >= SHORTEST_MISSPELT &&
+            differByOneSlip(stem, listed)
+          )
+            candidates.push(listed);
         }
       }
     }
@@ -142,4 +155,46 @@ export function findMisspelt(
   return entriesOfWord(word).some((entry) => NEVER_GUESSED.has(entry.role))
     ? null
     : word;
+}
+
+/** The listed words of any length that an unknown one is a single letter away from. */
+export function wordsOneSlipFrom(
+  text: string,
+  vocabulary: Vocabulary,
+): string[] {
+  const byLength = wordsByLength(vocabulary);
+  return vocabulary
+    .stemsOf(text)
+    .flatMap((stem) =>
+      [stem.length - 1, stem.length, stem.length + 1].flatMap(
+        (length) =>
+          byLength
+            .get(length)
+            ?.filter((listed) => differByOneSlip(stem, listed)) ?? [],
+      ),
+    );
+}
+
+/** The word whose accented letters were lost: "cr?me". */
+export function findMisencoded(
+  text: string,
+  vocabulary: Vocabulary,
+): Word | null {
+  const [start = '', ...rest] = text.split(LOST_LETTER);
+  if (
+    rest.length === 0 ||
+    rest.length > Math.min(MOST_LOST_LETTERS, text.length / 2)
+  )
+    return null;
+  const spellings = rest.reduce(
+    (starts, part) =>
+      starts.flatMap((letters) =>
+        ACCENTED_LETTERS.map((lost) => letters + lost + part),
+      ),
+    [start],
+  );
+  return onlyMeaning(
+    spellings.filter((spelling) => vocabulary.find(spelling)),
+    vocabulary,
+  );
 }

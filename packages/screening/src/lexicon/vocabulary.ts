@@ -38,11 +38,17 @@ export class Vocabulary {
   readonly listed = new Map<string, Phrase>();
   /** Their spellings and inflections, filled in as they are met. There are only so many. */
   private readonly words = new Map<string, Word>();
+  /** By the code of their last letter. */
+  private readonly endings = new Map<number, Language['endings']>();
   private readonly respellings: Map<string, string>;
   private readonly respellable: RegExp | null;
 
   constructor(language: Language) {
     this.language = language;
+    for (const rule of language.endings) {
+      const last = rule[0].charCodeAt(rule[0].length - 1);
+      this.endings.set(last, [...(this.endings.get(last) ?? []), rule]);
+    }
     this.respellings = new Map(language.respellings);
     this.respellable =
       this.respellings.size > 0
@@ -87,7 +93,9 @@ export class Vocabulary {
     const respelt = this.respell(text);
     const stems = [respelt];
     if (text.length < SHORTEST_INFLECTED) return stems;
-    for (const rule of this.language.endings) {
+    for (const rule of this.endings.get(
+      respelt.charCodeAt(respelt.length - 1),
+    ) ?? []) {
       const length = respelt.length - rule[0].length;
       if (length > 1 && respelt.endsWith(rule[0])) {
         stems.push(respelt.slice(0, length) + rule[1]);

@@ -1,4 +1,3 @@
-import type { Requirement } from '@meercart/shared';
 import type { Clause } from '../label/clause';
 import { quote } from '../label/markup';
 import type { Mention } from '../label/mentions';
@@ -45,7 +44,11 @@ export function quotationOf(
   const span = isWhole ? spanOf(clause) : { start: term.start, end: term.end };
   return {
     ingredient: quote(text.slice(span.start, span.end)),
-    inEnglish: inEnglish(isWhole ? clause.terms : [term]),
+    inEnglish: inEnglish(
+      isWhole
+        ? clause.terms
+        : clause.terms.filter(({ start }) => start === term.start),
+    ),
     span,
   };
 }

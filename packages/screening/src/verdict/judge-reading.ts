@@ -8,7 +8,7 @@ import {
   type Verdict,
 } from '@meercart/shared';
 import { readLabel, type LabelReading } from '../label/read-label';
-import type { MemberResult, RequirementResult, Screening } from '../screening';
+import type { MemberResult, Screening } from '../screening';
 import { gatherEvidence, type Evidence } from './evidence';
 import { pollenFoodsOf, pollenNotesFor } from './pollen';
 import { judgeRequirement } from './requirement';

@@ -1,16 +1,18 @@
 /** Everyday label words of the languages that cannot be read, as the reader folds them. */
 export const OTHER_LANGUAGE_CUES: ReadonlySet<string> = new Set(
   `składniki cukier sol woda maka mleko olej kwas proszku
-  acucar farinha leite oleo ovo ovos contem amido azeite
+  acucar farinha leite oleo ovo ovos contem amido azeite agua em sem milho cacau xarope gordura manteiga queijo
+  sumo suco girassol alho cebola maca laranja morango aveia amendoa amendoim porco frango peixe atum feijao
+  extrato polpa sementes vegetais especiarias levedura cenoura limao semola
   slozeni zlozenie cukr cukor sul voda mouka muka mlieko
   ingredienser socker sukker vatten vann vand mjolk maelk vetemjol hvetemel hvedemel
-  zahar sare apa faina lapte ulei
+  zahar sare apa faina lapte ulei grau oua porumb drojdie pudra soarelui
   osszetevok viz liszt tej olaj etkezesi
   sastojci sestavine secer sladkor brasno moka mlijeko ulje olje
   ainekset ainesosat sokeri suola vesi maito koostisosad suhkur sool
   sudedamosios cukrus druska vanduo sastavdalas cukurs udens
   icindekiler seker tuz yagi
-  aigua llet blat
+  aigua llet blat amb oli llevat civada ordi ametlla ametlles formatge xocolata tomaquet ceba pebre
   komposisi bahan gula garam tepung minyak susu
   đuong muoi nuoc`.split(/\s+/),
 );
