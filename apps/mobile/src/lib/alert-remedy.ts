@@ -11,7 +11,10 @@ const REMEDIES: [AlertRemedy, FindingCause[]][] = [
 ];
 
 /** What the shopper can do about a warning. Nothing lifts a "may contain". */
-export function remedyFor(alerts: CheckedNeed[]): AlertRemedy | null {
+export function remedyFor(
+  alerts: CheckedNeed[],
+  isOwnText: boolean,
+): AlertRemedy | null {
   const causes = alerts
     .map(({ findings }) => findings.map(({ cause }) => cause))
     .filter((ofOneNeed) => !ofOneNeed.includes('may_contain'))
@@ -19,5 +22,6 @@ export function remedyFor(alerts: CheckedNeed[]): AlertRemedy | null {
   const [remedy = null] =
     REMEDIES.find(([, cured]) => cured.some((one) => causes.includes(one))) ??
     [];
-  return remedy;
+  // No lookup replaces the shopper's own text.
+  return remedy === 'look_up' && isOwnText ? 'check_pack' : remedy;
 }

@@ -187,3 +187,17 @@ describe('a captured label whose barcode a database comes to know', () => {
     expect(verdictOf(next, PEANUT)).toBe('insufficient');
   });
 });
+
+describe('a partial record', () => {
+  const partial = { source: 'usda', isPartial: true, allergenTags: [] };
+
+  it('clears no allergen, even when its text is confirmed', () => {
+    const confirmed = withConfirmation(newRecord(listing(partial)));
+    expect(verdictOf(confirmed, PEANUT)).toBe('insufficient');
+  });
+
+  it('gives way to the shopper’s own label, once they say that it is whole', () => {
+    expect(verdictOf(corrected(partial, false), PEANUT)).toBe('insufficient');
+    expect(verdictOf(corrected(partial), PEANUT)).toBe('likely_ok');
+  });
+});

@@ -45,6 +45,8 @@ export function currentProduct(record: ProductRecord): Product {
   // Tags count as allergen data, which a stray warning must not pass for.
   const hasOnlyStrayTags =
     laterWarnings.allergenTags.length > 0 && product.allergenTags.length === 0;
+  // A whole label of the shopper's own has the pack's warnings, whatever the source left out.
+  const isOwnWholeLabel = labelConfirmed && isCorrected(record);
   return {
     ...product,
     ...joinWarnings(product, laterWarnings),
@@ -52,7 +54,9 @@ export function currentProduct(record: ProductRecord): Product {
     photoUri: correction?.photoUri ?? product.photoUri,
     ingredientsText,
     labelConfirmed,
-    isPartial: product.isPartial || (hasOnlyStrayTags && !labelConfirmed),
+    isPartial:
+      (product.isPartial && !isOwnWholeLabel) ||
+      (hasOnlyStrayTags && !labelConfirmed),
   };
 }
 

@@ -17,13 +17,19 @@ const REMEDY_LABELS = {
 
 interface AllergenWarningProps {
   alerts: CheckedNeed[];
+  /** The shopper captured or corrected the label. */
+  isOwnText: boolean;
   remedies: Record<AlertRemedy, Action>;
 }
 
-export function AllergenWarning({ alerts, remedies }: AllergenWarningProps) {
+export function AllergenWarning({
+  alerts,
+  isOwnText,
+  remedies,
+}: AllergenWarningProps) {
   const { t } = useTranslation();
   if (alerts.length === 0) return null;
-  const remedy = remedyFor(alerts);
+  const remedy = remedyFor(alerts, isOwnText);
   return (
     <View role="alert" className="flex-row gap-3 rounded-notice bg-alert p-4">
       <AppIcon icon={TriangleAlert} tone="white" size={26} />

@@ -62,6 +62,7 @@ export function ResultScreen({ found, scope }: ResultScreenProps) {
         <ProductHeading product={product} />
         <AllergenWarning
           alerts={check.alerts}
+          isOwnText={isCorrected || product.source === 'label'}
           remedies={{
             look_up: refresh.retry,
             photograph: correct,

@@ -20,7 +20,7 @@ function resultFor(needs, fields) {
     warning: alertWords(t, check.alerts)
       .map(({ title, body }) => `${title}. ${body}`)
       .join(' '),
-    remedy: remedyFor(check.alerts),
+    remedy: remedyFor(check.alerts, product.source === 'label'),
     rows: check.needs.map((need) => needOutcome(t, need)),
   };
 }
@@ -107,6 +107,11 @@ describe('the allergen warning', () => {
       { isPartial: true },
       'We got only part of this product’s record.',
       'look_up',
+    ],
+    [
+      { isPartial: true, source: 'label' },
+      'We got only part of this product’s record.',
+      'check_pack',
     ],
   ])('for %j says: %s', (fields, cause, remedy) => {
     expect(resultFor({ allergens: ['peanut'] }, fields)).toMatchObject({
