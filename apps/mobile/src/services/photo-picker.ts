@@ -4,6 +4,10 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+/** A browser's file chooser has no crop. */
+export const CAN_CROP = Platform.OS !== 'web';
 
 export type PhotoSource = 'camera' | 'library';
 

@@ -4,6 +4,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { CAN_CROP } from '../../services/photo-picker';
 import { Mascot } from '../mascot/mascot';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
@@ -68,15 +69,17 @@ export function PhotoGuide({ picker, onType }: PhotoGuideProps) {
             className="grow"
           />
         </View>
-        <ToggleRow
-          icon={Crop}
-          title={t('capture.photos.crop')}
-          detail={Platform.select(
-            t('capture.photos.cropDetail', { returnObjects: true }),
-          )}
-          isOn={picker.crop}
-          onChange={picker.setCrop}
-        />
+        {CAN_CROP && (
+          <ToggleRow
+            icon={Crop}
+            title={t('capture.photos.crop')}
+            detail={Platform.select(
+              t('capture.photos.cropDetail', { returnObjects: true }),
+            )}
+            isOn={picker.crop}
+            onChange={picker.setCrop}
+          />
+        )}
       </View>
     </AppScreen>
   );

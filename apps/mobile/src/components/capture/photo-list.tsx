@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CAN_CROP } from '../../services/photo-picker';
 import { AppButton } from '../ui/app-button';
 import { AppText } from '../ui/app-text';
 import { ChoiceChip } from '../ui/chip';
@@ -55,12 +56,14 @@ export function PhotoList({ photos, picker }: PhotoListProps) {
         >
           {t(`capture.photos.hints.${hint}`)}
         </AppText>
-        <ChoiceChip
-          role="checkbox"
-          label={t('capture.photos.cropShort')}
-          isChosen={picker.crop}
-          onPress={() => picker.setCrop(!picker.crop)}
-        />
+        {CAN_CROP && (
+          <ChoiceChip
+            role="checkbox"
+            label={t('capture.photos.cropShort')}
+            isChosen={picker.crop}
+            onPress={() => picker.setCrop(!picker.crop)}
+          />
+        )}
       </View>
       <PickerNotice picker={picker} />
     </View>

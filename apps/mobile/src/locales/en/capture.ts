@@ -35,7 +35,6 @@ export const capture = {
     cropDetail: {
       android: 'Trim it to the list and its warnings.',
       ios: 'The crop is square, so leave it off for a wide list.',
-      web: 'On phones only.',
     },
     seeAll: 'See all that was read',
     seeAllOf: 'See all that was read from photo {{number}}',
