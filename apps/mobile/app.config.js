@@ -29,7 +29,10 @@ module.exports = ({ projectRoot }) => {
       package: APP_ID,
       // Faith and allergies leave the phone only through an account.
       allowBackup: false,
-      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+      blockedPermissions: [
+        'android.permission.RECORD_AUDIO',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
       adaptiveIcon: {
         foregroundImage: asset('adaptive-icon.png'),
         backgroundColor: ICON_GROUND,
