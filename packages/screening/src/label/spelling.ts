@@ -38,13 +38,12 @@ export function spell(
   let unread = 0;
   let lastUnread = 0;
   for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at];
-    if (!token) continue;
-    const whole = token.sign ? null : rejoin(token, tokens, at, vocabulary);
-    if (whole) {
-      spelt.push(whole);
-      at++;
-    } else if (token.sign || isSettled(token, vocabulary)) {
+    const next = tokens[at];
+    if (!next) continue;
+    const whole = next.sign ? null : rejoin(next, tokens, at, vocabulary);
+    if (whole) at++;
+    const token = whole ?? next;
+    if (token.sign || isSettled(token, vocabulary)) {
       spelt.push(token);
     } else {
       // Among so many unknown words, a near miss is chance and no slip.
@@ -53,7 +52,7 @@ export function spell(
         (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
       const words =
         partsOf(token, vocabulary) ??
-        (mayGuess
+        (mayGuess && !whole
           ? (guess(token, vocabulary, at === tokens.length - 1) ??
             guessRomance(tokens, at, vocabulary))
           : null);

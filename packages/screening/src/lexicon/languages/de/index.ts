@@ -1,6 +1,7 @@
 import type { Language } from '../../language';
 import { names } from './names';
-import { qualifiers, wordings } from './wordings';
+import { qualifiers } from './qualifiers';
+import { wordings } from './wordings';
 
 /** An umlaut typed as two letters. Elsewhere those can belong to two words, as in "Kakaoerzeugnis". */
 const TYPED_UMLAUTS = `aepfel saeur saeuer staerk kaese kraeut haehn haelt haert schael faerb oel roest
@@ -15,11 +16,22 @@ export const german: Language = {
     kakaobutter kakaomasse rohrzucker glukosesirup magermilchpulver säuerungsmittel verdickungsmittel
     antioxidationsmittel konservierungsstoff farbstoff natürliches aromen kohlensäure schweinefleisch
     rindfleisch honig mandeln haselnüsse erdnüsse äpfel apfelsaft orangensaft tomaten karotten
+    mais banane tomate püree
     kartoffeln erbsen linsen erdbeeren kaffee getrocknet getrocknete gemahlen landwirtschaft anbau`,
   head: 'last',
-  endings: ['n', 'e', 's', 'en', 'er', 'es', 'em', 'ern', 'se', 'sen'].map(
-    (ending) => [ending, ''],
-  ),
+  endings: [
+    'n',
+    'e',
+    's',
+    'en',
+    'er',
+    'es',
+    'em',
+    'ern',
+    'se',
+    'sen',
+    'chen',
+  ].map((ending) => [ending, '']),
   respellings: [
     ...TYPED_UMLAUTS.split(/\s+/).map(
       (typed) => [typed, typed.replace(/([aou])e/, '$1')] as const,
@@ -47,7 +59,7 @@ export const german: Language = {
     joints: ['s', 'n', 'e', 'en', 'er', 'es'],
     shortParts:
       `ei eis ol ole olen tee mus lab rum gin aal hai reh jod bio oko rot roh mix art bun
-      dip sud di tri`.split(/\s+/),
+      dip sud di tri kuh see`.split(/\s+/),
   },
   names,
   qualifiers,

@@ -7,16 +7,17 @@ export const wordings: Wordings = {
   heading:
     'zutat, zutatenliste, zutatenverzeichnis, inhaltsstoff, zusammensetzung',
   minor: 'weniger als, oder weniger',
-  placeholder: 'usw, etc, unbekannt, keine angabe, nicht verfügbar/angegeben',
+  placeholder:
+    'usw, etc, und weitere/andere zutat, unbekannt, keine angabe, nicht verfügbar/angegeben',
 
   contains: `enthält, allergene, allergenhinweis, allergiehinweis, allergikerhinweis
     allergeninformation, allergieinformation, hinweis/information für allergiker`,
   mayContain: `kann/können/könnte auch? enthalten?, enthält möglicherweise/eventuell
     möglicherweise/eventuell enthalten`,
   traces: `spur, spurenhinweis, betrieb, produktionsstätte, produktionsanlage, produktionslinie
-    anlage, fabrik, kreuzkontamination, kreuzkontakt`,
+    anlage, fabrik, kreuzkontamination, kreuzkontakt, der/die/dem/verarbeiten auch`,
   warning: `nicht geeignet für, ungeeignet für, nicht für, nicht frei von, nicht garantiert
-    nicht ausgeschlossen/auszuschließen/ausschließen`,
+    nicht völlig/komplett, nicht ausgeschlossen/auszuschließen/ausschließen`,
 
   freeFrom: 'frei von, enthält kein/weder',
   no: `ohne/kein zugesetzt/künstlich/gehärtet?, ohne zusatz/zugabe/verwendung von`,
@@ -26,7 +27,7 @@ export const wordings: Wordings = {
 
   nutrition: `nährwert, nährwertangabe, nährwertinformation, nährwertdeklaration, nährwerttabelle
     brennwert, energie, kcal, kj, davon gesättigt/zucker, referenzmenge, tagesbedarf`,
-  maker: `${MADE} für/von/durch, hersteller, vertrieb, vertrieben von/durch, importeur
+  maker: `${MADE} für/von, hersteller, vertrieb, vertrieben/importiert von/durch, importeur
     inverkehrbringer, kundenservice, verbraucherservice, postfach`,
   serving: `serviervorschlag, zubereitungsempfehlung, zubereitungshinweis, zubereitungsanleitung
     verzehrempfehlung, verzehrsempfehlung, kochanleitung, kochzeit, gebrauchsanweisung, dosierung`,
@@ -54,54 +55,3 @@ export const wordings: Wordings = {
     'der, die, das, den, dem, des, ein, eine, einer, einem, einen, eines',
   unit: 'g, gr, gramm, mg, ug, kg, ml, cl, liter, prozent, ppm',
 };
-
-const STATEMENT_WORDS = `
-  enthalten, sein, auch, andere, anderer, anderen, anderem, anderes, weitere, weiteren, weiterer
-  sonstig, dies, daraus, deren, davon, ebenfalls, außerdem, zusätzlich, eventuell, möglich
-  möglicherweise, gering, geringfügig, menge, rest, teil, vereinzelt, gelegentlich, unbeabsichtigt
-  produktionsbedingt, herstellungsbedingt, technologisch, unvermeidbar, gleich, selben, allergiker
-  allergie, person, hinweis, hergestellt, produziert, verarbeitet, verwendet, verpackt, abgefüllt
-  gewonnen, herstellung, verarbeitung, produktion, welche, noch, nur, alle`;
-
-const AMOUNTS = `
-  mindestens, mind, min, höchstens, maximal, max, ca, circa, etwa, insgesamt, gesamt, anteil, gehalt
-  gewicht, gewichtsanteil, veränderlich, variabel, variablen, wechselnd, unterschiedlich, verhältnis
-  bezogen, entspricht, entsprechen, entsprechend, berechnet, endprodukt, gesamtprodukt, enderzeugnis
-  fettgehalt, fettanteil, fettstufe, rahmstufe, doppelrahmstufe, magerstufe, halbfettstufe, vollfettstufe
-  fett i tr, fett in der? trockenmasse, i tr, vol, einfach, zweifach, dreifach, mehrfach, fach, doppelt
-  doppel, halb, zwei, drei, vier, mehr, viel, wenig, stark, schwach, leicht, hoch, überwiegend, teils, z t
-  zugesetzt, zusatz, zugabe, basis, grundlage, quelle, sorte, portion, unter, über, davor, haltig, a, nr`;
-
-const QUALITIES = `
-  speise, tafel, edel, delikatess, qualität, premium, original, klassisch, traditionell, spezial
-  spitzen, voll, back, koch, grill, streu, trink, direkt, fertig, misch, multi, riesen, baby, zart, fest
-  halbfest, schnittfest, körnig, cremig, stückig, saftig, fruchtig, aromatisch, herb, salzig, mittelscharf
-  mittelalt, alt, lang, kurz, rund, dünn, dick, bunt, klar, trüb, naturtrüb, naturbelassen, kalt, heiß, warm
-  kraus, glatt, goldgelb, neutral, aktiv, inaktiv, inaktiviert, deaktiviert, lebend, verschieden, divers
-  ausgewählt, hochwertig, schonend, frisch gepresst, exotisch, tropisch, gesättigt, ungesättigt, reich
-  high oleic, zubereitet, behandelt, unbehandelt, extrahiert, gefiltert, filtriert, ungefiltert, gereinigt
-  gewaschen, gesiebt, gewalzt, geformt, zusammengefügt, getränkt, bestreut, verfeinert, eingeweicht
-  abgetropft, gekühlt, konserviert, stabilisiert, fraktioniert, destilliert, desodoriert, entbittert
-  gepuffert, reduziert, sprühgetrocknet, luftgetrocknet, unjodiert, enteisent, gebraut, gärung, reifung
-  pulverform, oberfläche, gentechnik, gentechnisch, verändert, halal, koscher`;
-
-const ORIGINS = `
-  landwirtschaft, landwirtschaftlich, anbau, landbau, erzeugung, kontrolliert, zertifiziert, kba
-  dynamisch, biodynamisch, demeter, bioland, naturland, konventionell, nachhaltig, fair, gehandelt, handel
-  fairtrade, rainforest alliance, utz, rspo, msc, asc, mengenausgleich, aquakultur, zucht, fischerei
-  fanggebiet, fao, wildsammlung, herkunft, ursprung, stammt, stammen, angebaut, regional, heimisch
-  garten, wald, wiese, feld, berg, alpen, land, weide, meer, ozean, atlantik, pazifik, nordsee, ostsee
-  mittelmeer, atlantisch, pazifisch, nord, nordost, nordwest, süd, südost, südwest, west, nordisch
-  eu, europa, europäisch, deutschland, deutsch, österreich, österreichisch, schweiz, schweizer, italien
-  italienisch, frankreich, französisch, spanien, spanisch, griechenland, griechisch, niederlande, holland
-  holländisch, belgien, belgisch, dänemark, dänisch, norwegen, norwegisch, schweden, irland, irisch, polen
-  ungarn, ungarisch, portugal, türkei, türkisch, marokko, tunesien, ägypten, afrika, asien, asiatisch
-  indien, indisch, china, chinesisch, japan, japanisch, thailand, thai, vietnam, indonesien, sri lanka
-  ceylon, madagaskar, tahiti, amerika, amerikanisch, usa, kanada, kalifornien, kalifornisch, alaska, mexiko
-  mexikanisch, peru, ecuador, bolivien, brasilien, argentinien, chile, neuseeland, australien, mediterran
-  orientalisch, bayerisch, allgäuer, schwarzwälder, tiroler, südtiroler, steirisch, sizilianisch, modena
-  provence, himalaya, szechuan, williams, williams christ, alphonso, aop, dop, igp, g g a, g u`;
-
-export const qualifiers = [STATEMENT_WORDS, AMOUNTS, QUALITIES, ORIGINS].join(
-  '\n',
-);

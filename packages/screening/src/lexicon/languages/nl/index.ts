@@ -1,6 +1,7 @@
 import type { Language } from '../../language';
 import { names } from './names';
-import { qualifiers, wordings } from './wordings';
+import { qualifiers } from './qualifiers';
+import { wordings } from './wordings';
 
 /** How a stem is spelt before "-e" and "-en", and alone: "noten" and "noot", "witte" and "wit". */
 const STEM_CHANGES = `at:aat an:aan ad:aad al:aal ar:aar ak:aak am:aam ap:aap az:aas el:eel en:een er:eer
@@ -14,6 +15,7 @@ export const dutch: Language = {
     plantaardige cacaoboter cacaomassa glucosestroop voedingszuur citroenzuur conserveermiddel kleurstof
     verdikkingsmiddel gemodificeerd natuurlijk natuurlijke varkensvlees rundvlees kip honing noten pinda
     amandelen hazelnoten rozijnen appel appelsap sinaasappelsap tomaten tomaat wortel aardappel
+    maïs puree
     aardappelen bonen koffie thee gedroogde gepasteuriseerde biologische rode witte zwarte groene`,
   head: 'last',
   endings: [
@@ -35,7 +37,7 @@ export const dutch: Language = {
     joints: ['s', 'e', 'n', 'en'],
     shortParts:
       `ei ui wei vet sap gom bes pit kip vis ham lam ree aal dij rib sla ijs rum mie vla jam jus
-      hop alg bio mix wit vol bak wok bos zee dik bal cel dip was di tri`.split(
+      hop alg bio mix vol bak wok bos zee dik bal cel dip was di tri`.split(
         /\s+/,
       ),
   },

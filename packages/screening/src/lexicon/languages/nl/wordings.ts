@@ -6,13 +6,15 @@ const MADE =
 export const wordings: Wordings = {
   heading: 'ingrediënt, ingrediëntenlijst, samenstelling',
   minor: 'minder dan, of minder',
-  placeholder: 'enz, enzovoort, etc, onbekend, niet beschikbaar/vermeld',
+  placeholder:
+    'enz, enzovoort, etc, en ander ingrediënt, onbekend, niet beschikbaar/vermeld',
 
   contains: `bevat, allergenen, allergie/allergenen informatie, allergeneninformatie, allergieinformatie`,
   mayContain: `kan/kunnen ook/mogelijk? bevatten?, bevat mogelijk/eventueel, mogelijk aanwezig`,
   traces: `sporen, spoor, bedrijf, fabriek, werkplaats, atelier, omgeving, productielijn, productieruimte
-    in een ruimte/bakkerij, kruisbesmetting, kruiscontaminatie`,
-  warning: `niet geschikt voor, ongeschikt voor, niet vrij van, niet garanderen/uitsluiten/uitgesloten`,
+    in een ruimte/bakkerij, kruisbesmetting, kruiscontaminatie, waar/waarin/verwerken ook`,
+  warning: `niet geschikt voor, ongeschikt voor, niet vrij van, niet helemaal
+    niet garanderen/uitsluiten/uitgesloten`,
 
   freeFrom: 'vrij van, bevat geen',
   no: 'zonder/geen toegevoegd/kunstmatig/gehard?, zonder toevoeging van',
@@ -43,39 +45,3 @@ export const wordings: Wordings = {
   article: 'de, het, een',
   unit: 'g, gr, gram, mg, ug, kg, ml, cl, liter, procent, ppm',
 };
-
-const STATEMENT_WORDS = `
-  bevatten, ook, ander, overig, dit, deze, die, dat, waar, waarin, waarvan, daarvan, er, nog, eventueel
-  mogelijk, aanwezig, hoeveelheid, rest, restje, afgeleid, dezelfde, allergie, allergisch, mensen
-  personen, gemaakt, geproduceerd, vervaardigd, bereid, verwerkt, verwerken, gebruikt, verpakt, men, alle`;
-
-const AMOUNTS = `
-  minste, tenminste, minstens, minimaal, minimum, min, maximaal, maximum, max, ca, circa, ongeveer
-  totaal, gehalte, vetgehalte, gewicht, aandeel, wisselend, variabel, verhouding, gemiddeld, eindproduct
-  dubbel, enkel, half, halve, twee, drie, vier, meer, sterk, hoog, toegevoegd, toevoeging, basis, bron
-  soort, variëteit, klasse, portie, onder, houdend, bevattend, a, o a, nr`;
-
-const QUALITIES = `
-  tafel, bak, kook, grill, wok, roerbak, frituur, bakkers, multi, baby, reuze, oud, lang, kort, rond, plat, dun
-  dik, koud, warm, vast, blank, oranje, helder, troebel, romig, kruidig, fris, aromatisch, neutraal, levend
-  actief, inactief, divers, verschillend, exotisch, tropisch, traditioneel, ambachtelijk, origineel
-  kwaliteit, verzadigd, onverzadigd, rijk, pitloos, elementair, gebufferd, behandeld, onbehandeld
-  gewassen, gefilterd, ongefilterd, gezuiverd, geweekt, gewalst, gevormd, samengesteld, gescheiden
-  gekoeld, geconserveerd, gefractioneerd, gedeactiveerd, geëxtraheerd, uitgelekt, bestrooid, verkregen
-  van nature, natief, consumptie, halal, koosjer`;
-
-const ORIGINS = `
-  landbouw, teelt, oorsprong, herkomst, afkomstig, gecontroleerd, gecertificeerd, goedgekeurd, dynamisch
-  duurzaam, duurzame, eerlijk, handel, fairtrade, fair trade, rainforest alliance, utz, rspo, msc, asc
-  beter leven, keurmerk, ster, sterren, gekweekt, geteeld, kweek, aquacultuur, visserij, vangstgebied, fao
-  tuin, bos, veld, berg, weide, boeren, winter, zomer, zee, oceaan, noordzee, atlantisch, pacifisch, stille
-  noord, zuid, oost, west, noordoost, noordoostelijk, eu, europa, europees, europese, nederland, nederlands
-  holland, hollands, zeeuws, belgië, belgisch, vlaams, ardenner, duitsland, duits, frankrijk, frans, italië
-  italiaans, spanje, spaans, griekenland, grieks, zwitsers, engels, iers, schots, noorwegen, noors, turkije
-  turks, marokko, afrika, azië, india, indiaas, indisch, china, chinees, chinese, japans, thailand, thais
-  vietnam, indonesië, sri lanka, ceylon, madagaskar, amerika, amerikaans, alaska, canada, mexicaans, peru
-  ecuador, brazilië, mediterraan, provençaals, oosters, arabisch, modena, himalaya, bob, bga, dop, igp`;
-
-export const qualifiers = [STATEMENT_WORDS, AMOUNTS, QUALITIES, ORIGINS].join(
-  '\n',
-);

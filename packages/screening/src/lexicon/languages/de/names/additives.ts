@@ -11,18 +11,18 @@ export const additives = `
   ascorbyl palmitate: ascorbylpalmitat; ammonium phosphatide: ammoniumphosphatid; phospholipid
   propylene glycol: propylenglycol, propylenglykol
 
-  citric acid: citronensäure; lactic acid: milchsäure, milch säure
-  lactic acid fermented: milchsauer; acetic acid: essigsäure; malic acid: apfelsäure
-  tartaric acid: weinsäure, weinsteinsäure; cream of tartar: weinstein
-  ascorbic acid: ascorbinsäure, ascorbin säure; sorbic acid: sorbinsäure
-  benzoic acid: benzoesäure; phosphoric acid: phosphorsäure; fumaric acid: fumarsäure
-  propionic acid: propionsäure; succinic acid: bernsteinsäure; adipic acid: adipinsäure
-  gluconic acid: gluconsäure; alginic acid: alginsäure; hydrochloric acid: salzsäure
-  carbon dioxide: kohlensäure, kohlendioxid, kohlenstoffdioxid; nitrogen: stickstoff
-  nitrous oxide: distickstoffmonoxid, distickstoffoxid, lachgas; oxygen: sauerstoff
-  glucono delta lactone: glucono delta lacton, gluconodeltalacton
+  citric acid: citronensäure; lactic acid: milchsäure; lactic acid fermented: milchsauer
+  acetic acid: essigsäure; malic acid: apfelsäure; tartaric acid: weinsäure, weinsteinsäure
+  cream of tartar: weinstein; ascorbic acid: ascorbinsäure, ascorbin säure
+  sorbic acid: sorbinsäure; benzoic acid: benzoesäure; phosphoric acid: phosphorsäure
+  fumaric acid: fumarsäure; propionic acid: propionsäure; succinic acid: bernsteinsäure
+  adipic acid: adipinsäure; gluconic acid: gluconsäure; alginic acid: alginsäure
+  hydrochloric acid: salzsäure
+  carbon dioxide: kohlensäure, kohlendioxid, kohlenstoffdioxid, quellkohlensäure
+  nitrogen: stickstoff; nitrous oxide: distickstoffmonoxid, distickstoffoxid, lachgas
+  oxygen: sauerstoff; glucono delta lactone: glucono delta lacton, gluconodeltalacton
 
-  sulfite: sulfit; metabisulfite: disulfit, metabisulfit, pyrosulfit
+  sulfite: sulfit, ammonsulfit; metabisulfite: disulfit, metabisulfit, pyrosulfit
   bisulfite: bisulfit, hydrogensulfit
   sulfur dioxide: schwefeldioxid, schwefel dioxid, schweflig säure, so2; sulfured: geschwefelt
   unsulfured: ungeschwefelt; sulfur: schwefel
@@ -44,14 +44,15 @@ export const additives = `
   amidated: amidiert; ammonia: ammoniak; baking soda: natron; baking powder: backpulver
   ammonium carbonate: hirschhornsalz; potash: pottasche
   salmiak, nigari, nisin, natamycin, edta, bha, bht, imazalil; thiabendazole: thiabendazol
-  lye: lauge, natronlauge, brezellauge; silica: kieselsäure; talc: talkum; saltpeter: salpeter
+  lye: lauge, natronlauge, brezellauge, laugenlösung; silica: kieselsäure; talc: talkum
+  saltpeter: salpeter
 
   gum: gummi; gum arabic: gummi arabicum, gummiarabikum, gummi arabikum, akaziengummi
   guar gum: guarkernmehl, guarkern mehl?
   locust bean gum: johannisbrotkernmehl, johannisbrotkern mehl?; tara gum: tarakernmehl
   xanthan, gellan, agar, agar agar, cellulose, methylcellulose, carboxymethylcellulose, karaya
   carrageenan: carrageen, carragen, karrageen, carrageenan; pectin: pektin, pectin
-  tragacanth: traganth, tragant; processed eucheuma seaweed: eucheuma; wax: wachs
+  tragacanth: traganth, tragant; processed eucheuma seaweed: eucheuma; wax: wachs, trennwachs
   carnauba wax: carnaubawachs, karnaubawachs, carnauba wachs?; candelilla wax: candelillawachs
   waxed: gewachst; resin: harz
 
@@ -72,4 +73,12 @@ export const additives = `
   lactitol: lactit, lactitol; acesulfame: acesulfam; aspartame: aspartam; cyclamate: cyclamat
   neohesperidin: neohesperidin, neohesperidin dc
   steviol glycoside: steviolglycosid, steviolglykosid; isomalt, saccharin, sucralose, thaumatin
+
+  sucrose acetate isobutyrate: saccharoseacetatisobutyrat
+  butylated hydroxyanisole: butylhydroxyanisol; butylated hydroxytoluene: butylhydroxytoluol
+  propyl gallate: propylgallat; dimethyl dicarbonate: dimethyldicarbonat
+  dimethylpolysiloxane: dimethylpolysiloxan; molybdate: molybdat; succinate: succinat
+  ferrocyanide: hexacyanoferrat; glutamic acid: glutaminsäure; rebaudioside: rebaudiosid
+  beta glucan: glucan
+  glucomannan, astaxanthin, zeaxanthin, canthaxanthin, paraffin, argon, tbhq, octenyl, ethyl
 `;

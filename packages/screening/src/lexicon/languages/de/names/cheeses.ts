@@ -1,9 +1,9 @@
 export const cheeses = `
-  cheese: käse, kaas; hard cheese: hartkäse, extrahartkäse
+  cheese: käse, kaas, käserinde, hirtenkäse; hard cheese: hartkäse, extrahartkäse
   semi hard cheese: schnittkäse, halbhartkäse; soft cheese: weichkäse; cream cheese: frischkäse
   processed cheese: schmelzkäse, kochkäse, scheiblette; grated cheese: reibkäse, reibekäse
   cottage cheese: hüttenkäse, cottage cheese
-  blue cheese: blauschimmelkäse, edelpilzkäse, bavaria blu
+  blue cheese: blauschimmelkäse, edelpilzkäse, bavaria blu, blauschimmel, edelpilz
   soured milk cheese: sauermilchkäse, harzer, handkäse, graukäse, quargel
 
   goat cheese: ziegenkäse, chèvre, ziegen käse/frischkäse/weichkäse/hartkäse/schnittkäse/gouda
@@ -20,8 +20,10 @@ export const cheeses = `
 
   gouda, leerdammer, appenzeller, raclette, sbrinz, vacherin, tête de moine, tomme, camembert
   brie, reblochon, morbier, comté, beaufort, roquefort, cambozola, mozzarella, burrata, ricotta
-  mascarpone, scamorza, provolone, taleggio, fontina, fontal, asiago, montasio, crescenza
+  mascarpone, scamorza, provolone, provola, taleggio, fontina, fontal, asiago, montasio, crescenza
   stracchino, gorgonzola, parmesan, parmigiano, parmigiano reggiano, grana, grana padano, pecorino
   pecorino romano, feta, manouri, kefalotyri, graviera, manchego, havarti, esrom, danbo, stilton
   paneer, fondue
+
+  vegan cheese: vegan käse
 `;

@@ -1,9 +1,9 @@
 /**
- * By law these words mean the dairy food, whatever plant stands before them.
+ * Sahne and Butter are dairy even after a plant: "Kokos-Sahne" is no coconut cream.
  * Eiweiß is any protein, but a bird's is the white of its egg.
  */
 export const dairyAndEggs = `
-  milk: milch, trinkmilch; cow's milk: kuhmilch; cow: kuh; whole milk: vollmilch
+  milk: milch, trinkmilch; cow's milk: kuhmilch, kuh milch; cow: kuh; whole milk: vollmilch
   skimmed milk: magermilch; raw milk: rohmilch, vorzugsmilch; pasture milk: weidemilch, heumilch
   soured milk: sauermilch, dickmilch, schwedenmilch; condensed: kondens, kondensiert
 
@@ -13,7 +13,7 @@ export const dairyAndEggs = `
   donkey milk: eselsmilch
 
   dairy product: milcherzeugnis, milchprodukt, molkereiprodukt; dairy: molkerei
-  milk solids: milchbestandteil, milchtrockenmasse, milchfeststoff
+  milk solids: milchbestandteil, milchtrockenmasse, milchfeststoff, milchanteil
   milk protein: milcheiweiß, milchprotein; milk fat: milchfett
   milk minerals: milchmineralien, milchmineral, milchcalcium
 
@@ -24,9 +24,10 @@ export const dairyAndEggs = `
   whey: molke, milchserum, schotte, sirte, whey; permeate: permeat; retentate: retentat
   buttermilk: buttermilch
 
-  cream: sahne, rahm, obers, nidel; whipping cream: schlagsahne, schlagrahm, schlagobers
-  sour cream: sauerrahm, schmand, schmant, saure/saurer sahne; creme fraiche: crème fraîche
-  creme double: crème double
+  cream: sahne, rahm, obers, nidel, süßrahm, kaffeesahne, kochsahne
+  whipping cream: schlagsahne, schlagrahm, schlagobers
+  sour cream: sauerrahm, schmand, schmant, saure/saurer sahne, sour cream
+  creme fraiche: crème fraîche; creme double: crème double
 
   coconut and cream: kokos/kokosnuss sahne/rahm; dairy cream: milchcreme, milchkrem
   almond and butter: mandel butter; hazelnut and butter: haselnuss butter
@@ -44,13 +45,23 @@ export const dairyAndEggs = `
 
   egg: ei, eier, eiern; hen's egg: hühnerei, hühnereier, hühner ei/eier
   whole egg: vollei, volleier, hühnervollei, hühner vollei
-  egg yolk: eigelb, dotter, eidotter, hühnereigelb, hühner eigelb/eidotter; quail egg: wachtelei
-  duck egg: entenei; goose egg: gänseei; ostrich egg: straußenei; eggshell: eierschale
+  egg yolk: eigelb, dotter, eidotter, hühnereigelb, hühner eigelb/eidotter, hühnerei eigelb
+  quail egg: wachtelei; duck egg: entenei; goose egg: gänseei; ostrich egg: straußenei
+  eggshell: eierschale
 
   protein or egg white: eiweiß, eiweis
   egg white: eiklar, eischnee, eieiweiß, hühnereiweiß, hühnereieiweiß
-  egg white: hühner/huhn eiweiß/eiweis/eiklar; chicken or egg protein: hühnerprotein
-  dried egg: hühner trocken ei/vollei/eiweiß/eigelb
+  egg white: hühner/huhn eiweiß/eiweis/eiklar/weiß, hühnerei eiweiß
+  chicken or egg protein: hühnerprotein; dried egg: hühner trocken ei/vollei/eiweiß/eigelb
   liquid egg: hühner flüssig ei/vollei/eiweiß/eigelb; scrambled egg: rührei; fried egg: spiegelei
   omelette: omelett, eierstich; lysozyme: lysozym; albumin, ovalbumin
+
+  soy cream: sojacuisine; oat cream: hafercuisine; scrambled egg: eierspeise
+
+  whey protein: molkeneiweiß; goat whey: ziegenmolke; goat cream: ziegen sahne/rahm
+  sheep and goat milk: schaf und/oder ziegenmilch, ziegen und/oder schafmilch/schafsmilch
+  goat and cow milk: ziegen und/oder kuhmilch; sheep and cow milk: schaf und/oder kuhmilch
+  dairy cereal: milchbrei; rice with milk: milchreis
+
+  uht milk: h milch/vollmilch
 `;

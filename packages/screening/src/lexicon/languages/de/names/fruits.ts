@@ -1,12 +1,13 @@
 /** Kirsch alone is the spirit, so the cherry's compounds are listed. */
 export const fruits = `
-  fruit: frucht, obst; fruit pulp: fruchtfleisch; apple: apfel; baked apple: bratapfel
-  pear: birne; quince: quitte; medlar: mispel; rosehip: hagebutte; hawthorn: weißdorn
-  cherry: kirsche; sour cherry: sauerkirsche, sauerkirsch, weichsel, schattenmorelle; amarena
+  fruit: frucht, obst, steinfrucht, kernobst, steinobst; fruit pulp: fruchtfleisch; apple: apfel
+  baked apple: bratapfel; pear: birne, williamsbirne; quince: quitte; medlar: mispel
+  rosehip: hagebutte; hawthorn: weißdorn; cherry: kirsche, wildkirsche, herzkirsche
+  sour cherry: sauerkirsche, sauerkirsch, weichsel, schattenmorelle; amarena
   glace cherry: belegkirsche, cocktailkirsche; peach: pfirsich, weinbergpfirsich
-  nectarine: nektarine; apricot: aprikose, marille; plum: pflaume, zwetschge, zwetschke, zwetsche
-  prune: backpflaume, trockenpflaume; plum jam: powidl; mirabelle; greengage: reneklode
-  sloe: schlehe
+  nectarine: nektarine; apricot: aprikose, marille
+  plum: pflaume, zwetschge, zwetschke, zwetsche, wildpflaume; prune: backpflaume, trockenpflaume
+  plum jam: powidl; mirabelle; greengage: reneklode; sloe: schlehe
 
   cherry juice: kirschsaft; cherry puree: kirschmark, kirschpüree
   cherry flavoring: kirscharoma, kirschgeschmack; cherry filling: kirschfüllung
@@ -18,8 +19,8 @@ export const fruits = `
   grape: traube, weintraube; grape must: traubenmost
   grape concentrate: traubenkonzentrat, traubensüße; grape syrup: traubensirup
   grape puree: traubenmark, traubenpüree; verjuice: verjus; raisin: rosine, weinbeere
-  sultana: sultanine, sultana; currant: korinthe, johannisbeere, johannisbeer, ribisel; fig: feige
-  date: dattel; medjool, deglet nour, olive, kalamata, kalamon
+  sultana: sultanine, sultana; currant: korinthe, johannisbeere, johannisbeer, ribisel
+  fig: feige, wildfeige; date: dattel; medjool, deglet nour, olive, kalamata, kalamon
 
   berry: beere, beer; strawberry: erdbeere, erdbeer; raspberry: himbeere, himbeer
   blackberry: brombeere, brombeer
@@ -27,7 +28,8 @@ export const fruits = `
   wild blueberry: wildheidelbeere, wildblaubeere
   cranberry: cranberry, cranberries, moosbeere, kranbeere
   lingonberry: preiselbeere, preiselbeer, wildpreiselbeere
-  blackcurrant: cassis, schwarz johannisbeere/johannisbeer; gooseberry: stachelbeere, stachelbeer
+  blackcurrant: cassis, schwarz johannisbeere/johannisbeer
+  redcurrant: rot johannisbeere/johannisbeer; gooseberry: stachelbeere, stachelbeer
   elderberry: holunder, holunderbeere, holunderbeer, holler, fliederbeere; mulberry: maulbeere
   boysenberry: boysenbeere; cloudberry: moltebeere; rowanberry: vogelbeere, eberesche
   barberry: berberitze; sea buckthorn: sanddorn; aronia: aronia, apfelbeere
@@ -48,4 +50,16 @@ export const fruits = `
   mango, papaya, kiwi, avocado, kaki, baobab, lucuma, guanábana, cherimoya, noni
 
   coconut: kokos, kokosnuss, cocos; coconut blossom: kokosblüte; palm: palm, ölpalme; palmolein
+
+  orange segments: orangenfilet; grapefruit segments: grapefruitfilet
+  mandarin segments: mandarinenfilet
+  feijoa, jujube, longan, rambutan, durian, tamarillo, maqui, amla, calamansi, cupuaçu
+  jostaberry: jostabeere; mangosteen: mangostan; persimmon: sharon; grapefruit: sweetie
+
+  olive pit: olivenkern; date pit: dattelkern; cherry pit: kirschkern; breadfruit: brotfrucht
+
+  orange peel: orangenschale, orangenschalen; lemon peel: zitronenschale, zitronenschalen
+  lime peel: limettenschale, limettenschalen
+  citrus peel: zitrusschalen, grapefruitschalen, mandarinenschalen, pomeranzenschalen
+  apple peel: apfelschalen; rosehip peel: hagebuttenschalen
 `;

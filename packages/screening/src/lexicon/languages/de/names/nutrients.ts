@@ -17,4 +17,6 @@ export const nutrients = `
   glutamine: glutamin; phenylalanine: phenylalanin; tryptophan; taurine: taurin
   carnitine: carnitin; creatine: kreatin, creatin; glucuronolactone: glucuronolacton
   glucosamine: glucosamin; chitosan; capsule: kapsel
+
+  nucleotide: nukleotid; arachidonic acid: arachidonsäure
 `;

@@ -1,12 +1,13 @@
 export const pantry = `
   water: wasser; drinking water: trinkwasser, tafelwasser, brauwasser; spring water: quellwasser
   ice water: eiswasser, eiswürfel, trinkwassereis; steam: dampf
-  salt: salz, speisesalz, kochsalz, tafelsalz, siedesalz; sea salt: meersalz, fleur de sel
-  rock salt: steinsalz; seawater: meerwasser; iodized salt: jodsalz; curing salt: pökelsalz
-  brine: lake, salzlake, sole; smoke: rauch; charcoal: kohle, aktivkohle
+  salt: salz, speisesalz, kochsalz, tafelsalz, siedesalz, quellsalz
+  sea salt: meersalz, fleur de sel; rock salt: steinsalz; seawater: meerwasser
+  iodized salt: jodsalz; curing salt: pökelsalz; brine: lake, salzlake, sole; smoke: rauch
+  charcoal: kohle, aktivkohle
 
-  sugar: zucker, saccharose, sucrose, raffinade; cane sugar: rohrzucker
-  raw cane sugar: rohrohrzucker, vollrohrzucker; cane: zuckerrohr
+  sugar: zucker, saccharose, sucrose, raffinade, feinzucker; cane sugar: rohrzucker
+  raw cane sugar: rohrohrzucker, vollrohrzucker, rohrrohzucker; cane: zuckerrohr
   icing sugar: puderzucker, staubzucker; pearl sugar: hagelzucker; rock sugar: kandis
   muscovado: muscovado, mascobado; brown sugar: farinzucker
   caramel sugar: karamellzucker, karamelzucker; dextrose: dextrose, traubenzucker
@@ -16,7 +17,7 @@ export const pantry = `
   maple: ahorn; nectar: nektar; carbohydrate: kohlenhydrat
   fiber: faser, ballaststoff, nahrungsfaser
 
-  oil: öl, öle, ölen; fat: fett; essential oil: ätherisch öl
+  oil: öl, öle, ölen; fat: fett, trennfett; essential oil: ätherisch öl
   margarine, olein, stearin, oleoresin, protein, mct; triglyceride: triglycerid
   sterol: sterin, sterol, phytosterin; juice: saft; concentrated juice: dicksaft; vinegar: essig
   spirit vinegar: branntweinessig, weingeistessig, tafelessig, branntwein essig
@@ -24,10 +25,16 @@ export const pantry = `
   balsamic: balsamico, balsamessig, aceto balsamico, aceto balsamico di modena
   balsamic reduction: balsamicocreme
 
-  yeast: hefe, backhefe, germ; yeast extract: hefeextrakt, hefe extrakt/autolysat, würzhefe
-  brewer's yeast: bierhefe; culture: kultur, ferment, fermentat
+  yeast: hefe, backhefe, germ, nährhefe
+  yeast extract: hefeextrakt, hefe extrakt/autolysat, würzhefe; brewer's yeast: bierhefe
+  culture: kultur, ferment, fermentat
   starter culture: starterkultur, säurewecker, säuerungskultur, starter kultur
   ripening culture: reifekultur, reifungskultur; cheese culture: käsereikultur, käsekultur
   yogurt culture: joghurtkultur, joghurtbakterien; kefir culture: kefirkultur; bacteria: bakterie
   mold: schimmel, schimmelpilz; microorganism: mikroorganismen; koji
+
+  vegetable fat: pflanzenschmalz
+
+  sugar with pectin: gelierzucker; probiotic: probiotisch; fruit syrup: fruchtsüße, apfelkraut
+  beet syrup: rübenkraut, zuckerrübenkraut
 `;

@@ -6,8 +6,8 @@ export const seafood = `
   anchovy: sardelle, anchovis, anschovis
   sardine, bonito, tilapia, hoki, barramundi, marlin, skipjack, zander, matjes
   herring: hering, brathering, bismarckhering, bückling, rollmops; sprat: sprotte
-  mackerel: makrele; tuna: thunfisch, tunfisch, thun, thon
-  salmon: lachs, salm, graved lachs, stremellachs; wild salmon: wildlachs
+  mackerel: makrele; tuna: thunfisch, tunfisch, thun, thon, gelbflossenthun, gelbflossenthunfisch
+  salmon: lachs, salm, graved lachs, stremellachs, buckellachs, ketalachs; wild salmon: wildlachs
   trout: forelle, lachsforelle, regenbogenforelle; arctic char: saibling
   vendace: felchen, renke, maräne; grayling: äsche
 
@@ -28,10 +28,11 @@ export const seafood = `
   lamprey: neunauge; escolar: buttermakrele, butterfisch; burbot: quappe
 
   crustacean: krebstier, krustentier, krebs
-  shellfish: schalentier, schaltier, schalen tier, schalen und/oder krustentier/krebstier
-  shrimp: garnele, crevette, shrimp, gamba, prawn, krabbe
-  crab: taschenkrebs, königskrabbe, schneekrabbe; crayfish: flusskrebs; lobster: hummer, languste
-  langoustine: kaisergranat, kaiserhummer, scampi; krill; shrimp cracker: krupuk, kroepoek
+  shellfish: schalentier, schaltier, schale tier, schalen und/oder krustentier/krebstier
+  shrimp: garnele, crevette, shrimp, gamba, prawn, krabbe, black tiger, white tiger, tigergarnele
+  shrimp: king prawn, eismeergarnele, wildgarnele; crab: taschenkrebs, königskrabbe, schneekrabbe
+  crayfish: flusskrebs; lobster: hummer, languste; langoustine: kaisergranat, kaiserhummer, scampi
+  krill; shrimp cracker: krupuk, kroepoek
 
   mollusc: weichtier, molluske, weich tier
   mollusc and crustacean: weich und/oder krebstier/krustentier/schalentier
@@ -44,4 +45,11 @@ export const seafood = `
 
   seafood: meeresfrucht, meerestier, meer frucht, frutti di mare; sea urchin: seeigel
   sea cucumber: seegurke; jellyfish: qualle
+
+  sardine: pilchard; horse mackerel: stöcker; garfish: hornhecht
+  whitefish: weißfisch, rotauge, plötze; salmon fillet: lachsseite
+  albacore, mahi mahi, kingklip, barracuda, tobiko, masago; crab: meerspinne, seespinne
+  whelk: wellhornschnecke; starfish: seestern
+
+  fish bone: gräte; docosahexaenoic acid: docosahexaensäure; ice: schutzglasur
 `;

@@ -3,26 +3,36 @@ export const sweets = `
   chocolate: schokolade, schoko, schoggi
   milk chocolate: milchschokolade, vollmilchschokolade, milch/vollmilch schokolade/kuvertüre
   white chocolate: weiß schokolade/kuvertüre/schoko
-  dark chocolate: zartbitterschokolade, bitterschokolade, halbbitterschokolade
-  couverture: kuvertüre, couverture; stracciatella, ganache
+  dark chocolate: zartbitterschokolade, bitterschokolade, halbbitterschokolade, zartbitter
+  dark chocolate: halbbitter, edelbitterschokolade; couverture: kuvertüre, couverture
+  stracciatella, ganache
 
-  gianduja: gianduja; hazelnut nougat: nougat, nugat, noisette; praline: praline, pralin
-  croquant: krokant
-  marzipan, halva, toffee, fudge, fondant, marshmallow, bonbon, dragee, pastille
-  caramel: karamell, karamel; truffle: trüffel; marshmallow: schaumzucker, mäusespeck
+  gianduja; hazelnut nougat: nougat, nugat, noisette, nuss nougat/nugat; praline: praline, pralin
+  croquant: krokant; marzipan, halva, toffee, fudge, fondant, bonbon, dragee, pastille
+  caramel: karamell, karamel; truffle: trüffel
+  marshmallow: marshmallow, schaumzucker, mäusespeck, schaumzuckerware
   gummy: fruchtgummi, weingummi, gummibärchen; licorice: lakritz
   confectionery: konfekt, süßware, zuckerware; sprinkles: zuckerstreusel, nonpareille, zuckerperle
   chocolate sprinkles: schokostreusel, schokoladenstreusel; chewing gum: kaugummi
   gum base: kaumasse; icing: zuckerguss; glaze: glasur, guss
-  coating: überzug, ummantelung, umhüllung, mantel, fettglasur; filling: füllung, fülle, farce
+  coating: überzug, ummantelung, umhüllung, mantel, fettglasur
+  filling: füllung, fülle, farce, creme, krem, cremefüllung, einlage
   topping: topping, belag, auflage, garnitur, garnierung, bestreuung
   decoration: dekor, dekoration, verzierung
 
-  creme: creme, krem; coconut cream: kokoscreme, kokosnusscreme
-  ice cream: eiscreme, eiskrem, milcheis, sahneeis, rahmeis, cremeeis, vanilleeis, schokoladeneis
+  coconut cream: kokoscreme, kokosnusscreme
+  ice cream: eiscreme, eiskrem, milcheis, sahneeis, rahmeis, cremeeis, softeis
   frozen dessert: eis, speiseeis, glace
   dessert, pudding, mousse, parfait, sorbet, panna cotta, crème brûlée
   custard powder: puddingpulver, cremepulver; zabaglione: zabaione
   jelly: gelee, götterspeise, tortenguss; jam: konfitüre, marmelade, fruchtaufstrich
   compote: kompott, rot grütze
+
+  dessert: süßspeise, nachspeise; chocolate candy: schokolinse, schokoladenlinse
+  candy: zuckerwatte, lutscher; turkish delight: lokum
+
+  cocoa mix: kakaogetränk, trinkkakao; coffee chocolate: mokkabohne
+
+  vanilla ice cream: bourbon? vanilleeis, bourbon? vanille eis/eiscreme
+  chocolate ice cream: schokoladeneis
 `;

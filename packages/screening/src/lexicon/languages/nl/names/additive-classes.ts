@@ -7,9 +7,9 @@ export const additiveClasses = `
   flour treatment agent: meelverbeteraar, meelverbetermiddel
   improver: broodverbeteraar, broodverbetermiddel, verbetermiddel
   antifoaming agent: antischuimmiddel; flavor enhancer: smaakversterker
-  coagulant: stollingsmiddel, stremmingsmiddel
+  coagulant: stollingsmiddel, stremmingsmiddel, stremmiddel
 
-  preservative: conserveermiddel, conserveringsmiddel, bewaarmiddel
+  preservative: conserveermiddel, conserveringsmiddel, bewaarmiddel, conserverend
   antioxidant: antioxidant, anti oxidant, antioxidatiemiddel; acid: zuur
   food acid: voedingszuur, zuurmiddel
   acidity regulator: zuurteregelaar, zuurregelaar, zuurtegraadregelaar; color: kleurstof
@@ -18,8 +18,8 @@ export const additiveClasses = `
   sequestrant: complexvormer; emulsifying salt: smeltzout; propellant: drijfgas
   packaging gas: verpakkingsgas; mineral: mineraal
 
-  flavoring: aroma, smaakstof; flavor: smaak; with flavoring: gearomatiseerd; essence
-  style: stijl, type; substitute: vervanger, alternatief; vanilline, menthol
+  flavoring: aroma, smaakstof, procesaroma; flavor: smaak; with flavoring: gearomatiseerd; essence
+  style: stijl, style; substitute: vervanger, alternatief; vanilline, menthol
   ethyl vanillin: ethylvanilline; caffeine: cafeïne, coffeïne; quinine: kinine
 
   enzyme: enzym; rennet: stremsel, leb, lebferment

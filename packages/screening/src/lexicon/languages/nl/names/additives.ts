@@ -3,18 +3,18 @@ export const additives = `
   mono and diglycerides: mono/monoglyceride en? diglyceride van vetzuur
   monoglyceride, diglyceride, glyceride, glycerol, glycerine, polyglycerol, ester, stearoyl
   fatty acid: vetzuur; pgpr: polyricinoleaat, polyglycerol polyricinoleaat
-  datem: diacetylwijnsteenzuurester; sorbitan: sorbitaan, sorbitan; lactylate: lactylaat
-  polysorbate: polysorbaat; stearate: stearaat; tristearate: tristearaat
+  datem: diacetylwijnsteenzuurester, diacetylwijnsteenzuur; sorbitan: sorbitaan, sorbitan
+  lactylate: lactylaat; polysorbate: polysorbaat; stearate: stearaat; tristearate: tristearaat
   stearic acid: stearinezuur; ascorbyl palmitate: ascorbylpalmitaat
   ammonium phosphatide: ammoniumfosfatide; triacetin: triacetine
   propylene glycol: propyleenglycol
 
-  citric acid: citroenzuur; lactic acid: melkzuur, melk zuur; acetic acid: azijnzuur
-  malic acid: appelzuur; tartaric acid: wijnsteenzuur; cream of tartar: wijnsteen
-  ascorbic acid: ascorbinezuur; sorbic acid: sorbinezuur; benzoic acid: benzoëzuur
-  phosphoric acid: fosforzuur; fumaric acid: fumaarzuur; propionic acid: propionzuur
-  hydrochloric acid: zoutzuur; carbon dioxide: koolzuur, koolzuurgas, kooldioxide, koolstofdioxide
-  nitrogen: stikstof; nitrous oxide: lachgas, distikstofoxide, distikstofmonoxide
+  citric acid: citroenzuur; lactic acid: melkzuur; acetic acid: azijnzuur; malic acid: appelzuur
+  tartaric acid: wijnsteenzuur; cream of tartar: wijnsteen; ascorbic acid: ascorbinezuur
+  sorbic acid: sorbinezuur; benzoic acid: benzoëzuur; phosphoric acid: fosforzuur
+  fumaric acid: fumaarzuur; propionic acid: propionzuur; hydrochloric acid: zoutzuur
+  carbon dioxide: koolzuur, koolzuurgas, kooldioxide, koolstofdioxide; nitrogen: stikstof
+  nitrous oxide: lachgas, distikstofoxide, distikstofmonoxide
   glucono delta lactone: glucono delta lacton
 
   sulfite: sulfiet; metabisulfite: disulfiet, metabisulfiet
@@ -32,16 +32,16 @@ export const additives = `
   sulfate: sulfaat; tartrate: tartraat; palmitate: palmitaat; glutamate: glutamaat, vetsin
   guanylate: guanylaat; inosinate: inosinaat; ribonucleotide
 
-  mono, di, tri, poly, ortho, beta, dl, ammonium, hydroxypropyl, methyl, dicalcium, tricalcium
-  alpha: alfa; ferrous: ferro; disodium: dinatrium; trisodium: trinatrium; dipotassium: dikalium
-  hydrogen: waterstof, diwaterstof; acetylated: geacetyleerd; baking soda: zuiveringszout, baksoda
-  baking powder: bakpoeder; salmiak, nigari, edta, bha, bht, imazalil; nisin: nisine
-  natamycin: natamycine; thiabendazole: thiabendazool, thiabendazol; talc: talk
-  saltpeter: salpeter
+  mono, di, tri, poly, ortho, beta, dl, ammonium, monoacetyl, hydroxypropyl, methyl, dicalcium
+  tricalcium; alpha: alfa; ferrous: ferro; disodium: dinatrium; trisodium: trinatrium
+  dipotassium: dikalium; hydrogen: waterstof, diwaterstof; acetylated: geacetyleerd
+  baking soda: zuiveringszout, baksoda; baking powder: bakpoeder
+  salmiak, nigari, edta, bha, bht, imazalil; nisin: nisine; natamycin: natamycine
+  thiabendazole: thiabendazool, thiabendazol; talc: talk; saltpeter: salpeter
 
   gum: gom; gum arabic: arabisch gom, acaciagom; guar gum: guargom, guarpitmeel, guarmeel
-  locust bean gum: johannesbroodpitmeel, johannesbroodpit meel?; tara gum: taragom
-  xanthan gum: xanthaangom, xanthaan, xantaangom; gellan gum: gellangom, gellan
+  locust bean gum: johannesbroodpitmeel, johannesbroodpit meel?, johannesbroodpitgom
+  tara gum: taragom; xanthan gum: xanthaangom, xanthaan, xantaangom; gellan gum: gellangom, gellan
   agar, agar agar, cellulose, methylcellulose, carboxymethylcellulose, pectine
   carrageenan: carrageen, carrageenan; tragacanth: tragacant; wax: was
   carnauba wax: carnaubawas, carnauba was?; candelilla wax: candelillawas; resin: hars
@@ -60,4 +60,12 @@ export const additives = `
   sorbitol, mannitol, maltitol, xylitol, lactitol, isomalt, sucralose, polyol
   erythritol: erythritol, erytritol; acesulfame: acesulfaam; aspartame: aspartaam
   cyclamate: cyclamaat; saccharin: sacharine, sacharinaat; steviol glycoside: steviolglycoside
+
+  butylated hydroxyanisole: butylhydroxyanisol; dimethylpolysiloxane: dimethylpolysiloxaan
+  molybdate: molybdaat; selenate: selenaat; glutamic acid: glutaminezuur; alginic acid: alginezuur
+  succinic acid: barnsteenzuur; paraffin: paraffine; tbhq, ethyl
+
+  ammonium carbonate: hertshoornzout
+
+  plain caramel: gewone karamel; caramel color: karamelkleurstof; oxygen: zuurstof
 `;

@@ -12,4 +12,6 @@ export const cheeses = `
   burrata, ricotta, mascarpone, provolone, taleggio, fontina, fontal, gorgonzola, parmigiano
   parmigiano reggiano, grana padano, pecorino, pecorino romano, feta, halloumi, manchego, stilton
   danish blue, paneer, fondue
+
+  vegan cheese: vegan/veganistisch kaas
 `;

@@ -1,9 +1,9 @@
 export const descriptions = `
-  vegan: vegan, veganistisch; vegetarian: vegetarisch, vega
+  vegan: vegan, veganistisch, veganist; vegetarian: vegetarisch, vega, vegetariër
   microbial: microbieel, microbiële, microbiologisch; synthetic: synthetisch
   non animal: niet dierlijk; organic: bio, biologisch, ecologisch
   natural: natuurlijk, natuur, naturel; artificial: kunstmatig; nature identical: natuuridentiek
-  wild: wilde, in het wild; wild game: wild; edible: eetbaar; real: echt; pure: puur, zuiver
+  wild: wilde, in het wild; wild game: wild; edible: eetbaar; real: echt; pure: puur, zuiver, pure
   fresh: vers; raw: rauw, ruw; ripe: rijp; young: jong
 
   skimmed: afgeroomd, ontroomd; low fat: mager, magere, vetarm; defatted: ontvet
@@ -13,19 +13,19 @@ export const descriptions = `
   free range: scharrel, uitloop, vrije uitloop; caught: gevangen, wild gevangen
   mechanically: mechanisch; filleted: gefileerd
 
-  dried: gedroogd, droog, droge; freeze dried: gevriesdroogd; sundried: zongedroogd
+  dried: gedroogd, droog, droge, ingedroogd; freeze dried: gevriesdroogd; sundried: zongedroogd
   dehydrated: gedehydrateerd; rehydrated: gerehydrateerd, geweld
-  concentrated: geconcentreerd, ingedikt; reconstituted: gereconstitueerd
+  concentrated: geconcentreerd, ingedikt, ingedampt; reconstituted: gereconstitueerd
   frozen: bevroren, diepgevroren, diepvries; thawed: ontdooid; ground: gemalen
-  chopped: gehakte, fijngehakt; cut: gesneden; sliced: geschaafd; grated: geraspt
-  broken: gebroken; crushed: geplet, gekneusd; pureed: gepureerd; strained: gezeefd
-  pressed: geperst; peeled: gepeld, geschild, ontveld, ontvliesd; unpeeled: ongepeld, ongeschild
-  pitted: ontpit; whipped: geklopt, opgeklopt; mixed: gemengd
+  chopped: gehakte, fijngehakt, fijngesneden; cut: gesneden, versneden; sliced: geschaafd
+  grated: geraspt; broken: gebroken; crushed: geplet, gekneusd; pureed: gepureerd
+  strained: gezeefd; pressed: geperst; peeled: gepeld, geschild, ontveld, ontvliesd
+  unpeeled: ongepeld, ongeschild; pitted: ontpit; whipped: geklopt, opgeklopt; mixed: gemengd
 
-  cooked: gekookt, gegaard; precooked: voorgekookt, voorgegaard
+  cooked: gekookt, gegaard, gaar; precooked: voorgekookt, voorgegaard
   fried: gebakken, voorgebakken, gefrituurd, gebraden, gefruit; roasted: geroosterd, gebrand
   unroasted: ongebrand, ongeroosterd; grilled: gegrild; steamed: gestoomd; stewed: gestoofd
-  blanched: geblancheerd; smoked: gerookt; brined: gepekeld; puffed: gepoft
+  blanched: geblancheerd; parboiled; smoked: gerookt; brined: gepekeld; puffed: gepoft
   caramelized: gekarameliseerd, gekaramelliseerd; candied: gekonfijt, geconfijt; melted: gesmolten
   clarified: geklaard; pickled: ingelegd; marinated: gemarineerd; stuffed: gevuld
   glazed: geglaceerd, geglazuurd; coated: omhuld, bedekt
@@ -35,7 +35,8 @@ export const descriptions = `
   sprouted: gekiemd, ontkiemd; iodized: gejodeerd; enriched: verrijkt; refined: geraffineerd
   unrefined: ongeraffineerd; virgin: vierge, virgin, vergine, eerste persing
   cold pressed: koudgeperst, koud geperst/persing; hydrogenated: gehard, gehydrogeneerd
-  unhydrogenated: ongehard; modified: gemodificeerd; hydrolyzed: gehydrolyseerd
+  interesterified: veresterd; decaffeinated: gedecafeïneerd; unhydrogenated: ongehard, niet gehard
+  modified: gemodificeerd; hydrolyzed: gehydrolyseerd
   pregelatinized: voorverstijfseld, gegelatineerd, voorgegelatineerd; textured: getextureerd
   extruded: geëxtrudeerd; demineralized: gedemineraliseerd; alkalized: gealkaliseerd; invert
   soluble: oplosbaar; instant: instant, oplos; liquid: vloeibaar
@@ -44,5 +45,10 @@ export const descriptions = `
   brown: bruin; pink: roze; purple: paars; dark: donker; light: licht; blond; sweet: zoet
   sour: zure; bitter, mild, extra, mini; spicy: pittig, pikant, heet, scherp; fine: fijn
   coarse: grof, grove; small: klein; large: groot, grote; soft: zacht; hard
-  crunchy: krokant, knapperig; partly: gedeeltelijk, deels; fully: geheel, volledig
+  crunchy: krokante, knapperig; partly: gedeeltelijk, deels; fully: geheel, volledig
+
+  carbonated: koolzuurhoudend, bruisend, sprankelend; microcrystalline: microkristallijn
+  long grain: langkorrelig; semi
+
+  not suitable for vegans: niet vegan/veganistisch; not suitable for vegetarians: niet vegetarisch
 `;

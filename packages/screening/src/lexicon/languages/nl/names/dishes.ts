@@ -1,4 +1,4 @@
-/** Pasta is also any paste, so it is that only inside a listed word. */
+/** "Pasta" also means paste, but only the compounds listed here are read so. */
 export const dishes = `
   pasta: pasta, deegwaren; noodle: noedel, noodle, mie, bami; rice noodle: mihoen
   glass noodle: glasnoedel
@@ -17,7 +17,7 @@ export const dishes = `
   chocolate spread: chocoladepasta, chocopasta
 
   sauce: saus; gravy: jus; stock: bouillon, fond; soup: soep; stew: stoofpot, stamppot
-  salad: salade; lettuce mix: slamix, slamelange
+  salad: salade, aardappelsla; lettuce mix: slamix, slamelange
   mayonnaise: mayonaise, mayonnaise, mayo, fritessaus, halvanaise; salad cream: slasaus
   tartar sauce: tartaarsaus, ravigotte
   worcestershire sauce: worcester, worcestershire, worcestersaus, worcestershiresaus
@@ -30,7 +30,14 @@ export const dishes = `
   piccalilli: piccalilly, piccalilli; pickle: atjar, pickles
 
   pizza, quiche, sandwich, gratin, risotto, paella, ragout, ratatouille, falafel, sushi, nugget
-  nacho, rösti, rendang; nasi goreng: nasi, nasi goreng; croquette: kroket, bitterbal
-  fries: friet, frites, patat; mashed potato: aardappelpuree; potato chips: aardappelchips
-  coconut with peanut: seroendeng
+  nacho, rösti, rendang; nasi goreng: nasi, nasi goreng
+  croquette: kroket, bitterbal, bitterballetje; fries: friet, frites, patat
+  mashed potato: aardappelpuree; potato chips: aardappelchips; coconut with peanut: seroendeng
+
+  coleslaw: koolsla, coleslaw; snack: zoutje; sambal: sambal badjak/manis/brandal
+  pilau: pilaurijst, pilav; noodle: bami goreng
+
+  lemon paste: citroenpasta; olive paste: olijvenpasta; coffee paste: koffiepasta
+  caramel paste: karamelpasta; onion paste: uienpasta; tamarind paste: tamarindepasta
+  bean paste: bonenpasta; walnut paste: walnotenpasta; praline paste: pralinépasta
 `;

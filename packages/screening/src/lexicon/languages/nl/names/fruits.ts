@@ -12,7 +12,7 @@ export const fruits = `
   cranberry: cranberry, cranberries, veenbes, veenbessen; lingonberry: vossenbes
   redcurrant: aalbes, aalbessen; blackcurrant: cassis, zwart bes/bessen; gooseberry: kruisbes
   elderberry: vlier, vlierbes, vlierbessen; mulberry: moerbei; sea buckthorn: duindoorn
-  aronia: aronia, appelbes, appelbessen; goji, açaí, acerola, physalis
+  aronia: aronia, appelbes, appelbessen; acerola: acerola, barbadoskers; goji, açaí, physalis
 
   citrus; lemon: citroen; lime: limoen; orange: sinaasappel, sinaas, sinas, appelsien
   blood orange: bloedsinaasappel; mandarin: mandarijn; grapefruit: grapefruit, pompelmoes
@@ -20,9 +20,9 @@ export const fruits = `
 
   melon: meloen; watermelon: watermeloen; honeydew: honingmeloen; cantaloupe, galia
   banana: banaan, bananen; plantain: bakbanaan; pineapple: ananas
-  passion fruit: passievrucht, maracuja; pomegranate: granaatappel; guava: guave
+  passion fruit: passievrucht, maracuja, passiefruit; pomegranate: granaatappel; guava: guave
   dragon fruit: drakenfruit; tamarind: tamarinde
-  mango, papaya, kiwi, avocado, kaki, lychee, baobab, jackfruit; papaya: papaja
+  mango, kiwi, avocado, kaki, lychee, baobab, jackfruit; papaya: papaja, papaya
   coconut: kokos, kokosnoot, cocos, klapper, santen; coconut blossom: kokosbloesem; palm
   palmolein: palmoleïne
 `;

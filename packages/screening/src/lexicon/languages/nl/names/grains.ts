@@ -4,10 +4,12 @@ export const grains = `
   einkorn: eenkoorn; barley: gerst, gerste; pearl barley: gort, parelgort; rye: rogge; oat: haver
   oatmeal: havermout; malt: mout; malted: gemout; malt flavor: moutaroma
   malted barley flour: gerst/gerste mout meel/bloem; malted rye flour: rogge mout meel/bloem
-  gluten; with gluten: glutenbevattend, glutenhoudend; wheatgrass: tarwegras
+  gluten; with gluten: glutenbevattend, glutenhoudend
+  cereal with gluten: glutenbevattend/glutenhoudend graan/granen; wheatgrass: tarwegras
   barley grass: gerstegras
 
-  rice: rijst; brown rice: zilvervliesrijst, zilvervlies rijst; glutinous rice: kleefrijst
+  rice: rijst, snelkookrijst, langkorrelrijst, rondkorrelrijst
+  brown rice: zilvervliesrijst, zilvervlies rijst; glutinous rice: kleefrijst
   risotto rice: risottorijst; sushi rice: sushirijst; basmati, arborio, carnaroli; corn: maïs
   sweetcorn: suikermaïs; polenta, popcorn, quinoa, teff, sorghum; amaranth: amarant, amaranth
   millet: gierst; buckwheat: boekweit
@@ -16,4 +18,6 @@ export const grains = `
   whole grain: volkoren; flour: meel, bloem; wheat flour: tarwebloem, patentbloem
   self raising: zelfrijzend; semolina: griesmeel, gries; groats: grutten, grits; bran: zemel
   germ: kiem; starch: zetmeel; corn starch: maïzena; distarch: dizetmeel; dextrine, maltodextrine
+
+  wheat protein: tarweeiwit; rice protein: rijsteiwit
 `;

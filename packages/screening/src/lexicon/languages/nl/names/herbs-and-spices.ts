@@ -15,10 +15,11 @@ export const herbsAndSpices = `
 
   pepper: peper; peppercorn: peperkorrel; pink pepper: roze peper/peperkorrel
   paprika, cayenne, tonka, cassia; cumin: komijn, djinten; caraway: karwij, kummel; nigella
-  anise: anijs; star anise: steranijs; cardamom: kardemom, kardamom; clove: kruidnagel
-  cinnamon: kaneel; nutmeg: nootmuskaat, muskaatnoot, muskaat, noot muskaat; mace: foelie
-  allspice: piment; juniper: jeneverbes, jeneverbessen; ginger: gember, gemberwortel, djahé
-  galangal: laos, galanga; kencur: kentjoer; turmeric: kurkuma, curcuma, geelwortel, koenjit
+  anise: anijs; star anise: steranijs; cardamom: kardemom, kardamom, cardemom, kardemon
+  clove: kruidnagel; cinnamon: kaneel; nutmeg: nootmuskaat, muskaatnoot, muskaat, noot muskaat
+  mace: foelie; allspice: piment; juniper: jeneverbes, jeneverbessen
+  ginger: gember, gemberwortel, djahé; galangal: laos, galanga, laoswortel
+  kencur: kentjoer, kencur; turmeric: kurkuma, curcuma, geelwortel, koenjit, kurkumawortel
   saffron: saffraan; sumac: sumak; candlenut: kemiri, kemirinoot
 
   vanilla: vanille, bourbon vanille; vanilla extract: bourbon? vanille extract/essence
@@ -30,11 +31,16 @@ export const herbsAndSpices = `
   espresso, arabica, robusta, guarana, maté, matcha, sencha, rooibos, earl grey
   kola nut: kolanoot, colanoot; tea: thee; iced tea: ijsthee; honeybush: honingbos
 
-  chamomile: kamille; hibiscus; rose: roos, rozen; lavender: lavendel; jasmine: jasmijn
-  elderflower: vlierbloesem, vlierbloem; violet: viooltje; marigold: goudsbloem
-  cornflower: korenbloem; linden: linde; mallow: kaasjeskruid; passionflower: passiebloem
-  clover: klaver; dandelion: paardenbloem; nettle: brandnetel; valerian: valeriaan; hop
-  gentian: gentiaan; st john wort: sint janskruid
+  chamomile: kamille, kamillebloem; hibiscus: hibiscus, hibiscusbloem
+  orange blossom: oranjebloesem; rose: roos, rozen; lavender: lavendel, lavendelbloem
+  jasmine: jasmijn, jasmijnbloem; elderflower: vlierbloesem, vlierbloem; violet: viooltje
+  marigold: goudsbloem; cornflower: korenbloem; linden: linde; mallow: kaasjeskruid, malve
+  plantain leaf: weegbree; poppy: klaproos; mullein: koningskaars; cowslip: sleutelbloem, primula
+  lichen: ijslands mos; passionflower: passiebloem; clover: klaver; dandelion: paardenbloem
+  nettle: brandnetel; valerian: valeriaan; hop; gentian: gentiaan; st john wort: sint janskruid
   eucalyptus, aloë, aloë vera, ginseng, ginkgo, moringa, echinacea, stevia, acacia; wood: hout
   beech: beuken; oak: eiken
+
+  asafoetida, madras; kaffir lime leaf: djeroek poeroet; bay: daun salam; tamarind: asem
+  allspice: jamaicapeper
 `;

@@ -3,15 +3,18 @@ export const meats = `
   lard: reuzel, smout; crackling: kaantjes, knabbelspek; pork rind: zwoerd; pork neck: procureur
   iberico
 
-  beef: rund, runder, rundvlees, ossen, beef; beefsteak: biefstuk, bief, ossenhaas
-  roast beef: rosbief; smoked beef: rookvlees; cured beef: pekelvlees, cornedbeef, corned beef
-  veal: kalf, kalveren; lamb: lam, lams; sheep: schaap, schapen; goat: geit; buffalo: buffel
-  venison: hert, ree; game: wildvlees, wildfond, wildbouillon; angus
+  beef: rund, runder, rundvlees, ossen, beef, sucadelap, klapstuk, riblap
+  beefsteak: biefstuk, bief, ossenhaas, kogelbiefstuk; roast beef: rosbief; smoked beef: rookvlees
+  cured beef: pekelvlees, cornedbeef, corned beef; veal: kalf, kalveren; lamb: lam, lams
+  sheep: schaap, schapen; goat: geit; buffalo: buffel; venison: hert, ree
+  game: wildvlees, wildfond, wildbouillon; angus
 
-  poultry: gevogelte, pluimvee; chicken: kip, kippen, kuiken, haan, hoen, soepkip; turkey: kalkoen
-  duck: eend; goose: gans, ganzen; quail: kwartel; pheasant: fazant; partridge: patrijs
-  pigeon: duif, duiven; guinea fowl: parelhoen; rabbit: konijn; hare: haas, hazen; horse: paard
-  ostrich: struisvogel; kangaroo: kangoeroe; frog: kikker, kikkerbil
+  poultry: gevogelte, pluimvee
+  chicken: kip, kippen, kuiken, haan, hoen, soepkip, kippetje, braadkip, poelet, kippenvlees
+  turkey: kalkoen; duck: eend; goose: gans, ganzen; quail: kwartel; pheasant: fazant
+  partridge: patrijs; pigeon: duif, duiven; guinea fowl: parelhoen; rabbit: konijn
+  hare: haas, hazen; horse: paard; ostrich: struisvogel; kangaroo: kangoeroe
+  frog: kikker, kikkerbil
 
   pork tenderloin: varkenshaas; chicken tenderloin: kiphaas, kippenhaas; breast: borst
   thigh: dij, dijen; leg: poot, bout; wing: vleugel; shoulder: schouder; belly: buik; neck: nek
@@ -24,25 +27,33 @@ export const meats = `
   connective tissue: bindweefsel; tallow: talg, ossenwit; blood: bloed; plasma, foie gras
   hemoglobin: hemoglobine
 
-  animal: dierlijk, dier; animal protein: dierlijk eiwit; meat protein: vleeseiwit
-  gelatin: gelatine; collagen: collageen; aspic; natural casing: darm, natuurdarm
-  casing: omhulsel, kunstdarm
+  animal: dierlijk, dier, niet plantaardig; animal protein: dierlijk eiwit
+  meat protein: vleeseiwit; gelatin: gelatine; collagen: collageen; aspic
+  natural casing: darm, natuurdarm; casing: omhulsel, kunstdarm
 
-  bacon: spek, bacon, ontbijtspek, katenspek, spekjes; ham: ham, hesp, achterham, beenham
-  parma ham: parmaham; serrano ham: serranoham, serrano; smoked pork: casselerrib
+  pork fat: varkensspek
+  bacon: spek, bacon, ontbijtspek, katenspek, spekjes, speklap, zuurkoolspek
+  ham: ham, hesp, achterham, beenham, schouderham, hamlap; parma ham: parmaham
+  serrano ham: serranoham, serrano; smoked pork: casselerrib
   pancetta, prosciutto, coppa, guanciale, pastrami, bresaola, sparerib
-  sausage: worst, saucijs, saucijzen, braadworst, knakworst, metworst, boterhamworst
-  liverwurst: leverworst, leverkaas; blood sausage: bloedworst, beuling, balkenbrij
-  brawn: zult, hoofdkaas, preskop, kipkap; cervelat: cervelaat
+  sausage: worst, saucijs, saucijzen, braadworst, knakworst, metworst, boterhamworst, rookworst
+  sausage: droge worst; liverwurst: leverworst, leverkaas
+  blood sausage: bloedworst, beuling, balkenbrij; brawn: zult, hoofdkaas, preskop, kipkap
+  cervelat: cervelaat
   salami, chorizo, pepperoni, mortadella, fuet, chipolata, merguez, sucuk, hotdog, rillette
 
   meatball: gehaktbal, frikandel, frikadel; rolled meat: rollade; mince with bacon: slavink
   pate: paté; shawarma: shoarma; gyro: gyros
   kebab, döner, burger, hamburger, schnitzel, terrine, cordon bleu; cold cuts: vleeswaren
-  stew with meat: hachee, stoofvlees, goulash; meat substitute: vleesvervanger
+  meat stew: hachee, stoofvlees, goulash
+  meat substitute: vleesvervanger, vegetarisch/vegan stukjes/balletjes/reepjes
 
   insect; mealworm: meelworm; cricket: krekel, huiskrekel; locusts: sprinkhaan, treksprinkhaan
   buffalo worm: buffaloworm; larva: larve; honey: honing; beeswax: bijenwas
   royal jelly: koninginnengelei, koninginnenbrij; pollen: stuifmeel, bijenpollen, pollen; propolis
   lanolin: lanoline, wolvet; shellac: schellak
+
+  offal: uier; pork belly: buikspek; back fat: rugspek; veal: kalfsoester; pork: varkensoester
+
+  pork protein: varkenseiwit; beef protein: rundereiwit; pork and beef: half om half
 `;

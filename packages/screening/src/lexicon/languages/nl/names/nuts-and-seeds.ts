@@ -9,8 +9,8 @@ export const nutsAndSeeds = `
   almond extract: amandelextract; persipan: persipan, banketspijs; trail mix: studentenhaver
   argan
 
-  peanut: pinda, aardnoot, aardnoten, apennoot, arachide, olienoot; peanut butter: pindakaas
-  peanut with coating: borrelnoot
+  peanut: pinda, aardnoot, aardnoten, apennoot, arachide, olienoot, doppinda
+  peanut butter: pindakaas; peanut with coating: borrelnoot
 
   sesame: sesam; tahini: tahin, tahini; gomasio; seed: zaad, zaden; kernel: pit, pitten, kern
   sunflower: zonnebloem; sunflower seed: zonnebloempit; pumpkin seed: pompoenpit
@@ -25,12 +25,18 @@ export const nutsAndSeeds = `
   tauco: taotjo; soy yogurt: sojayoghurt; lupin: lupine
 
   legume: peulvrucht; bean: boon, bonen
-  green bean: sperzieboon, snijboon, prinsessenboon, haricots verts
+  green bean: sperzieboon, snijboon, prinsessenboon, haricots verts, haricots
   kidney bean: kidneyboon, nierboon, kidney boon
   fava bean: tuinboon, tuinbonen, veldboon, veldbonen; mung bean: mungboon, mungbonen
   lima bean: limaboon, boterboon; pinto bean: kievitsboon; beansprout: taugé
   adzuki, borlotti, cannellini, flageolet, alfalfa, guar; pea: erwt, doperwt, tuinerwt, kapucijner
   split pea: spliterwt; snow pea: peul, peultjes, sugarsnap; chickpea: kikkererwt, keker
   lentil: linze, linzen; coral lentil: koraallinzen; beluga lentil: belugalinzen
-  carob: johannesbrood, carobe
+  carob: johannesbrood, carobe, carob
+
+  soy protein: sojaeiwit; pea protein: erwteneiwit; lupin protein: lupineeiwit
+  fava bean protein: veldboneneiwit; vegetable protein: plantaardig eiwit
+  chopped almond: amandel gehakt; chopped hazelnut: hazelnoot/hazelnoten gehakt
+
+  textured soy: sojastructuur
 `;

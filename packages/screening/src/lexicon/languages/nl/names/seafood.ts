@@ -3,8 +3,9 @@ export const seafood = `
   fish liver oil: levertraan; fishmeal: vismeel; fish sauce: vissaus, vis saus
   fish finger: visstick; battered fish: kibbeling, lekkerbek; surimi, dashi, omega, dha, epa
 
-  anchovy: ansjovis; sardine: sardine, sardien; herring: haring, maatjes, bokking, rolmops
-  sprat: sprot; mackerel: makreel, horsmakreel; tuna: tonijn, geelvintonijn; salmon: zalm
+  anchovy: ansjovis; sardine: sardine, sardien
+  herring: haring, maatjes, bokking, rolmops, kippers, hollandse nieuwe; sprat: sprot
+  mackerel: makreel, horsmakreel; tuna: tonijn, geelvintonijn; salmon: zalm
   trout: forel, zalmforel, regenboogforel; cod: kabeljauw, skrei, bakkeljauw; stockfish: stokvis
   pollock: koolvis, pollak, pollock; haddock: schelvis; hake: heek; whiting: wijting; ling: leng
   redfish: roodbaars; perch: baars, nijlbaars, victoriabaars; sea bass: zeebaars
@@ -17,17 +18,23 @@ export const seafood = `
   skate: rog; monkfish: zeeduivel, lotte; swordfish: zwaardvis; wolffish: zeewolf; sturgeon: steur
   lumpfish: snotolf, lompvis; escolar: botervis
 
-  crustacean: schaaldier, schaal dier, kreeftachtige
+  crustacean: schaaldier, schaal dier, kreeftachtige, schaal
   crustacean and mollusc: schaal en/of schelpdier/weekdier, schelp/week en/of schaaldier
   shrimp: garnaal, garnalen, gamba, tijgergarnaal, steurgarnaal; crab: krab
   lobster: kreeft, langoest; crayfish: rivierkreeft; langoustine, scampi, krill
   shrimp paste: trassi, trassie, terasi; shrimp cracker: kroepoek
 
-  mollusc: weekdier, schelpdier, week/schelp dier; mussel: mossel; oyster: oester
+  mollusc: weekdier, schelpdier, week/schelp dier, schelp; mussel: mossel; oyster: oester
   oyster sauce: oestersaus; clam: venusschelp, vongole, scheermes, tapijtschelp; cockle: kokkel
   scallop: coquille, sint? jakobsschelp/jacobsschelp/jakobsvrucht/jakobsnoot, mantelschelp
-  squid: inktvis, pijlinktvis, calamares; cuttlefish: zeekat, sepia; squid ink: inkt
-  octopus, abalone; snail: slak, escargot, wijngaardslak; whelk: wulk; winkle: alikruik, kreukel
+  scallop: st jakobsschelp/jacobsschelp; squid: inktvis, pijlinktvis, calamares
+  cuttlefish: zeekat, sepia; squid ink: inkt; octopus, abalone
+  snail: slak, escargot, wijngaardslak; whelk: wulk; winkle: alikruik, kreukel
   seafood: zeevrucht, zee vrucht, zeebanket, fruits de mer; sea urchin: zee egel
   sea cucumber: zeekomkommer
+
+  starfish: zeester; whitefish: witvis, zilvervis, voorn; tench: zeelt; garfish: geep
+  john dory: zonnevis; crab: noordzeekrab, koningskrab; albacore, masago, tobiko
+
+  fish bone: graat, graten
 `;
