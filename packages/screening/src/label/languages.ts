@@ -119,7 +119,7 @@ function guessWithoutCues(
   if (words.length > LONGEST_UNCUED_TEXT) return english;
   if (mostCued(words, 1).includes(english)) return english;
   const [lender] = mostCued(words, CUES_FOR_ANOTHER_LANGUAGE);
-  if (lender && unknownIn(lender, words).length === 0) return lender;
+  if (lender && readingMost([lender, english], words) === lender) return lender;
   const aThird = words.length / 3;
   if (foreign.length === 0 || foreign.length < aThird) return english;
   const best = readingMost(LANGUAGES, words) ?? english;

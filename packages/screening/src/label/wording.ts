@@ -70,7 +70,7 @@ function headLast(phrase: readonly Term[]): string {
   const preparations: string[] = [];
   phrase.forEach((term, at) => {
     const { role, id, traits } = term.entry;
-    const english = term.sense?.english.replace(/ of$/, '');
+    const english = term.sense?.english.replace(/ of$| or a .*/, '');
     const before = phrase[at - 1]?.entry.role;
     if (!english || before === 'no') return;
     if (before === 'not') adjectives.unshift(`non-${english}`);

@@ -1,6 +1,6 @@
 import type { Family } from '../family';
 
-/** For Spanish words that name one food in one country and another in the next. Each is a doubt. */
+/** For foreign words that name two different foods. Each is a doubt. */
 export const twoMeanings: Family = [
   // "Manteca", in Argentina and in Spain.
   {
@@ -22,5 +22,33 @@ export const twoMeanings: Family = [
     is: [],
     may: ['wheat', 'egg', 'unnamed_recipe'],
     entries: 'either tortilla or omelette',
+  },
+  // "Anís" and "genièvre", in a spice rack and in a bar.
+  {
+    type: 'compound',
+    is: [],
+    may: ['alcohol'],
+    entries: 'either aniseed or anisette; either juniper or genever',
+  },
+  // French adjectives that name a food when they stand alone: "croustillant", "haché", "brassé".
+  {
+    type: 'qualifier',
+    is: [],
+    may: ['wheat', 'milk', 'egg', 'tree_nut'],
+    entries: `crispy or a wafer; crunchy or a brittle; soft or a cake; melting or a cake
+      puffed or a souffle; rolled or a cake`,
+  },
+  {
+    type: 'qualifier',
+    is: [],
+    may: ['meat'],
+    entries: `chopped or a mince; pulled or a meat; sauteed or a stew; cured or a meat
+      preserved or a confit`,
+  },
+  {
+    type: 'qualifier',
+    is: [],
+    may: ['milk'],
+    entries: 'stirred or a yogurt; lightly salted or a butter',
   },
 ];

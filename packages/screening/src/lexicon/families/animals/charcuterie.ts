@@ -27,7 +27,7 @@ export const charcuterie: Family = [
     type: 'meat',
     is: [],
     usually: ['pork'],
-    from: `${MEATLESS}, turkey, beef, chicken, duck, lamb`,
+    from: `${MEATLESS}, turkey, beef, chicken, poultry, duck, lamb`,
     entries: 'bacon, back/middle bacon; rasher; ham',
   },
   {
@@ -35,7 +35,7 @@ export const charcuterie: Family = [
     is: [],
     usually: ['pork'],
     may: ['milk', 'unnamed_recipe'],
-    from: `${MEATLESS}, turkey, beef, chicken, venison`,
+    from: `${MEATLESS}, turkey, beef, chicken, poultry, venison`,
     entries: `
       pepperoni, peperoni; salami, salame, genoa/milano/calabrese/cotto salami/salame
       chorizo, chourico; linguica; longaniza; soppressata, sopressata, sopressa; nduja; sobrasada
@@ -50,7 +50,7 @@ export const charcuterie: Family = [
     is: [],
     usually: ['pork'],
     may: ['milk', 'tree_nut', 'unnamed_recipe'],
-    from: 'turkey, beef, chicken',
+    from: 'turkey, beef, chicken, poultry',
     entries: 'mortadella',
   },
   {
@@ -58,7 +58,7 @@ export const charcuterie: Family = [
     is: [],
     usually: ['pork'],
     may: ['wheat', 'milk', 'soy', 'sulphite', 'unnamed_recipe'],
-    from: `${MEATLESS}, turkey, beef, chicken, lamb, venison`,
+    from: `${MEATLESS}, turkey, beef, chicken, poultry, lamb, venison`,
     entries: `
       sausage, sausagemeat, banger, sausage/breakfast link
       cumberland sausage; lincolnshire sausage; toulouse sausage; chipolata; saveloy; polony

@@ -1,53 +1,73 @@
 const grains = `
-  wheat: blé, froment, blé tendre; durum wheat: blé dur; spelt: épeautre, grand épeautre
-  einkorn: engrain, petit épeautre; emmer: amidonnier; bulgur: boulgour, boulghour, bulgur, boulgur, pilpil
-  khorasan, kamut, triticale, couscous, seitan, freekeh, farro, gluten, malt
-  barley: orge, escourgeon; rye: seigle; wheat and rye: méteil; oat: avoine; porridge
-  malted: malté; malt flavor: arôme naturel? de? malt; wort: moût de bière/malt; spent grain: drêche
-  buckwheat: sarrasin, sarrazin, blé noir; corn: maïs, blé d'inde; sweetcorn: maïs doux; popcorn: pop corn, popcorn
-  rice: riz; wild rice: riz sauvage; brown rice: riz complet; cream of rice: crème de riz; sorghum: sorgho; millet: millet, mil
-  amaranth: amarante; basmati, arborio, carnaroli, polenta, quinoa, teff, fonio, kasha, koji
-  cereal: céréale, céréalier; multigrain: multicéréale, multigrain; wheatgrass: herbe de blé; barley grass: herbe d'orge
-  flour: farine; strong flour: farine de gruau; floured: fariné, fleurage; semolina: semoule, semoulette
-  starch: amidon, fécule; dextrin: dextrine; maltodextrin: maltodextrine; distarch: diamidon
-  bran: son; germ: germe; groat: gruau; grit: gritz; middlings: remoulage; grain
+  amaranth: amarante; barley: orge, escourgeon; barley grass: herbe d'orge; bran: son
+  brown rice: riz complet; buckwheat: sarrasin, sarrazin, blé noir
+  bulgur: boulgour, boulghour, bulgur, boulgur, pilpil; cereal: céréale, céréalier
+  corn: maïs, blé d'inde; cream of rice: crème de riz; dextrin: dextrine; distarch: diamidon
+  durum wheat: blé dur; einkorn: engrain, petit épeautre; emmer: amidonnier; flour: farine
+  floured: fariné, fleurage; germ: germe; grit: gritz; groat: gruau; job's tears: larme de job
+  malt flavor: arôme naturel? de? malt; malted: malté; maltodextrin: maltodextrine
+  middlings: remoulage; millet: millet, mil; multigrain: multicéréale, multigrain; oat: avoine
+  popcorn: pop corn, popcorn; purple corn: maïs bleu; rice: riz; rye: seigle
+  semolina: semoule, semoulette; sorghum: sorgho; spelt: épeautre, grand épeautre
+  spent grain: drêche; starch: amidon, fécule; strong flour: farine de gruau; sweetcorn: maïs doux
+  wheat: blé, froment, blé tendre; wheat and rye: méteil; wheatgrass: herbe de blé
+  wild rice: riz sauvage; wort: moût de bière/malt
+
+  arborio, basmati, carnaroli, couscous, farro, fonio, freekeh, gluten, grain, kamut, kasha
+  khorasan, koji, malt, polenta, porridge, quinoa, seitan, teff, triticale
 `;
 
 const pulses = `
-  soy: soja, soya; soybean: fève/graine/haricot de soja/soya; soy meal: tourteau de soja; soy milk: tonyu
-  soy yogurt: yaourt/yogourt de/au soja; textured vegetable protein: protéine végétale texturée
-  tofu, tempeh, edamame, natto, okara, yuba, kinako, lupin
-  bean: haricot, haricot lingot/coco, lingot, mogette, coco de paimpol; wax bean: haricot beurre; kidney bean: haricot rouge
-  fava bean: fève, féverole, gourgane; mung: mungo, mung; adzuki: azuki, adzuki; cowpea: niébé, cornille
-  pea: pois, petit pois; split pea: pois cassé; chickpea: pois chiche; mangetout: mange tout, pois gourmand
-  lentil: lentille, lentillon; red lentil: lentille corail; beluga lentil: lentille noire? beluga
-  carob: caroube; alfalfa: luzerne, alfalfa; legume: légumineuse, légume sec
-  flageolet, borlotti, cannellini, pinto, lima, guar, aquafaba, dal, dahl
+  adzuki: azuki, adzuki; alfalfa: luzerne, alfalfa
+  bean: haricot, haricot lingot/coco, lingot, mogette, coco de paimpol, haricot de? soissons
+  bean: tarbais, dolique; beluga lentil: lentille noire? beluga; carob: caroube
+  chickpea: pois chiche; cowpea: niébé, cornille; fava bean: fève, féverole, gourgane
+  kidney bean: haricot rouge; legume: légumineuse, légume sec; lentil: lentille, lentillon
+  mangetout: mange tout, pois gourmand; mung: mungo, mung; pea: pois, petit pois
+  red lentil: lentille corail; soy: soja, soya, soia; soy meal: tourteau de soja; soy milk: tonyu
+  soy yogurt: yaourt/yogourt de/au soja; soybean: fève/graine/haricot de soja/soya
+  split pea: pois cassé; textured vegetable protein: protéine végétale texturée
+  wax bean: haricot beurre
+
+  aquafaba, borlotti, cannellini, dahl, dal, edamame, flageolet, garden pea, guar, kinako, lima
+  lupin, natto, okara, pinto, tempeh, tofu, yuba
 `;
 
 // "Noix" alone is the walnut in Europe, and any tree nut in Canada.
 const nuts = `
-  tree nut: fruit sec/séché? à/a/en/de? coque/écale dure?, à coque, fruit à coquille; nut: fruit oléagineux
-  dried fruit or nut: fruit sec; mixed nuts and tree nuts: noix mélangée/variée/assortie, mélange de noix
-  almond: amande, amandon; hazelnut: noisette, aveline; walnut: noix, noix de grenoble, cerneau, cerneau de noix
-  cashew: cajou, noix de? cajou, noix d'acajou, anacarde; pecan: pécan, pacane, noix de? pécan/pacane
-  pistachio: pistache; macadamia: macadamia, noix de? macadamia/macadam, noix du queensland
-  brazil nut: noix du/de brésil/para, noix d/de l? amazonie; pine nut: pignon, pignon de pin/cèdre, noix de pin/pignon/cèdre
-  almond extract: extrait/essence naturel? d'amande; apricot kernel: amande/noyau d'abricot, amande de noyau d'abricot
+  acorn: gland; almond: amande, amandon; almond extract: extrait/essence naturel? d'amande
+  apricot kernel: amande/noyau d'abricot, amande de noyau d'abricot; beechnut: faîne
+  brazil nut: noix du/de brésil/para, noix d/de l? amazonie; candlenut: noix de bancoul
+  cashew: cajou, noix de? cajou, noix d'acajou, anacarde; chestnut: châtaigne, marron
+  chestnut puree: crème de marron/châtaigne; coconut: coco, noix de? coco, coprah, copra
+  dried fruit or nut: fruit sec; hazelnut: noisette, aveline; hickory nut: noix de caryer
+  kola: kola, noix de kola/cola
+  macadamia: macadamia, noix de? macadamia/macadam, noix du queensland
+  marron glace: marron glacé/glacés/glace
+  mixed nuts with tree nuts: noix mélangée/variée/assortie, mélange de noix; nut: fruit oléagineux
+  nutmeg: muscade, noix de? muscade; palm nut: noix de palme
   peanut: arachide, cacahuète, cacahouète, pistache de terre, pinotte
-  chestnut: châtaigne, marron; chestnut puree: crème de marron/châtaigne; marron glace: marron glacé/glacés/glace
-  beechnut: faîne; acorn: gland; candlenut: noix de bancoul; argan
-  coconut: coco, noix de? coco, coprah, copra; nutmeg: muscade, noix de? muscade; kola: kola, noix de kola/cola
-  tiger nut: souchet, noix tigrée, amande de terre; water chestnut: châtaigne d'eau; shea: karité, noix de karité
+  pecan: pécan, pacane, noix de? pécan/pacane
+  pine nut: pignon, pignon de pin/cèdre, noix de pin/pignon/cèdre; pistachio: pistache
+  shea: karité, noix de karité; tiger nut: souchet, noix tigrée, amande de terre
+  tree nut: fruit sec/séché? à/a/en/de? coque/écale dure?, à coque, fruit à coquille, noix d'arbre
+  unshelled peanut: cacahuète/arachide coque; unshelled pistachio: pistache coque
+  walnut: noix, noix de grenoble, cerneau, cerneau de noix; water chestnut: châtaigne d'eau
+
+  argan
 `;
 
 const seeds = `
-  seed: graine, semence, graine oléagineuse; seed or nut: oléagineux; sesame: sésame; tahini: tahin, tahini, tahina, crème de sésame
-  sunflower: tournesol; sunflower meal: tourteau de tournesol; rapeseed: colza, canola; rapeseed oil: huile de navette
-  flax: lin; hemp: chanvre, chènevis; poppy: pavot bleu?, œillette; safflower: carthame; cottonseed: coton
-  camelina: cameline; castor: ricin; grapeseed: pépin de raisin; pumpkin seed: graine/pépin de courge/citrouille/potiron
-  mango kernel: noyau/amande de mangue; psyllium husk: enveloppe/tégument de psyllium
-  palm: palme, palmier; palm kernel: palmiste; gomasio, chia, psyllium, illipe, sal, kokum, kokum gurgi, jojoba
+  camelina: cameline; castor: ricin; cottonseed: coton; flax: lin; grapeseed: pépin de raisin
+  hemp: chanvre, chènevis; mango kernel: noyau/amande de mangue; palm: palme, palmier
+  palm kernel: palmiste; poppy: pavot bleu?, œillette; psyllium: ispaghul, psyllium
+  psyllium husk: enveloppe/tégument de psyllium
+  pumpkin seed: graine/pépin de courge/citrouille/potiron; rapeseed: colza, canola
+  rapeseed oil: huile de navette; safflower: carthame; seed: graine, semence, graine oléagineuse
+  seed or nut: oléagineux; sesame: sésame; sunflower: tournesol
+  sunflower meal: tourteau de tournesol; tahini: tahin, tahini, tahina, crème de sésame
+
+  chia, gomasio, illipe, jojoba, kokum, kokum gurgi, sal
 `;
 
 export const grainsAndNuts = [grains, pulses, nuts, seeds];

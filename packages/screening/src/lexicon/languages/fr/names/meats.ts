@@ -1,66 +1,93 @@
 const animals = `
-  meat: viande, carné; pork: porc, porcin, cochon; piglet: porcelet, cochon de lait; sow: truie, coche
-  boar: sanglier, marcassin; beef: bœuf, bovin, viande bovine, viande de bœuf/vache, génisse, taureau
-  beef: charolais, angus, wagyu; veal: veau, veau de lait; lamb: agneau, agneau de lait
-  sheep: mouton, ovin; mutton: viande de mouton/brebis; goat: chevreau, cabri, caprin, viande de chèvre
-  buffalo: buffle; bison; venison: cerf, biche, chevreuil, daim, venaison; moose: orignal, élan
-  elk: wapiti; reindeer: renne, caribou; game: gibier; rabbit: lapin, lapereau, garenne; hare: lièvre
-  horse: cheval, chevalin, poulain, équin; camel: chameau, dromadaire; kangaroo: kangourou; donkey: âne
-  poultry: volaille; chicken: poulet, poule, poularde, coquelet, chicken; cockerel: coq; capon: chapon
-  turkey: dinde, dindon, dindonneau; duck: canard, cane, canette, caneton; goose: oie; quail: caille
-  guinea fowl: pintade, pintadeau; pheasant: faisan; partridge: perdrix, perdreau; ostrich: autruche
-  pigeon: pigeon, pigeonneau, palombe; woodcock: bécasse; wildfowl: grive; mallard: colvert; poussin
-  frog: grenouille; turtle: tortue; crocodile; seal meat: phoque, loup marin; whale: baleine; animal
+  beef: bœuf, bovin, viande bovine, viande de bœuf/vache, génisse, taureau, charolais, angus, wagyu
+  boar: sanglier, marcassin; buffalo: buffle; camel: chameau, dromadaire; capon: chapon
+  chicken: poulet, poule, poularde, coquelet, chicken; cockerel: coq; donkey: âne
+  duck: canard, filet/cuisse/viande de cane, canette, caneton; elk: wapiti; frog: grenouille
+  game: gibier; goat: chevreau, cabri, caprin, viande de chèvre; goose: oie
+  guinea fowl: pintade, pintadeau; hare: lièvre; horse: cheval, chevalin, poulain, équin
+  kangaroo: kangourou; lamb: agneau, agneau de lait; mallard: colvert; meat: viande, carné
+  moose: orignal, élan; mutton: viande de mouton/brebis; ostrich: autruche
+  partridge: perdrix, perdreau; pheasant: faisan; pigeon: pigeon, pigeonneau, palombe
+  piglet: porcelet, cochon de lait; pork: porc, porcin, cochon; poultry: volaille; quail: caille
+  rabbit: lapin, lapereau, garenne; reindeer: renne, caribou; seal meat: phoque, loup marin
+  sheep: mouton, ovin; sow: truie, coche; turkey: dinde, dindon, dindonneau; turtle: tortue
+  veal: veau, veau de lait; venison: cerf, biche, chevreuil, daim, venaison; whale: baleine
+  wildfowl: grive; woodcock: bécasse
+
+  animal, bison, crocodile, poussin
 `;
 
 const cuts = `
-  fillet: filet, dos; breast: poitrine, aiguillette, suprême; pork belly: poitrine de porc, poitrine fumée/salée
-  chicken breast: blanc de poulet; turkey breast: blanc de dinde; duck breast: magret, magret de canard
-  thigh: cuisse, haut de cuisse, cuissot, cuisseau; wing: aile, aileron, manchon; drumstick: pilon
-  leg: gigot, patte, gigue, jambonnette; shank: jarret, gîte; shoulder: épaule, palette, paleron, macreuse
-  loin: longe, échine; tenderloin: filet? mignon; rib: côte, côtelette, plat de côte; spare rib: travers
-  neck: cou, collier, gorge; cheek: joue; foot: pied; head: tête; tail: queue; tongue: langue; saddle: râble
-  steak: steak, pavé, darne; beefsteak: bifteck, bavette, onglet, faux filet; rump: rumsteck, romsteck
-  roast beef: rosbif; cutlet: escalope; medallion: médaillon; mince: hachis; trimming: parure
-  carcass: carcasse; liver: foie; kidney: rognon; heart: cœur; gizzard: gésier; offal: abat, abattis, fressure
-  tripe: tripe, gras double, tripoux, panse; sweetbread: ris; caul: crépine; brain: cervelle; lung: poumon
-  stomach: estomac; intestine: intestin, chaudin; veal intestine: fraise de veau; snout: museau, groin
-  connective tissue: tissu conjonctif; bone: os; marrow: moelle; flesh: chair; skin: peau
-  veal: noix de veau; pork: noix de porc; beef: noix de bœuf; shoulder: noix d'épaule; cheek: noix de joue
-  foie gras, entrecote, tournedos, chateaubriand, cartilage, tendon, muscle
+  beef: noix de bœuf, hampe, basse côte; beefsteak: bifteck, bavette, onglet, faux filet; bone: os
+  brain: cervelle; breast: poitrine, aiguillette, suprême; carcass: carcasse; caul: crépine
+  cheek: joue, noix de joue; chicken breast: blanc de poulet; connective tissue: tissu conjonctif
+  cutlet: escalope; drumstick: pilon; duck breast: magret, magret de canard; fillet: filet, dos
+  flesh: chair; foot: pied; gizzard: gésier; grilled meat: grillade; head: tête; heart: cœur
+  intestine: intestin, chaudin; kebab: brochette; kidney: rognon; lamb shank: souris d'agneau
+  leg: gigot, patte, gigue, jambonnette; liver: foie; loin: longe, échine; lung: poumon
+  marrow: moelle; mechanically separated meat: vsm; medallion: médaillon; mince: hachis
+  neck: cou, collier, gorge; offal: abat, abattis, fressure
+  pork: noix de porc, araignée de porc, rouelle, jambon à rôtir, oreille de porc/cochon
+  pork belly: poitrine de porc, poitrine fumée/salée; pork intestine: menu de porc
+  poultry: sot l'y laisse, croupion; rib: côte, côtelette, plat de côte; roast beef: rosbif
+  rump: rumsteck, romsteck; saddle: râble; shank: jarret, gîte
+  shoulder: épaule, palette, paleron, macreuse, noix d'épaule; skin: peau; snout: museau, groin
+  spare rib: travers, côte levée; steak: steak, pavé, darne; stomach: estomac; sweetbread: ris
+  tail: queue; tenderloin: filet? mignon; thigh: cuisse, haut de cuisse, cuissot, cuisseau
+  tongue: langue; trimming: parure; tripe: tripe, gras double, tripoux, panse, tripous, pied paquet
+  turkey breast: blanc de dinde; veal: noix de veau, quasi de veau, tendron, grenadin
+  veal intestine: fraise de veau; wing: aile, aileron, manchon
+
+  cartilage, chateaubriand, entrecote, foie gras, muscle, tendon, tournedos
 `;
 
 const byProducts = `
-  lard: saindoux, panne; pork fat: lard, lard de porc, barde, barde de porc, bardière
-  pork rind: couenne, couenne de porc; tallow: suif, blanc de bœuf; beef fat: graisse/gras de vache
-  blood: sang; plasma: plasma sanguin?; hemoglobin: hémoglobine; gelatin: gélatine
-  collagen: collagène, collagénique; casing: boyau, enveloppe; natural casing: boyau naturel
-  animal rennet: présure animale/naturelle/traditionnelle, présure de/d veau/agneau/chevreau, présure d'origine animale
-  abomasum: caillette; pepsin: pepsine; pancreatin: pancréatine; keratin: kératine; elastin: élastine
-  chondroitin: chondroïtine; capsule: capsule, gélule; hyaluronic acid: acide hyaluronique; aspic, castoreum
-  insect: insecte; cricket: grillon; locusts: criquet; grasshopper: sauterelle; larva: larve; ants: fourmi
-  mealworm: ver de farine, ténébrion meunier?; silkworm: ver à soie
-  honey: miel; honeydew honey: miellat; royal jelly: gelée royale; bee: abeille; propolis, pollen
-  beeswax: cire d'abeille, cire blanche/jaune; shellac: shellac, gomme laque; lanolin: lanoline
+  abomasum: caillette
+  animal rennet: présure animale/naturelle/traditionnelle, présure de/d veau/agneau/chevreau
+  animal rennet: présure d'origine animale; ants: fourmi; bee: abeille
+  beef fat: graisse/gras de vache; beeswax: cire d'abeille, cire blanche/jaune; blood: sang
+  capsule: capsule, gélule; casing: boyau, enveloppe; chondroitin: chondroïtine
+  collagen: collagène, collagénique; cricket: grillon; elastin: élastine; gelatin: gélatine
+  grasshopper: sauterelle; hemoglobin: hémoglobine; honey: miel; honeydew honey: miellat
+  hyaluronic acid: acide hyaluronique; insect: insecte; keratin: kératine; lanolin: lanoline
+  lard: saindoux, panne; larva: larve; locusts: criquet; mealworm: ver de farine, ténébrion meunier?
+  natural casing: boyau naturel; pancreatin: pancréatine; pepsin: pepsine; plasma: plasma sanguin?
+  pork fat: lard, lard de porc, barde, barde de porc, bardière; pork rind: couenne, couenne de porc
+  royal jelly: gelée royale; shellac: shellac, gomme laque; silkworm: ver à soie
+  tallow: suif, blanc de bœuf
+
+  aspic, castoreum, pollen, propolis, squalene
 `;
 
 const charcuterie = `
-  ham: jambon, noix de jambon; ham hock: jambonneau; bacon; diced bacon: lardon
-  diced salmon: lardon de saumon; serrano ham: jambon? serrano; parma ham: jambon de parme
-  sausage: saucisse, saucissette, knack, francfort, wienerli, schublig; sausagemeat: chair à saucisse
-  pork sausage: morteau, montbéliard, diot, crépinette, gendarme, boutefas, longeole, figatellu, figatelli
-  dry sausage: saucisson sec, saucisse sèche; salami: rosette, jésus, salametti; cervelat: cervelas
-  chitterling sausage: andouille, andouillette; black pudding: boudin, boudin noir; white pudding: boudin blanc
-  mortadella: mortadelle; pancetta: pancetta, ventrèche; tuna belly: ventrèche de thon; lonza: lonzo, lonzu, lomo
-  sobrasada: soubressade; brawn: fromage/pâté de tête, tête pressée/fromagée, hure; rillette: rillette, rillon, creton
-  duck spread: rillette de canard; goose spread: rillette d'oie; tuna spread: rillette de thon
-  salmon spread: rillette de saumon; sardine spread: rillette de sardine; mackerel spread: rillette de maquereau
-  crackling: gratton, friton, grillon charentais; pate: pâté, pâtés, paté, patés
-  pork pate: pâté/pâte de campagne; liver pate: pâté/pâte de foie; meat pie: pâté/pâte en? croûte, tourtière
-  dried beef: viande séchée? des grisons; meatball: boulette; meatloaf: pain de viande
-  stuffed meat: paupiette, ballottine; burger: burger, hamburger, fricadelle, fricandelle; kofta: kefta
-  saucisson, salami, chorizo, pepperoni, coppa, speck, prosciutto, guanciale, bresaola, pastrami, fuet
-  chipolata, merguez, hot dog, kebab, terrine, galantine, charcuterie
+  black pudding: boudin, boudin noir; brawn: fromage/pâté de tête, tête pressée/fromagée, hure
+  burger: burger, hamburger, fricadelle, fricandelle; cervelat: cervelas
+  charcuterie: produit de salaison, cochonnaille, charcuterie
+  chitterling sausage: andouille, andouillette
+  crackling: gratton, friton, grillon charentais, graton; diced bacon: lardon
+  diced salmon: lardon de saumon; dried beef: viande séchée? des grisons
+  dry sausage: saucisson sec, saucisse sèche; duck spread: rillette de canard
+  goose spread: rillette d'oie; ham: jambon, noix de jambon; ham hock: jambonneau
+  iberico: porc ibérique; kofta: kefta; liver pate: pâté/pâte de foie; lonza: lonzo, lonzu, lomo
+  mackerel spread: rillette de maquereau; meat pie: pâté/pâte en? croûte, tourtière
+  meatball: boulette; meatloaf: pain de viande; mince of: haché de/d/pur; mortadella: mortadelle
+  pancetta: pancetta, ventrèche; parma ham: jambon de parme; pate: pâté, pâtés, paté, patés
+  pork pate: pâté/pâte de campagne, fricandeau
+  pork sausage: morteau, montbéliard, diot, crépinette, gendarme, boutefas, longeole, figatellu
+  pork sausage: figatelli, saucisse de toulouse/morteau/montbéliard, sabodet
+  pork terrine: potjevleesch, jambon persillé; raw steak: carpaccio
+  rillette: rillette, rillon, creton, rillaud; roasted lamb: méchoui
+  salami: rosette, jésus, salametti, salami; salmon spread: rillette de saumon
+  salted pork: petit salé; sardine spread: rillette de sardine
+  sauerkraut with sausage: choucroute garnie
+  sausage: saucisse, saucissette, knack, francfort, wienerli, schublig
+  sausagemeat: chair à saucisse; serrano ham: jambon? serrano; sobrasada: soubressade
+  stuffed meat: paupiette, ballottine; tuna belly: ventrèche de thon; tuna spread: rillette de thon
+  vegetarian mince: haché végétal; white pudding: boudin blanc
+
+  bacon, bresaola, cecina, chipolata, chorizo, coppa, culatello, fuet, galantine, guanciale, hot dog
+  kassler, kebab, merguez, nduja, pastrami, pepperoni, porchetta, prosciutto, saucisson, speck
+  terrine
 `;
 
 export const meats = [animals, cuts, byProducts, charcuterie];

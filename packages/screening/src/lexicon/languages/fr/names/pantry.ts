@@ -1,55 +1,76 @@
 const staples = `
-  water: eau; seawater: eau de mer; spring water: eau de source; ice: glaçon; brine: saumure; air
-  salt: sel, sel de cuisine/table, chlorure de sodium; sea salt: sel marin, sel de mer, fleur de sel; rock salt: sel gemme
-  smoke of: fumée de; liquid smoke: fumée liquide; smoke flavor: arôme de? fumée; ash: cendre; charcoal: charbon; clay: argile
-  vinegar: vinaigre; spirit vinegar: vinaigre d'alcool; cider vinegar: vinaigre de cidre
+  agave: agave bleu, agave; ash: cendre; balsamic glaze: crème de? vinaigre? balsamique
   balsamic vinegar: vinaigre? balsamique, aceto? balsamico, aceto balsamico di modena
-  balsamic glaze: crème de? vinaigre? balsamique; juice: jus, suc
+  beta glucan: bêta? glucane; brine: saumure; brown sugar: cassonade, vergeoise, sucre roux
+  burnt sugar: sucre brûlé; cane: canne, cane, canne à sucre
+  caramelized sugar: caramel aromatique/pâtissier, sucre caramel; carbohydrate: glucide
+  caster sugar: sucre semoule; charcoal: charbon; cider vinegar: vinaigre de cidre; clay: argile
+  essential oil: huile essentielle; fat: graisse, gras, matière grasse, corps gras
+  frying oil: huile de/pour friture
+  glucose fructose syrup: sirop de glucose fructose, sirop de fructose glucose; ice: glaçon
+  icing sugar: sucre glace/impalpable, sucre à glacer; inulin: inuline
+  isomalto oligosaccharide: isomalto oligosaccharide?, isomaltooligosaccharide; juice: jus, suc
+  lipid: lipide; liquid smoke: fumée liquide; maple: érable; maple syrup: beurre/tire d'érable
+  margarine: margarine, minarine; mct: tcm, triglycéride à chaîne moyenne
+  molasses: mélasse de/qualité? fantaisie, mélasse; oil: huile; olein: oléine; oleoresin: oléorésine
+  phospholipid: phospholipide; protein: protéine, protéique, protéiné; rock salt: sel gemme
+  rock sugar: sucre? candi; salt: sel, sel de cuisine/table, chlorure de sodium
+  salt and sodium nitrite: sel nitrité; sea salt: sel marin, sel de mer, fleur de sel
+  seawater: eau de mer; smoke flavor: arôme de? fumée; smoke of: fumée de
+  spirit vinegar: vinaigre d'alcool; spring water: eau de source; stearin: stéarine
+  sugar: sucre, saccharose, sucrose; vinegar: vinaigre; water: eau
 
-  sugar: sucre, saccharose, sucrose; caster sugar: sucre semoule; icing sugar: sucre glace/impalpable, sucre à glacer
-  brown sugar: cassonade, vergeoise, sucre roux; rock sugar: sucre? candi; cane: canne, canne à sucre; molasses: mélasse
-  maple: érable; maple syrup: beurre/tire d'érable; caramelized sugar: caramel aromatique/pâtissier, sucre caramel
-  glucose fructose syrup: sirop de glucose fructose, sirop de fructose glucose; carbohydrate: glucide; inulin: inuline
-  glucose, dextrose, fructose, maltose, isoglucose, trehalose, isomaltulose, xylose, agave, nectar, muscovado, rapadura
-  oligofructose, oligosaccharide, fructo oligosaccharide, fructooligosaccharide, polysaccharide; agave: agave bleu
-  isomalto oligosaccharide: isomalto oligosaccharide?, isomaltooligosaccharide; beta glucan: bêta? glucane
-
-  oil: huile; fat: graisse, gras, matière grasse, corps gras; lipid: lipide; olein: oléine; stearin: stéarine
-  essential oil: huile essentielle; oleoresin: oléorésine; mct: tcm, triglycéride à chaîne moyenne
-  margarine: margarine, minarine; shortening, triglyceride, sterol, phytosterol, stanol; phospholipid: phospholipide
-  protein: protéine, protéique, protéiné
+  air, dextrose, fructo oligosaccharide, fructooligosaccharide, fructose, glucose, isoglucose
+  isomaltulose, maltose, muscovado, nectar, oligofructose, oligosaccharide, phytosterol
+  polysaccharide, rapadura, shortening, stanol, sterol, trehalose, triglyceride, xylose
 `;
 
 // Baking powder is "chemical yeast".
 const cultures = `
-  yeast: levure; baker's yeast: levure boulangère, levure de boulanger/boulangerie; brewer's yeast: levure de bière
-  yeast extract: extrait/autolysat de levure, levure autolysée/hydrolysée; malted yeast: levure maltée
-  baking powder: levure chimique, poudre à pâte; culture: ferment, culture, flore; bacteria: bactérie
-  lactic culture: ferment/bactérie/culture/levain lactique; cheese culture: ferment d'affinage, ferment fromager
-  yogurt culture: ferment du/de yaourt/yogourt; kefir culture: ferment/grain de kéfir; water kefir: kéfir de/d fruit/eau
-  probiotic: probiotique; mold: moisissure; microorganism: micro organisme, microorganisme
-  lactobacillus: lactobacille; bifidobacterium: bifidobactérie, bifidus actiregularis
+  bacteria: bactérie; baker's yeast: levure boulangère, levure de boulanger/boulangerie
+  baking powder: levure chimique, poudre à pâte
+  bifidobacterium: bifidobactérie, bifidus actiregularis; brewer's yeast: levure de bière
+  cheese culture: ferment d'affinage, ferment fromager; culture: ferment, culture, flore
+  kefir culture: ferment/grain de kéfir; lactic culture: ferment/bactérie/culture/levain lactique
+  lactobacillus: lactobacille; malted yeast: levure maltée
+  microorganism: micro organisme, microorganisme; mold: moisissure; probiotic: probiotique
+  water kefir: kéfir de/d fruit/eau; yeast: levure
+  yeast extract: extrait/autolysat de levure, levure autolysée/hydrolysée
+  yogurt culture: ferment du/de yaourt/yogourt
+
+  torula
 `;
 
 const alcohol = `
-  alcohol: alcool, éthanol, alcool éthylique, alcoolisé, alcoolique; spirit: spiritueux, gnôle
-  wine: vin, crémant, mousseux, clairette, monbazillac, jurançon, banyuls, rivesaltes, maury, sancerre, sylvaner
-  wine: gewurztraminer, aligoté, gamay, chasselas, fendant, médoc, madiran, cahors, bergerac, vouvray, saint émilion
-  wine: côtes du rhône, coteaux du layon, loupiac, pineau, floc, macvin, lie de vin, kir, noilly prat?
-  burgundy: bourgogne; sherry: xérès, sherry, jerez; port: porto; madeira: madère
-  champagne, bordeaux, beaujolais, chablis, sauternes, muscadet, muscat, riesling, chardonnay, sauvignon, cabernet
-  merlot, pinot, syrah, marsala, vermouth, prosecco, sangria, cognac, armagnac, brandy, grappa, marc, grand marnier
-  cognac: fine champagne; rum: rhum; whisky: whisky, whiskey; eau de vie; calvados: calvados, calva
-  liqueur: liqueur, génépi, guignolet, marasquin, pommeau, williamine, crème de mûre/framboise/pêche/cerise/myrtille
-  creme de cassis, creme de menthe, creme de cacao, bourbon, vodka, gin, tequila, cachaca, kirsch, schnapps, absinthe
-  pastis, anisette, ouzo, cointreau, triple sec, curacao, limoncello, chartreuse, benedictine, ratafia, amaretto
-  sake, mirin, punch, mojito, pina colada, kombucha; rice wine: vin/alcool de riz; irish cream: crème de whisky, crème irlandaise
-  advocaat: liqueur aux/d œuf; beer: bière, gueuze, kriek; wheat beer: bière blanche; hard cider: cidre; perry: poiré; mead: hydromel
+  advocaat: liqueur aux/d œuf; alcohol: alcool, éthanol, alcool éthylique, alcoolisé, alcoolique
+  beer: bière, gueuze, kriek; burgundy: bourgogne; calvados: calvados, calva
+  cognac: fine champagne, cognac; cooked in spirit: flambé; either juniper or genever: genièvre
+  hard cider: cidre; irish cream: crème de whisky, crème irlandaise
+  liqueur: liqueur, génépi, guignolet, marasquin, pommeau, williamine
+  liqueur: crème de mûre/framboise/pêche/cerise/myrtille, izarra, suze, picon, ricard, pernod
+  liqueur: mandarine napoléon; madeira: madère; mead: hydromel; perry: poiré; port: porto
+  rice wine: vin/alcool de riz; rose wine: rosé, rosés, vin rosé; rum: rhum
+  sherry: xérès, sherry, jerez; spirit: spiritueux, gnôle; wheat beer: bière blanche
+  whisky: whisky, whiskey; white wine: blanc de blancs
+  wine: vin, crémant, mousseux, clairette, monbazillac, jurançon, banyuls, rivesaltes, maury
+  wine: sancerre, sylvaner, gewurztraminer, aligoté, gamay, chasselas, fendant, médoc, madiran
+  wine: cahors, bergerac, vouvray, saint émilion, côtes du rhône, coteaux du layon, loupiac, pineau
+  wine: floc, macvin, lie de vin, kir, noilly prat?, gaillac, mâcon, montlouis, chinon, saumur
+  wine: pouilly, meursault, pomerol, corbières, minervois, frontignan, arbois, savagnin, poulsard
+  wine: viognier
+
+  absinthe, ale, amaretto, anisette, armagnac, baileys, beaujolais, benedictine, bordeaux, bourbon
+  brandy, cabernet, cachaca, campari, chablis, champagne, chardonnay, chartreuse, cointreau
+  creme de cacao, creme de cassis, creme de menthe, curacao, eau de vie, gin, grand marnier, grappa
+  grog, kirsch, kombucha, lambic, limoncello, marc, marsala, martini, merlot, mirin, mojito
+  muscadet, muscat, ouzo, pastis, pina colada, pinot, prosecco, punch, ratafia, riesling, sake
+  sangria, sauternes, sauvignon, schnapps, stout, syrah, tequila, triple sec, vermouth, vodka
 `;
 
 const softDrinks = `
-  lemonade: limonade, citronnade; root beer: racinette; ginger ale: soda au gingembre; mocha: moka
-  cola, soda, tonic, orangeade, grenadine, tisane, smoothie, chai, ovomaltine
+  ginger ale: soda au gingembre; lemonade: limonade, citronnade; mocha: moka; root beer: racinette
+
+  chai, cola, grenadine, orangeade, ovomaltine, smoothie, soda, tisane, tonic
 `;
 
 export const pantry = [staples, cultures, alcohol, softDrinks];

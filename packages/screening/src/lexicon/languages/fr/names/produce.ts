@@ -1,69 +1,109 @@
 const fruits = `
-  apple: pomme, reinette; pear: poire; quince: coing; medlar: nèfle; rosehip: cynorrhodon, cynorhodon, églantier
-  cherry: cerise, bigarreau, guigne, merise; morello cherry: griotte, cerise griotte; peach: pêche, pêche de vigne
-  nectarine: nectarine, brugnon; apricot: abricot; plum: prune, quetsche; greengage: reine claude; sloe: prunelle
-  prune: pruneau; prune puree: crème de pruneau; fig: figue; prickly pear: figue de barbarie; date: datte
-  grape: raisin; muscat grape: raisin muscat; raisin: raisin sec/séché/déshydraté; currant: raisin sec? de corinthe
-  sultana: raisin? sultanine/sultana/sultane, raisin sec sultanine/sultana/sultane; grape must: moût, moût de raisin
-  apple juice: moût de pomme; verjuice: verjus; grape concentrate: concentré de raisin; grape puree: purée de raisin
-  grape syrup: sirop/sucre de raisin; grape skin extract: extrait de peau de raisin, extrait de raisin
-  berry: baie; red berries: fruit rouge; forest fruit: fruit des bois; strawberry: fraise; raspberry: framboise
-  blackberry: mûre, ronce; mulberry: mûrier, mûre blanche, mulberry, mulberries; blueberry: myrtille, bleuet
-  cranberry: canneberge, cranberry, cranberries, atoca; lingonberry: airelle; gooseberry: groseille à maquereau
-  blackcurrant: cassis, cassis noir? de dijon/bourgogne; redcurrant: groseille; elderberry: sureau, baie de sureau
-  sea buckthorn: argousier, argouse; barberry: épine vinette; haskap: camerise; cloudberry: chicoutai; hawthorn: aubépine
-  citrus: agrume, citrus; lemon: citron; lime: citron vert, lime, limette; grapefruit: pamplemousse, pomelo
-  blood orange: orange sanguine; bitter orange: bigarade; citron: cédrat; mandarin: mandarine; kaffir lime: combava
-  watermelon: pastèque, melon d'eau; cantaloupe: cantaloup; honeydew: melon miel; banana: banane; pineapple: ananas
-  mango: mangue; papaya: papaye; guava: goyave; avocado: avocat; pomegranate: grenade; persimmon: kaki
-  passion fruit: passion, fruit de la? passion, maracuja, grenadille; lychee: litchi, letchi, lychee
-  rambutan: ramboutan; mangosteen: mangoustan; jackfruit: jacquier, jaque; starfruit: carambole; soursop: corossol
-  dragon fruit: pitaya, fruit du dragon; tamarind: tamarin; monk fruit: fruit des moines
-  fruit, orange, clementine, tangerine, kumquat, yuzu, melon, galia, kiwi, mirabelle, amarena, nashi, plantain
-  olive, kalamata, picholine, medjool, deglet nour, granny smith, aronia, goji, acai, acerola, camu camu
-  physalis, baobab, lucuma, jujube, durian, noni; bergamot: bergamote
+  apple: pomme, reinette; apple juice: moût de pomme; apricot: abricot; avocado: avocat
+  banana: banane; barberry: épine vinette; bergamot: bergamote; berry: baie, arbouse
+  bitter orange: bigarade; black grape: raisin bleu; blackberry: mûre, ronce
+  blackcurrant: cassis, cassis noir? de dijon/bourgogne, cassissier; blood orange: orange sanguine
+  blueberry: myrtille, bleuet, blueberry; cantaloupe: cantaloup
+  cherimoya: chérimole, anone, pomme cannelle; cherry: cerise, bigarreau, guigne, merise
+  citron: cédrat; citrus: agrume, citrus; cloudberry: chicoutai; coconut: cocotier
+  cranberry: canneberge, cranberry, cranberries, atoca; currant: raisin sec? de corinthe
+  date: datte; dragon fruit: pitaya, fruit du dragon; elderberry: sureau, baie de sureau
+  fig: figue, figuier; forest fruit: fruit des bois; goji berry: lyciet, baie de goji
+  gooseberry: groseille à maquereau; grape: raisin; grape concentrate: concentré de raisin
+  grape molasses: mélasse de raisin; grape must: moût, moût de raisin; grape puree: purée de raisin
+  grape skin extract: extrait de peau de raisin, extrait de raisin
+  grape syrup: sirop/sucre de raisin; grapefruit: pamplemousse, pomelo; greengage: reine claude
+  guava: goyave; haskap: camerise; hawthorn: aubépine; honeydew: melon miel
+  jackfruit: jacquier, jaque; kaffir lime: combava; lemon: citron, citronnier
+  lime: citron vert, lime, limette; lingonberry: airelle; longan: longane
+  lychee: litchi, letchi, lychee; mandarin: mandarine; mango: mangue; mangosteen: mangoustan
+  medlar: nèfle; monk fruit: fruit des moines; morello cherry: griotte, cerise griotte
+  mulberry: mûrier, mûre blanche, mulberry, mulberries; muscat grape: raisin muscat
+  nectarine: nectarine, brugnon; olive: olivier, olive; papaya: papaye
+  passion fruit: passion, fruit de la? passion, maracuja, grenadille; peach: pêche, pêche de vigne
+  pear: poire; persimmon: kaki; physalis: baie des incas, physalis; pineapple: ananas
+  pink grapefruit: pamplemousse rosé/rose; plum: prune, quetsche; pomegranate: grenade
+  prickly pear: figue de barbarie; prune: pruneau; prune puree: crème de pruneau; quince: coing
+  raisin: raisin sec/séché/déshydraté; rambutan: ramboutan; raspberry: framboise, framboisier
+  red berries: fruit rouge; redcurrant: groseille, raisinet
+  rosehip: cynorrhodon, cynorhodon, églantier; rowanberry: sorbier, sorbe
+  sea buckthorn: argousier, argouse; serviceberry: amélanche; sloe: prunelle; soursop: corossol
+  starfruit: carambole; strawberry: fraise
+  sultana: raisin? sultanine/sultana/sultane, raisin sec sultanine/sultana/sultane
+  table grape: raisin chasselas; tamarind: tamarin; verjuice: verjus
+  watermelon: pastèque, melon d'eau
+
+  acai, acerola, amarena, aronia, baobab, boysenberry, calamansi, camu camu, clementine, deglet nour
+  durian, feijoa, fruit, galia, goji, granny smith, halkidiki, jujube, kaffir, kalamata, kalamon
+  kiwi, kumquat, lucuma, maqui, medjool, melon, mirabelle, nashi, noni, orange, picholine, plantain
+  tamarillo, tangerine, yuzu
 `;
 
 const vegetables = `
-  vegetable: légume, végétal; plant: plante; raw vegetables: crudité; tomato: tomate, tomate cœur de bœuf
-  cherry tomato: tomate cerise; eggplant: aubergine; zucchini: courgette; cucumber: concombre; gherkin: cornichon
-  squash: courge, pâtisson, courge spaghetti; pumpkin: potiron, citrouille, potimarron, giraumon; okra: gombo, okra
-  butternut: butternut, doubeurre, courge musquée/butternut; bell pepper: poivron, piment doux; chili: piment, chili, chilli
-  onion: oignon, ognon; scallion: ciboule, cive, cébette; shallot: échalote, échalotte, échalion; leek: poireau
-  garlic: ail, gousse/tête d'ail; wild garlic: ail des ours; asparagus: asperge; artichoke: artichaut, fond d'artichaut
-  celery: céleri, céleri en? branche; celeriac: céleri rave; cardoon: cardon; rhubarb: rhubarbe; bamboo: bambou
-  heart of palm: cœur de palmier; caper: câpre, câpron; samphire: salicorne; sea fennel: criste marine
-  carrot: carotte; parsnip: panais; turnip: navet, rave; beet: betterave; sugarbeet: betterave sucrière, betterave à sucre
-  radish: radis; salsify: salsifis, scorsonère; jerusalem artichoke: topinambour; burdock: bardane; kohlrabi: chou rave
-  cabbage: chou, chou cabus/pommé; kale: kale, chou kale/frisé; cauliflower: chou fleur; broccoli: brocoli, broccoli
-  brussels sprout: chou de bruxelles; savoy cabbage: chou de milan; sauerkraut: choucroute; spinach: épinard, tétragone
-  chard: blette, bette, poirée, côte de blette/bette, bette à carde; lettuce: laitue, sucrine; oakleaf: feuille de chêne
-  salad leaves: salade verte/mélangée, mélange/feuille/pousse de salade; iceberg lettuce: salade/laitue? iceberg
-  batavia: salade? batavia; romaine: salade? romaine; frisee: salade? frisée; escarole: salade? scarole
-  arugula: salade? roquette; lamb's lettuce: salade? mâche, doucette, rampon; endive: endive, chicon; chicory: chicorée
-  radicchio: radicchio, trévise; watercress: cresson; sorrel: oseille; purslane: pourpier; fiddlehead: tête de violon
-  potato: pomme de terre, patate, pdt; sweet potato: patate douce; yam: igname; cassava: manioc; chayote: chayotte, christophine
-  arrowroot: arrow root, arrowroot, marante; bok choy: pak/bok choï/choy; lollo: lollo rossa/rosso/bionda?
-  rutabaga, daikon, romanesco, mesclun, mizuna, tapioca, taro, konjac, maca, yacon, lotus, kuzu, moringa, cactus, nopal
-  jalapeno, chipotle, habanero, piquillo, passata; bird's eye chili: piment oiseau
+  arrowroot: arrow root, arrowroot, marante; artichoke: artichaut, fond d'artichaut
+  arugula: salade? roquette; asparagus: asperge; bamboo: bambou; batavia: salade? batavia
+  beansprout: pousse/germe de haricot mungo; beet: betterave; bell pepper: poivron, piment doux
+  bird's eye chili: piment oiseau; bok choy: pak/bok choï/choy; broccoli: brocoli, broccoli
+  brussels sprout: chou de bruxelles; burdock: bardane
+  butternut: butternut, doubeurre, courge musquée/butternut
+  cabbage: chou, chou cabus/pommé, chou pointu; caper: câpre, câpron; cardoon: cardon
+  carrot: carotte, carote; cassava: manioc; cauliflower: chou fleur; celeriac: céleri rave
+  celery: céleri, céleri en? branche
+  chard: blette, bette, poirée, côte de blette/bette, bette à carde; chayote: chayotte, christophine
+  cherry tomato: tomate cerise; chicory: chicorée; chili: piment, chili, chilli; cucumber: concombre
+  dried vegetables: légume déshydraté/séché; eggplant: aubergine; endive: endive, chicon
+  escarole: salade? scarole; fiddlehead: tête de violon; frisee: salade? frisée
+  garlic: ail, gousse/tête d'ail; gherkin: cornichon
+  granulated garlic: ail en? semoule, semoule d'ail
+  granulated onion: oignon en? semoule, semoule d'oignon; heart of palm: cœur de palmier
+  iceberg lettuce: salade/laitue? iceberg; jerusalem artichoke: topinambour
+  kale: kale, chou kale/frisé; kohlrabi: chou rave
+  lamb's lettuce: salade? mâche, doucette, rampon, valérianelle; leek: poireau
+  lettuce: laitue, sucrine; lollo: lollo rossa/rosso/bionda?; oakleaf: feuille de chêne
+  okra: gombo, okra; onion: oignon, ognon; parsnip: panais; pink onion: oignon rosé/rosés
+  plant: plante
+  potato: pomme de terre, patate, pdt, pomme du? terre, pomme de terre charlotte/amandine
+  pumpkin: potiron, citrouille, potimarron, giraumon; purslane: pourpier, claytone
+  radicchio: radicchio, trévise; radish: radis; raw vegetables: crudité; rhubarb: rhubarbe
+  romaine: salade? romaine; root vegetable: crosne
+  salad leaves: salade verte/mélangée, mélange/feuille/pousse de salade
+  salsify: salsifis, scorsonère; samphire: salicorne; sauerkraut: choucroute
+  savoy cabbage: chou de milan; scallion: ciboule, cive, cébette; sea fennel: criste marine
+  shallot: échalote, échalotte, échalion; sorrel: oseille; spinach: épinard, tétragone
+  squash: courge, pâtisson, courge spaghetti; sugarbeet: betterave sucrière, betterave à sucre
+  sweet potato: patate douce; tomato: tomate, tomate cœur de bœuf; turnip: navet, rave
+  vegetable: légume, végétal; vegetable extract: extrait de légume
+  vegetable powder: légume en poudre, poudre de légume; watercress: cresson
+  wild garlic: ail des ours; yam: igname; zucchini: courgette
+
+  cactus, chipotle, choy sum, daikon, habanero, jalapeno, kabocha, konjac, kuzu, lotus, maca
+  mesclun, mizuna, moringa, nopal, passata, piquillo, red chard, romanesco, rutabaga, tapioca, taro
+  tatsoi, tomatillo, yacon
 `;
 
 const fungiAndAlgae = `
-  mushroom: champignon, champignon de paris/couche, mousseron, lactaire, pied de mouton, pied bleu, agaric, volvaire
-  porcini: cèpe, cèpe de bordeaux; bolete: bolet; morel: morille; chanterelle: girolle, chanterelle; oyster mushroom: pleurote
-  shiitake: shiitake, shitake, shii také, lentin, lentin du/de chêne; nameko: nameko, pholiote; wood ear: oreille de judas
-  trumpet mushroom: trompette, trompette de la mort, trompette des morts/maures; reishi, maitake, enoki, chaga
-  black truffle: truffe noire; summer truffle: truffe blanche? d'été; truffle juice: jus de truffe; mycoprotein: mycoprotéine
-  seaweed: algue, goémon; algae: microalgue; kelp: varech, laminaire, fucus; sea lettuce: laitue de mer
-  sea spaghetti: haricot/spaghetti de mer; spirulina: spiruline; chlorella: chlorelle, chlorella; red algae: lithothamne
-  nori, wakame, kombu, dulse, lichen
+  algae: microalgue; black truffle: truffe noir; bolete: bolet; chanterelle: girolle, chanterelle
+  chlorella: chlorelle, chlorella; kelp: varech, laminaire, fucus; morel: morille
+  mushroom: champignon, champignon de paris/couche, mousseron, lactaire, pied de mouton, pied bleu
+  mushroom: agaric, volvaire; mycoprotein: mycoprotéine; nameko: nameko, pholiote
+  oyster mushroom: pleurote, pleurote en huître; porcini: cèpe, cèpe de bordeaux
+  red algae: lithothamne; sea lettuce: laitue de mer; sea spaghetti: haricot/spaghetti de mer
+  seaweed: algue marine?, goémon; shiitake: shiitake, shitake, shii také, lentin, lentin du/de chêne
+  spirulina: spiruline; summer truffle: truffe blanche? d'été; truffle juice: jus de truffe
+  trumpet mushroom: trompette, trompette de la mort, trompette des morts/maures
+  wood ear: oreille de judas
+
+  chaga, dulse, enoki, kombu, lichen, maitake, nori, reishi, wakame
 `;
 
 const parts = `
-  leaf: feuille; root: racine; tuber: tubercule; bulb: bulbe; stem: tige, branche; shoot: pousse; sprig: brin
-  tip: pointe, sommité; floret: fleurette; flower: fleur; bud: bourgeon, bouton; stigma: stigmate, pistil; sap: sève
-  pod: gousse, cosse; husk: tégument, pellicule; peel: écorce, pelure; zest: zeste; pulp: pulpe; pit: noyau; pip: pépin
-  fiber: fibre; cell: cellule; vine: vigne, grappe; cob: épi; greens: fane; cherry stem: queue de cerise; rhizome, segment
+  bud: bourgeon, bouton; bulb: bulbe; cell: cellule; cherry stem: queue de cerise; cob: épi
+  fiber: fibre; floret: fleurette; flower: fleur; greens: fane; husk: tégument, pellicule
+  leaf: feuille; peel: écorce, pelure; pip: pépin; pit: noyau; pod: gousse, cosse; pulp: pulpe
+  root: racine; sap: sève; shoot: pousse; sprig: brin; stem: tige, branche; stigma: stigmate, pistil
+  tip: pointe, sommité; tuber: tubercule; vine: vigne, grappe; zest: zeste
+
+  rhizome, segment
 `;
 
 export const produce = [fruits, vegetables, fungiAndAlgae, parts];
