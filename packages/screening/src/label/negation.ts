@@ -18,9 +18,15 @@ export function markDenied(clause: Clause): void {
     isReversed =
       role === 'not' &&
       terms[at + 1]?.gap !== 'hyphen' &&
-      terms[at + 2]?.entry.role === 'free';
+      terms[afterAmount(terms, at + 1) + 1]?.entry.role === 'free';
     if (!isReversed) denyAfter(clause, at);
   }
+}
+
+/** Passes over the "100%" of "not 100% nut free", and the "zu 100%" that German has for it. */
+function afterAmount(terms: readonly Term[], from: number): number {
+  const at = terms[from]?.entry.role === 'with' ? from + 1 : from;
+  return terms[at + 1]?.entry.role === 'unit' ? at + 2 : from;
 }
 
 export function deny(clause: Clause, term: Term): void {

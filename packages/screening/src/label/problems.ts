@@ -55,7 +55,21 @@ function isRead({ zone }: Clause): boolean {
   );
 }
 
+/** The list's last line ends in a comma, so its next line was lost. */
+function lacksLastLine(clauses: readonly Clause[]): boolean {
+  let at = clauses.length - 1;
+  while (at > 0 && !(clauses[at]?.zone === 'list' && clauses[at]?.foods)) at--;
+  const next = clauses[at + 1];
+  return (
+    clauses[at]?.endedBy === 'comma' &&
+    next !== undefined &&
+    next.startsLine &&
+    next.zone !== 'list'
+  );
+}
+
 function isCutOff(clauses: readonly Clause[]): boolean {
+  if (lacksLastLine(clauses)) return true;
   return clauses.some((clause, at) => {
     if (!isRead(clause)) return false;
     if (clause.endedBy === 'ellipsis') return true;
@@ -112,12 +126,18 @@ function namesVitamin({ terms }: Clause): boolean {
   return terms.some(({ token }) => token.text.startsWith('vit'));
 }
 
-/** "Salt, natural" lacks its noun. "Salt, *organic" is a footnote, and "Äpfel, getrocknet" is German. */
+/** "Salt, natural" lacks its noun, but "salt, *organic" is a footnote. */
 function lacksNoun(terms: readonly Term[]): boolean {
   return terms.every(
-    ({ entry, gap, language }) =>
-      entry.role === 'qualifier' &&
-      gap !== 'footnote' &&
-      language.code === 'en',
+    (term) =>
+      term.entry.role === 'qualifier' &&
+      term.gap !== 'footnote' &&
+      precedesNoun(term),
   );
+}
+
+/** German and Dutch inflect an adjective before its noun, and not in "Äpfel, getrocknet". */
+function precedesNoun({ language, token, sense }: Term): boolean {
+  if (!language.compounding) return language.head === 'last';
+  return !sense?.english || /e[rs]?$/.test(token.text);
 }

@@ -64,6 +64,7 @@ testNames(LIST, {
   vegetarian: {
     fails:
       'Speisegelatine; Kälberlab; Echtes Karmin; Faschiertes; Saitling; Schwarzwild',
+    unread: 'Mark',
     maybe: 'Lab; Mono- und Diglyceride von Speisefettsäuren',
     ok: `mikrobielles Lab; Mono- und Diglyceride von Speisefettsäuren (pflanzlich); Fruchtfleisch
       Fleischtomaten; Blutorangensaft; Hirschhornsalz; Rindenextrakt; Wildreis; Wildblütenhonig
@@ -92,7 +93,7 @@ test.each([
     'maybe',
   ],
   ['Nicht für Nussallergiker geeignet.', 'tree_nut', 'maybe'],
-  ['Nicht 100% erdnussfrei.', 'peanut', 'maybe'],
+  ['Nicht zu 100% erdnussfrei.', 'peanut', 'fails'],
   ['Kann Spuren von Milch, Schalen', 'tree_nut', 'maybe'],
   ['Nicht für Vegetarier geeignet.', 'vegetarian', 'fails'],
   ['Für Veganer nicht geeignet.', 'vegan', 'fails'],

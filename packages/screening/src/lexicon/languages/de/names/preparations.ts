@@ -1,8 +1,8 @@
 /** "Schalen" alone can be what is left of "Schalenfrüchte", the tree nuts. */
 export const preparations = `
-  powder: pulver, puder; paste: paste; puree: püree, mus, brei; pulp: mark, pulpe, fruchtmark
-  syrup: sirup; concentrate: konzentrat; extract: extrakt, auszug; infusion: aufguss
-  distillate: destillat; solution: lösung; isolate: isolat; hydrolysate: hydrolysat; mass: masse
+  powder: pulver, puder; paste: paste; puree: püree, mus, brei, mark; pulp: pulpe; syrup: sirup
+  concentrate: konzentrat; extract: extrakt, auszug; infusion: aufguss; distillate: destillat
+  solution: lösung; isolate: isolat; hydrolysate: hydrolysat; mass: masse
   solids: trockenmasse, feststoff, trockensubstanz; mix: mischung, mix, gemisch, melange
   preparation: zubereitung; product: erzeugnis, produkt; component: bestandteil, komponente
   complex: komplex; drink: getränk, drink; cocktail, emulsion; food: lebensmittel, nahrungsmittel
