@@ -30,13 +30,14 @@ export const additives = `
   acetate: acetat; diacetate: diacetat; adipate: adipat; alginate: alginat; ascorbate: ascorbat
   erythorbate: isoascorbat, erythorbat; benzoate: benzoat; carbonate: carbonat
   bicarbonate: bicarbonat, hydrogencarbonat; chloride: chlorid; hydrochloride: hydrochlorid
-  citrate: citrat; dioxide: dioxid; oxide: oxid; hydroxide: hydroxid; ferrocyanide: ferrocyanid
-  fluoride: fluorid; fumarate: fumarat; gluconate: gluconat; iodate: jodat; iodide: jodid
-  lactate: lactat; malate: malat; nitrate: nitrat; nitrite: nitrit; phosphate: phosphat
-  diphosphate: diphosphat, pyrophosphat; triphosphate: triphosphat; polyphosphate: polyphosphat
-  propionate: propionat; selenite: selenit; selenate: selenat; silicate: silicat, silikat
-  sorbate: sorbat; sulfate: sulfat; tartrate: tartrat; palmitate: palmitat; glutamate: glutamat
-  guanylate: guanylat; inosinate: inosinat; ribonucleotide: ribonukleotid, ribonucleotid
+  citrate: citrat; dioxide: dioxid; oxide: oxid; hydroxide: hydroxid
+  ferrocyanide: ferrocyanid, hexacyanoferrat; fluoride: fluorid; fumarate: fumarat
+  gluconate: gluconat; iodate: jodat; iodide: jodid; lactate: lactat; malate: malat
+  nitrate: nitrat; nitrite: nitrit; phosphate: phosphat; diphosphate: diphosphat, pyrophosphat
+  triphosphate: triphosphat; polyphosphate: polyphosphat; propionate: propionat; selenite: selenit
+  selenate: selenat; silicate: silicat, silikat; sorbate: sorbat; sulfate: sulfat
+  tartrate: tartrat; palmitate: palmitat; glutamate: glutamat; guanylate: guanylat
+  inosinate: inosinat; ribonucleotide: ribonukleotid, ribonucleotid
 
   mono, di, tri, tetra, poly, ortho, alpha, beta, dl, ammonium, dihydrogen, hydrogen
   hydroxypropyl, methyl; disodium: dinatrium; trisodium: trinatrium; pentasodium: pentanatrium
@@ -78,7 +79,6 @@ export const additives = `
   butylated hydroxyanisole: butylhydroxyanisol; butylated hydroxytoluene: butylhydroxytoluol
   propyl gallate: propylgallat; dimethyl dicarbonate: dimethyldicarbonat
   dimethylpolysiloxane: dimethylpolysiloxan; molybdate: molybdat; succinate: succinat
-  ferrocyanide: hexacyanoferrat; glutamic acid: glutaminsäure; rebaudioside: rebaudiosid
-  beta glucan: glucan
+  glutamic acid: glutaminsäure; rebaudioside: rebaudiosid; beta glucan: glucan
   glucomannan, astaxanthin, zeaxanthin, canthaxanthin, paraffin, argon, tbhq, octenyl, ethyl
 `;

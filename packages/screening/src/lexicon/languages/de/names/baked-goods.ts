@@ -30,10 +30,7 @@ export const bakedGoods = `
   granola, bircher; cornflakes: cornflakes, corn flakes
   crisp rice: reiscrispies, reiscrisp, knusperreis; crisp: crisp, crispies, crispie, knusper
   extrudate: extrudat; crunch: crunch, crunchy; puffs: flips, pops; snack
-
   batter pearls: backerbse; kataifi: kadayif, engelshaar; pizza: flammkuchen
   florentine: florentiner; crumble, macaron, madeleine, pancake; tart: tarte, tartelette, wähe
-  crust: kruste
-
-  crumb: krümel
+  crust: kruste; crumb: krümel
 `;

@@ -23,7 +23,5 @@ export const cheeses = `
   mascarpone, scamorza, provolone, provola, taleggio, fontina, fontal, asiago, montasio, crescenza
   stracchino, gorgonzola, parmesan, parmigiano, parmigiano reggiano, grana, grana padano, pecorino
   pecorino romano, feta, manouri, kefalotyri, graviera, manchego, havarti, esrom, danbo, stilton
-  paneer, fondue
-
-  vegan cheese: vegan käse
+  paneer, fondue; vegan cheese: vegan käse
 `;

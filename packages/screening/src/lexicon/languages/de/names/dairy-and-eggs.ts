@@ -20,7 +20,6 @@ export const dairyAndEggs = `
   lactose: lactose, milchzucker; casein: casein, kasein; caseinate: caseinat, kaseinat
   lactalbumin, lactoferrin, lactoglobulin, galactose, lactulose; colostrum: kolostrum, biestmilch
   galacto oligosaccharide: galactooligosaccharid, galacto oligosaccharid
-
   whey: molke, milchserum, schotte, sirte, whey; permeate: permeat; retentate: retentat
   buttermilk: buttermilch
 
@@ -53,15 +52,12 @@ export const dairyAndEggs = `
   egg white: eiklar, eischnee, eieiweiß, hühnereiweiß, hühnereieiweiß
   egg white: hühner/huhn eiweiß/eiweis/eiklar/weiß, hühnerei eiweiß
   chicken or egg protein: hühnerprotein; dried egg: hühner trocken ei/vollei/eiweiß/eigelb
-  liquid egg: hühner flüssig ei/vollei/eiweiß/eigelb; scrambled egg: rührei; fried egg: spiegelei
-  omelette: omelett, eierstich; lysozyme: lysozym; albumin, ovalbumin
-
-  soy cream: sojacuisine; oat cream: hafercuisine; scrambled egg: eierspeise
+  liquid egg: hühner flüssig ei/vollei/eiweiß/eigelb; scrambled egg: rührei, eierspeise
+  fried egg: spiegelei; omelette: omelett, eierstich; lysozyme: lysozym; albumin, ovalbumin
+  soy cream: sojacuisine; oat cream: hafercuisine
 
   whey protein: molkeneiweiß; goat whey: ziegenmolke; goat cream: ziegen sahne/rahm
   sheep and goat milk: schaf und/oder ziegenmilch, ziegen und/oder schafmilch/schafsmilch
   goat and cow milk: ziegen und/oder kuhmilch; sheep and cow milk: schaf und/oder kuhmilch
-  dairy cereal: milchbrei; rice with milk: milchreis
-
-  uht milk: h milch/vollmilch
+  dairy cereal: milchbrei; rice with milk: milchreis; uht milk: h milch/vollmilch
 `;

@@ -55,10 +55,8 @@ export const descriptions = `
   light: hell; sweet: süß, edelsüß, sweet; sour: sauer, saurer; bitter, mild, extra, mini
   hot: scharf; spicy: würzig, pikant; whole: ganz; fine: fein; coarse: grob; small: klein
   large: groß; soft: weich; hard: hart; crunchy: knusprig; partly: teilweise; fully: vollständig
-
   braised: geschmort, schmor; oxidized: oxidiert; microcrystalline: mikrokristallin; micro: mikro
   grey: grau; textured protein: texturat
-
   not suitable for vegans: nicht vegan, für veganer nicht geeignet
   not suitable for vegetarians: nicht vegetarisch, für vegetarier nicht geeignet
 `;

@@ -8,7 +8,6 @@ export const drinks = `
   sherry, madeira, marsala, prosecco, riesling, chardonnay, merlot, chianti, barolo, bordeaux
   glühwein, sangria; hard cider: apfelwein, cidre, obstwein; cider: most, cider
   sake: sake, reiswein; mirin; mead: met, honigwein
-
   beer: bier, pils, pilsner, pilsener, radler, starkbier, bockbier, schankbier, exportbier
   beer: lagerbier, kellerbier, kölsch; weissbier: weißbier, weizenbier, hefeweizen
 
@@ -21,7 +20,6 @@ export const drinks = `
   arrack: arrak; cherry liqueur: maraschino
   rum, gin, cognac, armagnac, calvados, grappa, ouzo, tequila, aquavit, amaretto, cointreau
   grand marnier, curaçao, limoncello, baileys, irish cream, bourbon; punch: punsch, bowle
-
   lemonade: limonade; cola, tonic, smoothie, chai, grenadine; soft drink: erfrischungsgetränk
 
   bitters: kräuterbitter, magenbitter, angostura; young wine: federweißer, sauser

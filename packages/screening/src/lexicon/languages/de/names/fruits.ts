@@ -2,7 +2,8 @@
 export const fruits = `
   fruit: frucht, obst, steinfrucht, kernobst, steinobst; fruit pulp: fruchtfleisch; apple: apfel
   baked apple: bratapfel; pear: birne, williamsbirne; quince: quitte; medlar: mispel
-  rosehip: hagebutte; hawthorn: weißdorn; cherry: kirsche, wildkirsche, herzkirsche
+  rosehip: hagebutte; hawthorn: weißdorn
+  cherry: kirsche, wildkirsche, herzkirsche, kirschfrucht, süßkirsch
   sour cherry: sauerkirsche, sauerkirsch, weichsel, schattenmorelle; amarena
   glace cherry: belegkirsche, cocktailkirsche; peach: pfirsich, weinbergpfirsich
   nectarine: nektarine; apricot: aprikose, marille
@@ -14,7 +15,7 @@ export const fruits = `
   cherry preparation: kirschzubereitung; cherry pieces: kirschstück, kirschstückchen
   cherry jam: kirschkonfitüre; cherry powder: kirschpulver; cherry syrup: kirschsirup
   cherry concentrate: kirschkonzentrat; cherry extract: kirschextrakt; cherry sauce: kirschsauce
-  cherry: kirschfrucht, süßkirsch; acerola: acerolakirsch
+  acerola: acerolakirsch
 
   grape: traube, weintraube; grape must: traubenmost
   grape concentrate: traubenkonzentrat, traubensüße; grape syrup: traubensirup
@@ -37,9 +38,10 @@ export const fruits = `
 
   citrus: citrus, agrumen; lemon: citrone, zitrone; lime: limette, limone
   orange: orange, apfelsine; blood orange: blutorange; bitter orange: pomeranze
-  mandarin: mandarine; clementine: clementine, klementine; grapefruit: grapefruit, pampelmuse
-  bergamot: bergamotte; citron: zedrat, cedrat; tangerine, pomelo, yuzu, kumquat
-  candied orange peel: orangeat; candied citron peel: zitronat, sukkade
+  mandarin: mandarine; clementine: clementine, klementine
+  grapefruit: grapefruit, pampelmuse, sweetie; bergamot: bergamotte; citron: zedrat, cedrat
+  tangerine, pomelo, yuzu, kumquat; candied orange peel: orangeat
+  candied citron peel: zitronat, sukkade
 
   melon: melone; watermelon: wassermelone; honeydew: honigmelone; cantaloupe, galia
   banana: banane; plantain: kochbanane; pineapple: ananas
@@ -48,15 +50,13 @@ export const fruits = `
   jackfruit: jackfrucht, jackfruit; starfruit: sternfrucht, karambole; prickly pear: kaktusfeige
   tamarind: tamarinde
   mango, papaya, kiwi, avocado, kaki, baobab, lucuma, guanábana, cherimoya, noni
-
   coconut: kokos, kokosnuss, cocos; coconut blossom: kokosblüte; palm: palm, ölpalme; palmolein
 
   orange segments: orangenfilet; grapefruit segments: grapefruitfilet
   mandarin segments: mandarinenfilet
   feijoa, jujube, longan, rambutan, durian, tamarillo, maqui, amla, calamansi, cupuaçu
-  jostaberry: jostabeere; mangosteen: mangostan; persimmon: sharon; grapefruit: sweetie
-
-  olive pit: olivenkern; date pit: dattelkern; cherry pit: kirschkern; breadfruit: brotfrucht
+  jostaberry: jostabeere; mangosteen: mangostan; persimmon: sharon; olive pit: olivenkern
+  date pit: dattelkern; cherry pit: kirschkern; breadfruit: brotfrucht
 
   orange peel: orangenschale, orangenschalen; lemon peel: zitronenschale, zitronenschalen
   lime peel: limettenschale, limettenschalen

@@ -23,7 +23,6 @@ export const grains = `
   wheat flour: weizenmehl, weißmehl, ruchmehl, auszugsmehl, grahammehl
   semolina: grieß, gries, dunst; meal: schrot; groats: grütze; bran: kleie; germ: keim
   starch: stärke, stärkemehl; corn starch: maisstärke, maizena, wachsmaisstärke
-  distarch: distärke; monostarch: monostärke; dextrin, maltodextrin
-
-  wheat protein: weizeneiweiß; rice protein: reiseiweiß; corn protein: maiseiweiß
+  distarch: distärke; monostarch: monostärke; dextrin, maltodextrin; wheat protein: weizeneiweiß
+  rice protein: reiseiweiß; corn protein: maiseiweiß
 `;

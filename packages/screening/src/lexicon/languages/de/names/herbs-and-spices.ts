@@ -4,14 +4,13 @@ export const herbsAndSpices = `
   seasoning: aromat; seasoned: gewürzt
   curry, masala, garam masala, ras el hanout, tandoori, cajun, wasabi
   curry paste: currypaste, curry paste; curry leaf: curryblatt
-  spice blend: lebkuchengewürz, spekulatiusgewürz, brotgewürz
-
-  mustard: senf, mostrich; mustard seed: senfsaat, senfkorn, senfsamen
-  mustard flour: senfmehl, senfschrot, senf mehl; dijon
+  spice blend: lebkuchengewürz, spekulatiusgewürz, brotgewürz; mustard: senf, mostrich
+  mustard seed: senfsaat, senfkorn, senfsamen; mustard flour: senfmehl, senfschrot, senf mehl
+  dijon
 
   herb: kraut, kräuter, wildkräuter, küchenkräuter; herbes de provence: kräuter der provence
   basil: basilikum; parsley: petersilie, peterli; coriander: koriander; dill, oregano
-  fennel: fenchel; chervil: kerbel; tarragon: estragon; marjoram: majoran; thyme: thymian, quendel
+  chervil: kerbel; tarragon: estragon; marjoram: majoran; thyme: thymian, quendel
   rosemary: rosmarin; sage: salbei; bay: lorbeer
   lovage: liebstöckel, liebstock, maggikraut, liebstöckl; savory herb: bohnenkraut
   mint: minze, minz; peppermint: pfefferminze, pfefferminz; spearmint: krauseminze, nanaminze
@@ -51,11 +50,7 @@ export const herbsAndSpices = `
   burnet: bibernelle, pimpinelle; woodruff: waldmeister; plantain leaf: spitzwegerich
   lichen: isländisch moos; eucalyptus: eukalyptus; cinchona: chinarinde
   aloe, aloe vera, ginseng, ginkgo, moringa, echinacea, stevia, ashwagandha; quillaia: quillaja
-
   wood: holz; beech: buche; oak: eiche; birch: birke; spruce: fichte; fir: tanne; alder: erle
-  acacia: akazie; hickory
-
-  cocoa shell: kakaoschale, kakaoschalen; cocoa nibs: kakaokernbruch
-
+  acacia: akazie; hickory; cocoa shell: kakaoschale, kakaoschalen; cocoa nibs: kakaokernbruch
   cubeb: kubebe; grain of paradise: paradieskorn; myrtle: myrte; tulsi
 `;

@@ -17,11 +17,9 @@ export const meats = `
   chicken: hühnerfleisch, pouletfleisch
   turkey: pute, puter, truthahn, truthuhn, trute, putenfleisch; duck: ente, barbarie, flugente
   goose: gans; quail: wachtel; pheasant: fasan; partridge: rebhuhn; pigeon: taube
-  guinea fowl: perlhuhn
-
-  rabbit: kaninchen; hare: hase; horse: pferd, fohlen, rossfleisch; ostrich: strauß
-  kangaroo: känguru; camel: kamel; donkey: esel; frog: frosch; crocodile: krokodil
-  turtle: schildkröte
+  guinea fowl: perlhuhn; rabbit: kaninchen; hare: hase; horse: pferd, fohlen, rossfleisch
+  ostrich: strauß; kangaroo: känguru; camel: kamel; donkey: esel; frog: frosch
+  crocodile: krokodil; turtle: schildkröte
 
   breast: brust; thigh: schenkel, oberkeule; leg: keule, schlegel, unterkeule, bein; wing: flügel
   shoulder: schulter; belly: bauch; neck: nacken, hals, kamm; loin: lende, rücken, karree
@@ -73,10 +71,7 @@ export const meats = `
   locusts: heuschrecke, wanderheuschrecke; buffalo worm: buffalowurm, getreideschimmelkäfer
   larva: larve; honey: honig; bee: biene; beeswax: bienenwachs; royal jelly: gelée royale
   propolis, pollen, manuka, lanolin; wool wax: wollwachs, wollfett; shellac: schellack
-
   pork loin: schweinelachs; pork protein: schweineeiweiß; beef protein: rindereiweiß
-
-  formed meat: formfleisch; formed ham: formschinken; inner fillet: innenfilet
-
-  carcass: karkasse; salami: spianata, salami
+  formed meat: formfleisch; formed ham: formschinken; inner fillet: innenfilet; carcass: karkasse
+  salami: spianata, salami
 `;

@@ -16,7 +16,6 @@ export const nutrients = `
   isoleucine: isoleucin; valine: valin; tyrosine: tyrosin; lysine: lysin; arginine: arginin
   glutamine: glutamin; phenylalanine: phenylalanin; tryptophan; taurine: taurin
   carnitine: carnitin; creatine: kreatin, creatin; glucuronolactone: glucuronolacton
-  glucosamine: glucosamin; chitosan; capsule: kapsel
-
-  nucleotide: nukleotid; arachidonic acid: arachidonsäure
+  glucosamine: glucosamin; chitosan; capsule: kapsel; nucleotide: nukleotid
+  arachidonic acid: arachidonsäure
 `;

@@ -11,9 +11,8 @@ export const nutsAndSeeds = `
   pine: pinie; chestnut: kastanie, esskastanie, marone, maroni, marroni
   apricot kernel: aprikosenkern, marillenkern, aprikose kern; peach kernel: pfirsichkern
   beechnut: buchecker; acorn: eichel; argan, persipan; almond extract: mandelextrakt
-  almond butter: mandelbutter; trail mix: studentenfutter
-
-  peanut and: erd und; peanut: erdnuss, erd nuss, aschanti, arachis, arachide, peanut, erdnusskern
+  almond butter: mandelbutter; trail mix: studentenfutter; peanut and: erd und
+  peanut: erdnuss, erd nuss, aschanti, arachis, arachide, peanut, erdnusskern
 
   sesame: sesam; tahini: tahin, tahini, tahina; gomasio
   seed: same, samen, saat, ölsaat, ölsamen, sämerei; kernel: kern; sunflower: sonnenblume
@@ -41,6 +40,5 @@ export const nutsAndSeeds = `
   soy protein: sojaeiweiß, sojaschnetzel, sojafleisch; pea protein: erbseneiweiß
   lupin protein: lupineneiweiß; fava bean protein: ackerbohneneiweiß
   sunflower protein: sonnenblumeneiweiß; vegetable protein: pflanzeneiweiß, pflanzlich eiweiß
-
   silken tofu: seidentofu
 `;

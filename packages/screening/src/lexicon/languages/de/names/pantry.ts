@@ -32,9 +32,6 @@ export const pantry = `
   ripening culture: reifekultur, reifungskultur; cheese culture: käsereikultur, käsekultur
   yogurt culture: joghurtkultur, joghurtbakterien; kefir culture: kefirkultur; bacteria: bakterie
   mold: schimmel, schimmelpilz; microorganism: mikroorganismen; koji
-
-  vegetable fat: pflanzenschmalz
-
-  sugar with pectin: gelierzucker; probiotic: probiotisch; fruit syrup: fruchtsüße, apfelkraut
-  beet syrup: rübenkraut, zuckerrübenkraut
+  vegetable fat: pflanzenschmalz; sugar with pectin: gelierzucker; probiotic: probiotisch
+  fruit syrup: fruchtsüße, apfelkraut; beet syrup: rübenkraut, zuckerrübenkraut
 `;

@@ -19,7 +19,6 @@ export const preparations = `
   sprout: sprosse, keimling, spross; tip: spitze; floret: röschen
   blossom: blüte, blume, blüten, wildblüte; bud: knospe; bark: rinde, rinden; pod: schote, hülse
   peel: schale; peel or nut: schalen; zest: abrieb, zeste; pomace: trester; cell: zelle
-  grass: gras; garlic clove: knoblauchzehe
-
-  sprig: zweig; segment; needle: nadel; fraction: fraktion; tablet: tablette
+  grass: gras; garlic clove: knoblauchzehe; sprig: zweig; segment; needle: nadel
+  fraction: fraktion; tablet: tablette
 `;

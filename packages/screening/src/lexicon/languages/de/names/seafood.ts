@@ -17,7 +17,6 @@ export const seafood = `
   perch: barsch, egli, viktoriabarsch; sea bass: wolfsbarsch, loup de mer
   sea bream: dorade, brasse; mullet: meerbarbe, rotbarbe, meeräsche; gurnard: knurrhahn
   snapper: schnapper, snapper; john dory: petersfisch; capelin: lodde; smelt: stint
-
   plaice: scholle, goldbutt; flounder: flunder; sole: seezunge, rotzunge; dab: kliesche, limande
   halibut: heilbutt; turbot: steinbutt; brill: glattbutt; carp: karpfen; pike: hecht
   tench: schleie
@@ -30,9 +29,10 @@ export const seafood = `
   crustacean: krebstier, krustentier, krebs
   shellfish: schalentier, schaltier, schale tier, schalen und/oder krustentier/krebstier
   shrimp: garnele, crevette, shrimp, gamba, prawn, krabbe, black tiger, white tiger, tigergarnele
-  shrimp: king prawn, eismeergarnele, wildgarnele; crab: taschenkrebs, königskrabbe, schneekrabbe
-  crayfish: flusskrebs; lobster: hummer, languste; langoustine: kaisergranat, kaiserhummer, scampi
-  krill; shrimp cracker: krupuk, kroepoek
+  shrimp: king prawn, eismeergarnele, wildgarnele
+  crab: taschenkrebs, königskrabbe, schneekrabbe, meerspinne, seespinne; crayfish: flusskrebs
+  lobster: hummer, languste; langoustine: kaisergranat, kaiserhummer, scampi; krill
+  shrimp cracker: krupuk, kroepoek
 
   mollusc: weichtier, molluske, weich tier
   mollusc and crustacean: weich und/oder krebstier/krustentier/schalentier
@@ -42,14 +42,11 @@ export const seafood = `
   oyster sauce: austernsauce; squid: tintenfisch, kalmar, calamari, calamares
   cuttlefish: sepia, sepie; squid ink: tinte; octopus: oktopus, octopus, krake, pulpo
   snail: schnecke, weinbergschnecke; abalone: abalone, seeohr
-
   seafood: meeresfrucht, meerestier, meer frucht, frutti di mare; sea urchin: seeigel
   sea cucumber: seegurke; jellyfish: qualle
 
   sardine: pilchard; horse mackerel: stöcker; garfish: hornhecht
   whitefish: weißfisch, rotauge, plötze; salmon fillet: lachsseite
-  albacore, mahi mahi, kingklip, barracuda, tobiko, masago; crab: meerspinne, seespinne
-  whelk: wellhornschnecke; starfish: seestern
-
-  fish bone: gräte; docosahexaenoic acid: docosahexaensäure; ice: schutzglasur
+  albacore, mahi mahi, kingklip, barracuda, tobiko, masago; whelk: wellhornschnecke
+  starfish: seestern; fish bone: gräte; docosahexaenoic acid: docosahexaensäure; ice: schutzglasur
 `;

@@ -26,13 +26,9 @@ export const sweets = `
   dessert, pudding, mousse, parfait, sorbet, panna cotta, crème brûlée
   custard powder: puddingpulver, cremepulver; zabaglione: zabaione
   jelly: gelee, götterspeise, tortenguss; jam: konfitüre, marmelade, fruchtaufstrich
-  compote: kompott, rot grütze
-
-  dessert: süßspeise, nachspeise; chocolate candy: schokolinse, schokoladenlinse
-  candy: zuckerwatte, lutscher; turkish delight: lokum
-
-  cocoa mix: kakaogetränk, trinkkakao; coffee chocolate: mokkabohne
-
+  compote: kompott, rot grütze; dessert: süßspeise, nachspeise
+  chocolate candy: schokolinse, schokoladenlinse; candy: zuckerwatte, lutscher
+  turkish delight: lokum; cocoa mix: kakaogetränk, trinkkakao; coffee chocolate: mokkabohne
   vanilla ice cream: bourbon? vanilleeis, bourbon? vanille eis/eiscreme
   chocolate ice cream: schokoladeneis
 `;

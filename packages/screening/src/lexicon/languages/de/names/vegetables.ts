@@ -6,7 +6,6 @@ export const vegetables = `
   dried vegetables: trockengemüse; vegetable powder: gemüsepulver
   vegetable extract: gemüseextrakt
   soup greens: suppengrün, suppengemüse, wurzelgemüse, wurzelwerk
-
   celery: sellerie, staudensellerie, stangensellerie, bleichsellerie
   celeriac: knollensellerie, zeller
 
@@ -47,7 +46,7 @@ export const vegetables = `
 
   bell pepper: gemüsepaprika, paprikaschote, spitzpaprika
   chili pepper: peperoni, pfefferoni, pfefferone, peperoncini, pfefferschote
-  chili: chili, chilli, chilies; jalapeño, habanero, chipotle
+  chili: chili, chilli, chilies, piri piri; jalapeño, habanero, chipotle
 
   potato: kartoffel, erdapfel; sweet potato: süßkartoffel, batate
   tapioca: tapioka, maniok, cassava; arrowroot: pfeilwurz, pfeilwurzel; konjac: konjak
@@ -61,16 +60,9 @@ export const vegetables = `
   oyster mushroom: austernpilz, austernseitling, seitling
   wood ear: judasohr, mu err, black fungus; shiitake, nameko, reishi, quorn
   summer truffle: sommertrüffel, frühlingstrüffel; truffle oil: trüffelöl
-  mycoprotein: mykoprotein, mycoprotein
-
-  algae: alge; seaweed: seetang, meeresalge; nori, wakame, kombu, dulse, spirulina, chlorella
-  lithothamnium
-
-  tomato pieces: tomatenfilet; artichoke pieces: artischockenboden
-  lettuce mix: salatmischung, salatmix, blattsalatmischung; chili: piri piri; samphire: queller
-  fennel: gemüsefenchel
-
-  potato protein: kartoffeleiweiß
-
+  mycoprotein: mykoprotein, mycoprotein; algae: alge; seaweed: seetang, meeresalge
+  nori, wakame, kombu, dulse, spirulina, chlorella; lithothamnium; tomato pieces: tomatenfilet
+  artichoke pieces: artischockenboden; lettuce mix: salatmischung, salatmix, blattsalatmischung
+  samphire: queller; fennel: gemüsefenchel, fenchel; potato protein: kartoffeleiweiß
   corn cob: maiskolben, maiskölbchen; potato flour: kartoffelwalzmehl
 `;

@@ -64,8 +64,6 @@ export const additives = `
   butylated hydroxyanisole: butylhydroxyanisol; dimethylpolysiloxane: dimethylpolysiloxaan
   molybdate: molybdaat; selenate: selenaat; glutamic acid: glutaminezuur; alginic acid: alginezuur
   succinic acid: barnsteenzuur; paraffin: paraffine; tbhq, ethyl
-
-  ammonium carbonate: hertshoornzout
-
-  plain caramel: gewone karamel; caramel color: karamelkleurstof; oxygen: zuurstof
+  ammonium carbonate: hertshoornzout; plain caramel: gewone karamel
+  caramel color: karamelkleurstof; oxygen: zuurstof
 `;

@@ -17,9 +17,6 @@ export const bakedGoods = `
   gingerbread: ontbijtkoek, peperkoek, kruidnoot, pepernoot, taaitaai; pie: taart, vlaai, pastei
   ladyfinger: lange vinger; profiterole: soes; pancake: pannenkoek, poffertje, flensje
   macaroon: makroon; meringue: schuimpje, schuimgebak, meringue, eiwitschuim
-
   rice cake: rijstwafel; puffed corn: maïswafel; muesli, granola, cornflakes, crisp, crunch, snack
-  granola: cruesli; crisp: crispies, krokant; extrudate: extrudaat
-
-  white bread: witbrood
+  granola: cruesli; crisp: crispies, krokant; extrudate: extrudaat; white bread: witbrood
 `;

@@ -11,7 +11,5 @@ export const cheeses = `
   leerdammer, cheddar, gruyère, raclette, comté, camembert, brie, roquefort, reblochon, mozzarella
   burrata, ricotta, mascarpone, provolone, taleggio, fontina, fontal, gorgonzola, parmigiano
   parmigiano reggiano, grana padano, pecorino, pecorino romano, feta, halloumi, manchego, stilton
-  danish blue, paneer, fondue
-
-  vegan cheese: vegan/veganistisch kaas
+  danish blue, paneer, fondue; vegan cheese: vegan/veganistisch kaas
 `;

@@ -46,9 +46,7 @@ export const descriptions = `
   sour: zure; bitter, mild, extra, mini; spicy: pittig, pikant, heet, scherp; fine: fijn
   coarse: grof, grove; small: klein; large: groot, grote; soft: zacht; hard
   crunchy: krokante, knapperig; partly: gedeeltelijk, deels; fully: geheel, volledig
-
   carbonated: koolzuurhoudend, bruisend, sprankelend; microcrystalline: microkristallijn
-  long grain: langkorrelig; semi
-
-  not suitable for vegans: niet vegan/veganistisch; not suitable for vegetarians: niet vegetarisch
+  long grain: langkorrelig; semi; not suitable for vegans: niet vegan/veganistisch
+  not suitable for vegetarians: niet vegetarisch
 `;

@@ -1,6 +1,6 @@
 /** "Pasta" also means paste, but only the compounds listed here are read so. */
 export const dishes = `
-  pasta: pasta, deegwaren; noodle: noedel, noodle, mie, bami; rice noodle: mihoen
+  pasta: pasta, deegwaren; noodle: noedel, noodle, mie, bami, bami goreng; rice noodle: mihoen
   glass noodle: glasnoedel
   macaroni, spaghetti, penne, fusilli, farfalle, rigatoni, tagliatelle, linguine, vermicelli, orzo
   lasagne, cannelloni, ravioli, tortellini, tortelloni, gnocchi, udon; dumpling: knoedel, dumpling
@@ -10,11 +10,10 @@ export const dishes = `
   chili paste: chilipasta, peperpasta; paprika paste: paprikapasta; garlic paste: knoflookpasta
   ginger paste: gemberpasta; date paste: dadelpasta; fig paste: vijgenpasta
   fruit paste: fruitpasta, vruchtenpasta; hazelnut paste: hazelnootpasta, hazelnotenpasta
-  almond paste: amandelpasta; cashew paste: cashewpasta, cashewnotenpasta
-  pistachio paste: pistachepasta; nut paste: notenpasta; peanut paste: pindapasta
-  sesame paste: sesampasta, sesamzaadpasta; miso: misopasta, sojabonenpasta, sojapasta
-  shrimp paste: garnalenpasta; anchovy paste: ansjovispasta; coconut paste: kokospasta
-  chocolate spread: chocoladepasta, chocopasta
+  cashew paste: cashewpasta, cashewnotenpasta; pistachio paste: pistachepasta
+  nut paste: notenpasta; peanut paste: pindapasta; sesame paste: sesampasta, sesamzaadpasta
+  miso: misopasta, sojabonenpasta, sojapasta; anchovy paste: ansjovispasta
+  coconut paste: kokospasta; chocolate spread: chocoladepasta, chocopasta
 
   sauce: saus; gravy: jus; stock: bouillon, fond; soup: soep; stew: stoofpot, stamppot
   salad: salade, aardappelsla; lettuce mix: slamix, slamelange
@@ -33,9 +32,8 @@ export const dishes = `
   nacho, rösti, rendang; nasi goreng: nasi, nasi goreng
   croquette: kroket, bitterbal, bitterballetje; fries: friet, frites, patat
   mashed potato: aardappelpuree; potato chips: aardappelchips; coconut with peanut: seroendeng
-
   coleslaw: koolsla, coleslaw; snack: zoutje; sambal: sambal badjak/manis/brandal
-  pilau: pilaurijst, pilav; noodle: bami goreng
+  pilau: pilaurijst, pilav
 
   lemon paste: citroenpasta; olive paste: olijvenpasta; coffee paste: koffiepasta
   caramel paste: karamelpasta; onion paste: uienpasta; tamarind paste: tamarindepasta

@@ -12,9 +12,7 @@ export const drinks = `
   whisky: whisky, whiskey; cherry liqueur: marasquin
   advocaat, rum, gin, kirsch, cognac, armagnac, calvados, grappa, tequila, amaretto, cointreau
   grand marnier, limoncello, baileys, irish cream, bourbon, marc de champagne, punch
-
   lemonade: limonade; cola, tonic, smoothie, chai, grenadine; soft drink: frisdrank
-
   bitters: kruidenbitter, oranjebitter, maagbitter; plant milk: plantaardig drank/melk
   aperol, campari, sambuca, ouzo, mojito, ginger ale
 `;

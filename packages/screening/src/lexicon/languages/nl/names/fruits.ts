@@ -21,7 +21,7 @@ export const fruits = `
   melon: meloen; watermelon: watermeloen; honeydew: honingmeloen; cantaloupe, galia
   banana: banaan, bananen; plantain: bakbanaan; pineapple: ananas
   passion fruit: passievrucht, maracuja, passiefruit; pomegranate: granaatappel; guava: guave
-  dragon fruit: drakenfruit; tamarind: tamarinde
+  dragon fruit: drakenfruit; tamarind: tamarinde, asem
   mango, kiwi, avocado, kaki, lychee, baobab, jackfruit; papaya: papaja, papaya
   coconut: kokos, kokosnoot, cocos, klapper, santen; coconut blossom: kokosbloesem; palm
   palmolein: palmoleïne

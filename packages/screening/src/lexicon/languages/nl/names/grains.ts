@@ -18,6 +18,5 @@ export const grains = `
   whole grain: volkoren; flour: meel, bloem; wheat flour: tarwebloem, patentbloem
   self raising: zelfrijzend; semolina: griesmeel, gries; groats: grutten, grits; bran: zemel
   germ: kiem; starch: zetmeel; corn starch: maïzena; distarch: dizetmeel; dextrine, maltodextrine
-
   wheat protein: tarweeiwit; rice protein: rijsteiwit
 `;

@@ -8,16 +8,17 @@ export const herbsAndSpices = `
   herb: kruid, kruiden; basil: basilicum; parsley: peterselie; coriander: koriander, ketoembar
   dill: dille; oregano; fennel: venkel; chervil: kervel; tarragon: dragon
   marjoram: marjolein, majoraan, marjoraan; thyme: tijm; rosemary: rozemarijn; sage: salie
-  bay: laurier; lovage: lavas, maggiplant; lovage root: lavaswortel; savory herb: bonenkruid
-  mint: munt; peppermint: pepermunt; spearmint: kruizemunt; lemongrass: citroengras, sereh
-  lemon balm: melisse, citroenmelisse; verbena: verbena, ijzerkruid; hyssop: hysop
-  angelica: engelwortel; fenugreek: fenegriek; kaffir, pandan
+  bay: laurier, daun salam; lovage: lavas, maggiplant; lovage root: lavaswortel
+  savory herb: bonenkruid; mint: munt; peppermint: pepermunt; spearmint: kruizemunt
+  lemongrass: citroengras, sereh; lemon balm: melisse, citroenmelisse
+  verbena: verbena, ijzerkruid; hyssop: hysop; angelica: engelwortel; fenugreek: fenegriek
+  kaffir, pandan
 
   pepper: peper; peppercorn: peperkorrel; pink pepper: roze peper/peperkorrel
   paprika, cayenne, tonka, cassia; cumin: komijn, djinten; caraway: karwij, kummel; nigella
   anise: anijs; star anise: steranijs; cardamom: kardemom, kardamom, cardemom, kardemon
   clove: kruidnagel; cinnamon: kaneel; nutmeg: nootmuskaat, muskaatnoot, muskaat, noot muskaat
-  mace: foelie; allspice: piment; juniper: jeneverbes, jeneverbessen
+  mace: foelie; allspice: piment, jamaicapeper; juniper: jeneverbes, jeneverbessen
   ginger: gember, gemberwortel, djahé; galangal: laos, galanga, laoswortel
   kencur: kentjoer, kencur; turmeric: kurkuma, curcuma, geelwortel, koenjit, kurkumawortel
   saffron: saffraan; sumac: sumak; candlenut: kemiri, kemirinoot
@@ -39,8 +40,5 @@ export const herbsAndSpices = `
   lichen: ijslands mos; passionflower: passiebloem; clover: klaver; dandelion: paardenbloem
   nettle: brandnetel; valerian: valeriaan; hop; gentian: gentiaan; st john wort: sint janskruid
   eucalyptus, aloë, aloë vera, ginseng, ginkgo, moringa, echinacea, stevia, acacia; wood: hout
-  beech: beuken; oak: eiken
-
-  asafoetida, madras; kaffir lime leaf: djeroek poeroet; bay: daun salam; tamarind: asem
-  allspice: jamaicapeper
+  beech: beuken; oak: eiken; asafoetida, madras; kaffir lime leaf: djeroek poeroet
 `;

@@ -1,12 +1,12 @@
 export const meats = `
-  meat: vlees; pork: varken, varkensvlees; piglet: speenvarken; wild boar: zwijn, everzwijn
-  lard: reuzel, smout; crackling: kaantjes, knabbelspek; pork rind: zwoerd; pork neck: procureur
-  iberico
+  meat: vlees; pork: varken, varkensvlees, varkensoester; piglet: speenvarken
+  wild boar: zwijn, everzwijn; lard: reuzel, smout; crackling: kaantjes, knabbelspek
+  pork rind: zwoerd; pork neck: procureur; iberico
 
   beef: rund, runder, rundvlees, ossen, beef, sucadelap, klapstuk, riblap
   beefsteak: biefstuk, bief, ossenhaas, kogelbiefstuk; roast beef: rosbief; smoked beef: rookvlees
-  cured beef: pekelvlees, cornedbeef, corned beef; veal: kalf, kalveren; lamb: lam, lams
-  sheep: schaap, schapen; goat: geit; buffalo: buffel; venison: hert, ree
+  cured beef: pekelvlees, cornedbeef, corned beef; veal: kalf, kalveren, kalfsoester
+  lamb: lam, lams; sheep: schaap, schapen; goat: geit; buffalo: buffel; venison: hert, ree
   game: wildvlees, wildfond, wildbouillon; angus
 
   poultry: gevogelte, pluimvee
@@ -22,7 +22,7 @@ export const meats = `
   rib, steak, entrecote, drumstick; tail: staart; skin: huid, vel; mince: gehakt
   minced meat: tartaar, filet américain; sliced meat: carpaccio
   mechanically separated meat: separatorvlees; liver: lever; kidney: nier; heart: hart
-  tripe: pens; stomach: maag; sweetbread: zwezerik; offal: orgaanvlees, slachtafval
+  tripe: pens; stomach: maag; sweetbread: zwezerik; offal: orgaanvlees, slachtafval, uier
   bone: been, beenderen, botten; bone marrow: merg; beef tongue: ossentong, rundertong
   connective tissue: bindweefsel; tallow: talg, ossenwit; blood: bloed; plasma, foie gras
   hemoglobin: hemoglobine
@@ -51,9 +51,6 @@ export const meats = `
   insect; mealworm: meelworm; cricket: krekel, huiskrekel; locusts: sprinkhaan, treksprinkhaan
   buffalo worm: buffaloworm; larva: larve; honey: honing; beeswax: bijenwas
   royal jelly: koninginnengelei, koninginnenbrij; pollen: stuifmeel, bijenpollen, pollen; propolis
-  lanolin: lanoline, wolvet; shellac: schellak
-
-  offal: uier; pork belly: buikspek; back fat: rugspek; veal: kalfsoester; pork: varkensoester
-
+  lanolin: lanoline, wolvet; shellac: schellak; pork belly: buikspek; back fat: rugspek
   pork protein: varkenseiwit; beef protein: rundereiwit; pork and beef: half om half
 `;

@@ -9,9 +9,7 @@ export const nutrients = `
 
   sodium: natrium; potassium: kalium; calcium, magnesium, aluminium; iron: ijzer; zinc: zink
   copper: koper; manganese: mangaan; selenium: seleen, selenium; chromium: chroom; iodine: jodium
-  phosphorus: fosfor; silicon: silicium; titanium: titaan, titanium
-
-  amino acid: aminozuur
+  phosphorus: fosfor; silicon: silicium; titanium: titaan, titanium; amino acid: aminozuur
   peptide, cysteïne, glycine, leucine, lysine, taurine, carnitine, creatine, glucosamine, capsule
   phenylalanine: fenylalanine
 `;

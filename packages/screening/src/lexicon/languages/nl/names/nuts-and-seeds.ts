@@ -5,11 +5,9 @@ export const nutsAndSeeds = `
   pistachio: pistache, pistachenoot, pimpernoot; macadamia: macadamia, macadamianoot
   brazil nut: paranoot, braziliaans noot
   pine nut: pijnboompit, pijnappelpit, pijnpit, pijnboom pit; chestnut: kastanje
-  apricot kernel: abrikozenpit; beechnut: beukennoot; almond paste: amandelspijs
+  apricot kernel: abrikozenpit; beechnut: beukennoot; almond paste: amandelspijs, amandelpasta
   almond extract: amandelextract; persipan: persipan, banketspijs; trail mix: studentenhaver
-  argan
-
-  peanut: pinda, aardnoot, aardnoten, apennoot, arachide, olienoot, doppinda
+  argan; peanut: pinda, aardnoot, aardnoten, apennoot, arachide, olienoot, doppinda
   peanut butter: pindakaas; peanut with coating: borrelnoot
 
   sesame: sesam; tahini: tahin, tahini; gomasio; seed: zaad, zaden; kernel: pit, pitten, kern
@@ -37,6 +35,5 @@ export const nutsAndSeeds = `
   soy protein: sojaeiwit; pea protein: erwteneiwit; lupin protein: lupineeiwit
   fava bean protein: veldboneneiwit; vegetable protein: plantaardig eiwit
   chopped almond: amandel gehakt; chopped hazelnut: hazelnoot/hazelnoten gehakt
-
   textured soy: sojastructuur
 `;

@@ -22,7 +22,6 @@ export const pantry = `
   brewer's yeast: biergist; culture: cultuur, cultures, ferment
   starter culture: zuursel, startercultuur, startcultuur
   yogurt culture: yoghurtcultuur, yoghurtferment, yoghurtbacterie; cheese culture: kaascultuur
-  bacteria: bacterie, bacteriën; mold: schimmel; koji
-
-  ice water: ijswater; concentrated juice: diksap
+  bacteria: bacterie, bacteriën; mold: schimmel; koji; ice water: ijswater
+  concentrated juice: diksap
 `;

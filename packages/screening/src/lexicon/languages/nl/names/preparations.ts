@@ -15,9 +15,6 @@ export const preparations = `
   leaf: blad, bladeren, blaadjes; tuber: knol, knollen; stem: stengel, steel; sprout: scheut
   tip: top, toppen; floret: roosjes; blossom: bloesem, bloemen; petal: bloemblad, bloemblaadjes
   bark: schors, bast; peel: schil, schillen; husk: vlies, vliesjes, dop; cell: cel; grass: gras
-  garlic clove: knoflookteen
-
-  reduction: reductie; component, segment, tablet; crystal: kristal
-
+  garlic clove: knoflookteen; reduction: reductie; component, segment, tablet; crystal: kristal
   drops: druppel
 `;

@@ -20,9 +20,10 @@ export const seafood = `
 
   crustacean: schaaldier, schaal dier, kreeftachtige, schaal
   crustacean and mollusc: schaal en/of schelpdier/weekdier, schelp/week en/of schaaldier
-  shrimp: garnaal, garnalen, gamba, tijgergarnaal, steurgarnaal; crab: krab
-  lobster: kreeft, langoest; crayfish: rivierkreeft; langoustine, scampi, krill
-  shrimp paste: trassi, trassie, terasi; shrimp cracker: kroepoek
+  shrimp: garnaal, garnalen, gamba, tijgergarnaal, steurgarnaal
+  crab: krab, noordzeekrab, koningskrab; lobster: kreeft, langoest; crayfish: rivierkreeft
+  langoustine, scampi, krill; shrimp paste: trassi, trassie, terasi, garnalenpasta
+  shrimp cracker: kroepoek
 
   mollusc: weekdier, schelpdier, week/schelp dier, schelp; mussel: mossel; oyster: oester
   oyster sauce: oestersaus; clam: venusschelp, vongole, scheermes, tapijtschelp; cockle: kokkel
@@ -31,10 +32,6 @@ export const seafood = `
   cuttlefish: zeekat, sepia; squid ink: inkt; octopus, abalone
   snail: slak, escargot, wijngaardslak; whelk: wulk; winkle: alikruik, kreukel
   seafood: zeevrucht, zee vrucht, zeebanket, fruits de mer; sea urchin: zee egel
-  sea cucumber: zeekomkommer
-
-  starfish: zeester; whitefish: witvis, zilvervis, voorn; tench: zeelt; garfish: geep
-  john dory: zonnevis; crab: noordzeekrab, koningskrab; albacore, masago, tobiko
-
-  fish bone: graat, graten
+  sea cucumber: zeekomkommer; starfish: zeester; whitefish: witvis, zilvervis, voorn; tench: zeelt
+  garfish: geep; john dory: zonnevis; albacore, masago, tobiko; fish bone: graat, graten
 `;

@@ -14,9 +14,6 @@ export const sweets = `
   coconut cream: kokoscrème, kokosroom; ice cream: roomijs, slagroomijs, melkijs, vanille ijs
   frozen dessert: ijs, consumptie ijs; custard: vla, custard; pastry cream: banketbakkersroom
   bavarois: bavarois, bavaroise; dessert, pudding, mousse, panna cotta, compote, coulis
-  jelly: gelei; jam: confituur, marmelade, jam
-
-  dragee: suikerboon, bruidssuiker; turkish delight: turks fruit
-
-  sorbet: waterijs, sorbet
+  jelly: gelei; jam: confituur, marmelade, jam; dragee: suikerboon, bruidssuiker
+  turkish delight: turks fruit; sorbet: waterijs, sorbet
 `;

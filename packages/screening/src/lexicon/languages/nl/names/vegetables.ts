@@ -3,7 +3,6 @@ export const vegetables = `
   vegetable: plantaardig; vegetable mix: groente, groenten; vegetable stock: groente bouillon/fond
   vegetable soup: groentesoep; plant; mixed vegetables: groentemix, groentemengsel
   vegetable powder: groentepoeder; vegetable extract: groente extract; soup greens: soepgroente
-
   celery: selderij, selderie, selder, bleekselderij, bladselderij
   celeriac: knolselderij, knolselder
 
@@ -45,9 +44,6 @@ export const vegetables = `
 
   parsley root: peterseliewortel, wortelpeterselie; valerian root: valeriaanwortel
   lotus root: lotuswortel; ginseng root: ginsengwortel; corn cob: maïskolf
-  artichoke pieces: artisjokbodem; choy sum: choi sum; capsicum
-
-  potato protein: aardappeleiwit
-
+  artichoke pieces: artisjokbodem; choy sum: choi sum; capsicum; potato protein: aardappeleiwit
   sweet pepper: puntpaprika; little gem; corn kernel: maïskorrel
 `;
