@@ -172,13 +172,14 @@ class ClauseTree {
     this.level = this.outer.pop() ?? this.level;
   }
 
-  private begin({ start }: Term, opener: Opener | null): Clause {
+  private begin({ start, gap }: Term, opener: Opener | null): Clause {
     const { level } = this;
     const clause: Clause = {
       start,
       terms: [],
       opener,
       startsSentence: this.startsSentence,
+      startsLine: gap === 'wrap' || gap === 'break',
       endedBy: 'end',
       depth: this.outer.length,
       bracket: level.bracket,

@@ -37,6 +37,7 @@ export interface Clause {
   /** The wording that it starts with, which is not among its terms. */
   opener: Opener | null;
   startsSentence: boolean;
+  startsLine: boolean;
   endedBy: Punctuation | 'break' | 'opener' | 'end';
   /** How many brackets are open round it. */
   depth: number;

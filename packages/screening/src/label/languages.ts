@@ -99,12 +99,23 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
   while (next && !languages.includes(next)) {
     languages.push(next);
     rest = unknownIn(next, rest);
-    next = readingMost(mostCued(rest, CUES_FOR_ANOTHER_LANGUAGE), rest);
+    next = isShortEnglishList(rest)
+      ? english
+      : readingMost(mostCued(rest, CUES_FOR_ANOTHER_LANGUAGE), rest);
   }
   if (rest.length <= words.length / 3) return languages;
   // A word that two languages share, such as "Mais", can cue the wrong one.
   const guess = guessWithoutCues(words, foreign);
   return guess === english ? languages : [guess];
+}
+
+/** "Tuna, water, salt", beside its Spanish, holds only one cue. */
+function isShortEnglishList(words: readonly string[]): boolean {
+  return (
+    words.length > CUES_FOR_ANOTHER_LANGUAGE &&
+    mostCued(words, 1).includes(english) &&
+    unknownIn(english, words).length === 0
+  );
 }
 
 function isWord({ sign, text }: Token): boolean {
@@ -118,9 +129,16 @@ function guessWithoutCues(
 ): Language {
   if (words.length > LONGEST_UNCUED_TEXT) return english;
   if (mostCued(words, 1).includes(english)) return english;
-  const [lender] = mostCued(words, CUES_FOR_ANOTHER_LANGUAGE);
-  if (lender && readingMost([lender, english], words) === lender) return lender;
+  const [lender] = mostCued(
+    words,
+    foreign.length > 0 ? 1 : CUES_FOR_ANOTHER_LANGUAGE,
+  );
   const aThird = words.length / 3;
+  if (
+    lender &&
+    unknownIn(lender, words).length <= Math.min(aThird, foreign.length)
+  )
+    return lender;
   if (foreign.length === 0 || foreign.length < aThird) return english;
   const best = readingMost(LANGUAGES, words) ?? english;
   return unknownIn(best, words).length <= aThird ? best : english;

@@ -84,7 +84,7 @@ function isImitated({ terms }: Clause, at: number, term: Term): boolean {
       next !== undefined &&
       next.entry.traits.imitates &&
       !term.entry.traits.imitates &&
-      terms[at - 1]?.entry.id !== 'natural'
+      (at === 0 || terms[at - 1]?.entry.id !== 'natural')
     );
   }
   const before = terms[terms[at - 1]?.entry.role === 'of' ? at - 2 : at - 1];

@@ -3,6 +3,7 @@ import {
   bitOf,
   EFFECTS,
   isAllergenKind,
+  type Effects,
   type RequirementSet,
 } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
@@ -11,12 +12,13 @@ import type { Clause, Zone } from './clause';
 import { meaningsOf, type Certainty } from './meanings';
 import { isDeclaredFreeOf } from './negation';
 import { isDefinite } from './other-print';
-import { findSourcing } from './sources';
+import { linkSeries, linkSources } from './sources';
 import type { Term } from './terms';
 
 /** One kind of thing that the label names, with all that its neighbours settle taken away. */
 export interface Mention {
   kind: Kind;
+  effects: Effects;
   certainty: Certainty;
   affects: RequirementSet;
   clause: Clause;
@@ -29,36 +31,50 @@ const LACTOSE = bitOf('lactose');
 export function mentionsOf(clauses: readonly Clause[]): Mention[] {
   const mentions: Mention[] = [];
   const hasClaims = clauses.some((clause) => clause.denials > 0);
+  linkSeries(clauses);
   for (const clause of clauses) {
-    const { terms, zone } = clause;
-    if (zone === 'aside' || zone === 'denial') continue;
-    if (clause.opener === 'warning') addUnsuitedDiets(mentions, clause);
-    if (!clause.matters) continue;
+    if (clause.opener === 'warning' || clause.denials > 0)
+      addUnsuitedDiets(mentions, clause);
+    if (!clause.matters || clause.zone === 'aside' || clause.zone === 'denial')
+      continue;
     // Every form finds its source first, since a form can change what its source means.
-    terms.forEach((term, at) => {
-      if (term.entry.traits.from)
-        term.sourcing = findSourcing(clause, at, term);
-    });
-    terms.forEach((term, at) => {
-      if (!term.entry.hasKinds || term.denied) return;
-      for (const { kind, certainty, isGuess } of meaningsOf(clause, at, term)) {
-        let affects = affectedIn(zone, kind, term);
-        if (hasClaims) affects &= ~declaredFree(kind, clause, at, isGuess);
-        if (affects) mentions.push({ kind, certainty, affects, clause, term });
-      }
-    });
+    linkSources(clause);
+    addMentions(mentions, clause, hasClaims);
   }
   return mentions;
 }
 
-/** "Not suitable for vegetarians". */
+function addMentions(
+  mentions: Mention[],
+  clause: Clause,
+  hasClaims: boolean,
+): void {
+  for (let at = 0; at < clause.terms.length; at++) {
+    const term = clause.terms[at];
+    if (!term?.entry.hasKinds || term.denied) continue;
+    for (const { kind, certainty, isGuess } of meaningsOf(clause, at, term)) {
+      const effects = EFFECTS[kind];
+      let affects =
+        clause.zone === 'list'
+          ? effects.touches
+          : affectedIn(clause.zone, kind, term);
+      if (hasClaims) affects &= ~declaredFree(kind, clause, at, isGuess);
+      if (affects)
+        mentions.push({ kind, effects, certainty, affects, clause, term });
+    }
+  }
+}
+
+/** "Not suitable for vegetarians", "not vegan". */
 function addUnsuitedDiets(mentions: Mention[], clause: Clause): void {
   for (const term of clause.terms) {
-    if (!isAmong(term.entry, 'vegan, vegetarian')) continue;
+    const isRuledOut = term.denied || clause.opener === 'warning';
+    if (!isRuledOut || !isAmong(term.entry, 'vegan, vegetarian')) continue;
     const kind =
       term.entry.traits.suits === 'vegan' ? 'not_vegan' : 'not_vegetarian';
     mentions.push({
       kind,
+      effects: EFFECTS[kind],
       certainty: 'named',
       affects: EFFECTS[kind].touches,
       clause: { ...clause, zone: 'statement' },

@@ -38,8 +38,9 @@ export function deny(clause: Clause, term: Term): void {
 function denyAfter(clause: Clause, at: number): void {
   const { terms } = clause;
   const term = terms[at + 1];
-  // The "no" of "Red No. 3" or of a line's end belongs to something else.
-  if (!term?.entry.isFood || term.gap === 'footnote') return;
+
+  if (!term || term.gap === 'footnote') return;
+  if (!term.entry.isFood && term.entry.role !== 'origin') return;
   deny(clause, term);
   if (terms[at]?.entry.role === 'not') return;
 

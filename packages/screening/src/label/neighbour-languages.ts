@@ -1,6 +1,8 @@
+import type { Language } from '../lexicon/language';
 import { OTHER_LANGUAGE_CUES } from '../lexicon/languages/other';
 import type { Clause } from './clause';
 import type { Term } from './terms';
+import type { Token } from './tokens';
 
 /** One foreign word could be a slip of the pen. */
 const FEWEST_CUES = 2;
@@ -17,6 +19,11 @@ export function isNeighbourLanguage(clauses: readonly Clause[]): boolean {
   return cues >= FEWEST_CUES;
 }
 
+/** Portuguese "girassol" is no slip for Spanish "girasol", and must not be mended into it. */
+export function isNeighbourWord({ text }: Token, { head }: Language): boolean {
+  return head === 'first' && OTHER_LANGUAGE_CUES.has(text);
+}
+
 export function isCue({ entry, token }: Term): boolean {
   return entry.role === 'unknown' && OTHER_LANGUAGE_CUES.has(token.text);
 }
@@ -31,7 +38,6 @@ function isPortugueseAnd(
     return false;
   const next = terms[at + 1];
   return (
-    at > 0 &&
     next !== undefined &&
     next.entry.isFood &&
     next.entry.role !== 'additive' &&

@@ -127,7 +127,9 @@ function isAside(
   kind: PrintKind,
 ): boolean {
   if (kind === 'maker') return !endsWithFood(clause) || isRegion(next);
-  return kind === 'nutrition' ? isPanelColumn(clause) : kind !== 'print';
+  if (kind === 'nutrition') return isPanelColumn(clause);
+  // A title's "with real butter" is no brand.
+  return kind === 'serving' || (kind === 'title' && !hasRole(clause, 'with'));
 }
 
 /** Parts clauses at the line ends that no comma carries over. */

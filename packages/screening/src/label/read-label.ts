@@ -3,6 +3,7 @@ import type { Ingredient, LabelProblem, Span } from '../screening';
 import { readBareCodes } from './bare-codes';
 import { hasRole, isListed, type Clause } from './clause';
 import { clausesOf, surveyBrackets } from './clause-tree';
+import { markHedgedClaims } from './hedges';
 import { languagesOf, termsInLanguages } from './languages';
 import { markLoneAdjectives } from './lone-adjectives';
 import { mentionsOf, type Mention } from './mentions';
@@ -45,6 +46,7 @@ export function readLabel(text: string): LabelReading {
 
   const clauses = clausesOf(terms, brackets.unclosed);
   clauses.forEach(markDenied);
+  markHedgedClaims(clauses);
   assignZones(clauses);
 
   const ingredients: Ingredient[] = [];

@@ -4,7 +4,7 @@ import {
   findMisencoded,
   findMisread,
   findMisspelt,
-  onlyMeaning,
+  onlyGuess,
   wordsOneSlipFrom,
 } from '../lexicon/slips';
 import type { Vocabulary, Word } from '../lexicon/vocabulary';
@@ -78,7 +78,7 @@ function findShortened(text: string, vocabulary: Vocabulary): Word | null {
       listed[0] === text[0] &&
       listed.at(-1) === text.at(-1),
   );
-  return onlyMeaning(longer, vocabulary);
+  return onlyGuess(longer, vocabulary);
 }
 
 /** A photo's edge often takes the first letters of the list: "grédients:". */
@@ -151,7 +151,7 @@ function findInName(
       before.length,
     ),
   );
-  return onlyMeaning(fitting, vocabulary);
+  return onlyGuess(fitting, vocabulary);
 }
 
 function isInLongName(tokens: readonly Token[], at: number): boolean {

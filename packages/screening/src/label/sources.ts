@@ -1,7 +1,10 @@
-import type { Role } from '../lexicon/entry';
+import { namesAllergen } from '../lexicon/effects';
+import { rolesOf, type Role } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
 import { vocabularyOf } from '../lexicon/vocabulary';
-import type { Clause } from './clause';
+import { lookAtClass, lookInBracket } from './bracket-sources';
+import { hasRole, type Clause } from './clause';
+import { accepts, isTwin } from './source-fit';
 import type { Sourcing, Term } from './terms';
 
 /** With this many foods in a row, a clause is a list without commas. */
@@ -15,10 +18,49 @@ const AFTER_FORM: readonly Role[] = [
   'number',
   'unit',
 ];
+const CONJUNCTIONS = rolesOf('and', 'or');
 const LINKS: readonly Role[] = ['and', 'or', 'of', 'with', 'part'];
 
-/** Finds the stated source of the form at `at`, and links that source to it. */
-export function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
+/** Links each of a clause's forms with its stated source. */
+export function linkSources(clause: Clause): void {
+  const { terms, children, parent } = clause;
+  if (
+    terms.length === 1 &&
+    children.length === 0 &&
+    !(parent && hasRole(parent, 'origin'))
+  )
+    return;
+  terms.forEach((term, at) => {
+    if (term.entry.traits.from) term.sourcing = findSourcing(clause, at, term);
+  });
+}
+
+/** In "grape, apple and pear juice", the grape is a juice too. */
+export function linkSeries(clauses: readonly Clause[]): void {
+  clauses.forEach(({ roles, terms }, last) => {
+    const form =
+      roles & CONJUNCTIONS &&
+      terms.find(({ entry }) => isAmong(entry, 'juice, oil'));
+    for (let at = last - 1; form && at >= 0; at--) {
+      const clause = clauses[at];
+      const source =
+        clause?.foods === 1 &&
+        clause.endedBy === 'comma' &&
+        clause.terms.at(-1);
+      if (
+        !source ||
+        source.language.head === 'first' ||
+        !accepts(form, source) ||
+        isPlural(source)
+      )
+        return;
+      // It may be an ingredient of its own, so it must not lose an allergen to the form.
+      if (!namesAllergen(source.entry)) source.form = form;
+    }
+  });
+}
+
+function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
   const sourcing: Sourcing = { source: null, origin: null, isShaky: false };
   lookBefore(clause, at, form, sourcing);
   if (!sourcing.source) lookAfter(clause, at, form, sourcing);
@@ -32,24 +74,8 @@ export function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
   return sourcing;
 }
 
-function accepts(form: Term, term: Term): boolean {
-  return (
-    !term.denied &&
-    term.entry !== form.entry &&
-    isAmong(term.entry, form.entry.traits.from)
-  );
-}
-
 function isConjunction(term: Term | undefined): boolean {
   return term?.entry.role === 'and' || term?.entry.role === 'or';
-}
-
-/** "Oils and fats" share what is said of either. */
-function isTwin(form: Term, term: Term | undefined): boolean {
-  return (
-    form.entry.traits.turns !== undefined &&
-    term?.entry.traits === form.entry.traits
-  );
 }
 
 function isRunOn({ terms, foods }: Clause): boolean {
@@ -118,7 +144,8 @@ function linkAlternatives(
     const term = terms[at];
     if (isConjunction(term)) continue;
     if (!term || !isConjunction(terms[at + 1]) || !accepts(form, term)) return;
-    term.form = form;
+    // The rum of "rum and cider vinegar" is still rum.
+    if (term.entry.role !== 'pantry') term.form = form;
   }
 }
 
@@ -156,82 +183,4 @@ function lookAfter(
       return;
     }
   }
-}
-
-/** The source that a clause names, if it names nothing else: "from palm oil", "non-GMO soy". */
-function soleSource({ opener, unknowns, terms }: Clause, form: Term): Term[] {
-  const isCallOut =
-    opener !== null && !terms.some(({ entry }) => entry.role === 'minor');
-  if (isCallOut || unknowns > 0 || terms[0]?.entry.role === 'with') return [];
-  const sources = terms.filter((term) => accepts(form, term));
-  const namesMore = terms.some((term) => {
-    const { isFood, role, traits } = term.entry;
-    return (
-      isFood &&
-      role !== 'form' &&
-      role !== 'part' &&
-      traits !== form.entry.traits &&
-      !sources.includes(term)
-    );
-  });
-  return namesMore ? [] : sources;
-}
-
-/** "Lecithin (sunflower)", "oil (contains one or more of: corn, soybean)". */
-function lookInBracket(
-  { terms, children }: Clause,
-  at: number,
-  form: Term,
-  sourcing: Sourcing,
-): void {
-  if (children.length === 0) return;
-  if (
-    terms
-      .slice(at + 1)
-      .some(
-        (term) =>
-          term.entry.isFood &&
-          term.entry.role !== 'class' &&
-          !isTwin(form, term),
-      )
-  )
-    return;
-  const named = children.filter(
-    (child) =>
-      child.foods > 0 ||
-      child.terms.some((term) => term.entry.role === 'origin'),
-  );
-  for (const child of named) {
-    const sources = soleSource(child, form);
-    if (sources.length === 0) {
-      // "Flour (malted barley, niacin)" lists what was added to a wheat flour.
-      sourcing.isShaky =
-        sourcing.source?.entry.traits.is.includes('barley_or_rye') ?? false;
-      return;
-    }
-    for (const source of sources) {
-      if (source.entry.role === 'origin') sourcing.origin = source;
-      else sourcing.source ??= source;
-      if (child.foods <= sources.length) source.form = form;
-    }
-  }
-}
-
-/** "Vegetable emulsifier (E471)". */
-function lookAtClass(
-  { parent, depth }: Clause,
-  form: Term,
-  sourcing: Sourcing,
-): void {
-  if (!parent || parent.depth === depth || parent.foods !== 1) return;
-  if (
-    !parent.terms.some(
-      (term) => term.entry.role === 'class' || term.entry === form.entry,
-    )
-  )
-    return;
-  sourcing.origin ??=
-    parent.terms.find(
-      (term) => term.entry.role === 'origin' && accepts(form, term),
-    ) ?? null;
 }

@@ -4,6 +4,7 @@ import type { Role } from '../lexicon/entry';
 import { entriesOfWord, longestName } from '../lexicon/names';
 import { findMisread, findMisspelt } from '../lexicon/slips';
 import type { Vocabulary, Word } from '../lexicon/vocabulary';
+import { isNeighbourWord } from './neighbour-languages';
 import { guessRomance, withoutStraySigns } from './romance-slips';
 import { createToken, startsWithDigit, type Token } from './tokens';
 
@@ -52,7 +53,7 @@ export function spell(
         (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
       const words =
         partsOf(token, vocabulary) ??
-        (mayGuess && !whole
+        (mayGuess && !whole && !isNeighbourWord(token, vocabulary.language)
           ? (guess(token, vocabulary, at === tokens.length - 1) ??
             guessRomance(tokens, at, vocabulary))
           : null);

@@ -1,10 +1,12 @@
-import type { Role } from '../lexicon/entry';
+import { rolesOf, type Role } from '../lexicon/entry';
 import { hasRole, names, type Clause, type Zone } from './clause';
 import { deny } from './negation';
 import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
 
 /** A warning may name coconut or corn, but sugar, oil or an additive shows a list. */
 const STAPLES: readonly Role[] = ['pantry', 'additive', 'class', 'form'];
+
+const TURNS = rolesOf('but', 'with', 'prose', 'minor');
 
 export function setZone(clauses: readonly Clause[], zone: Zone): void {
   for (const clause of clauses) clause.zone = zone;
@@ -87,7 +89,11 @@ export function zoneDenial(passage: Passage): void {
         ? !hasConjunction(clause) &&
           clause.terms.some(({ gap }, at) => at > 0 && gap === 'wrap')
         : !hasRole(clause, 'or'));
-    if (runsOn || hasRole(clause, 'but') || hasRole(clause, 'with')) {
+    if (
+      runsOn ||
+      clause.roles & TURNS ||
+      (clause !== first && startsWithFiller(clause))
+    ) {
       // Where the sentence turns, only the food before the turn is denied.
       if (clause.terms[0]) deny(clause, clause.terms[0]);
       return;
@@ -95,6 +101,15 @@ export function zoneDenial(passage: Passage): void {
     clause.zone = 'denial';
     if (clause.endedBy === 'break') return;
   }
+}
+
+/** The "handling" of "free from nuts, handling milk". */
+function startsWithFiller({ terms: [first], foods }: Clause): boolean {
+  return (
+    foods > 0 &&
+    first?.entry.id === '' &&
+    (first.entry.role === 'qualifier' || first.entry.role === 'unknown')
+  );
 }
 
 function hasConjunction(clause: Clause): boolean {

@@ -62,7 +62,12 @@ const LONGEST_ABBREVIATION = 3;
 
 const NO_TOKENS: readonly Token[] = [];
 
-function createTerm(entry: Entry, token: Token, language: Language): Term {
+function createTerm(
+  entry: Entry,
+  token: Token,
+  language: Language,
+  sense: Sense | null = null,
+): Term {
   const { start, end, gap } = token;
   return {
     entry,
@@ -72,7 +77,7 @@ function createTerm(entry: Entry, token: Token, language: Language): Term {
     token,
     rest: NO_TOKENS,
     language,
-    sense: null,
+    sense,
     denied: false,
     form: null,
     sourcing: UNSOURCED,
@@ -93,6 +98,12 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
       continue;
     }
     const match = nameAt(tokens, at);
+    if (!match && token.word?.entry) {
+      terms.push(
+        createTerm(token.word.entry, token, language, token.word.sense),
+      );
+      continue;
+    }
     const sense = match ? match.sense : token.word?.sense;
     if (!sense) {
       const entry = isAmount(token.text, vocabulary) ? NUMBER : UNKNOWN;

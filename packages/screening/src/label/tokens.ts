@@ -28,6 +28,7 @@ export interface Token extends Span {
   word: Word | null;
 }
 
+const BLANK_LINE = /\n[ \t\r]*\n/y;
 const DECIMALS = /[.,]\d+/y;
 const RUNNING_TEXT = /[,;，]|: *\w[^:.]*\./;
 
@@ -48,6 +49,13 @@ export function tokenize(original: string): Token[] {
         token = wordAt(text, at, gap);
         break;
       case 'newline':
+        // A blank line parts two blocks of print as a full stop would.
+        if (
+          gap !== 'hyphen' &&
+          isBeforeBlankLine(text, at) &&
+          tokens.at(-1)?.sign === null
+        )
+          token = createToken('stop', '', at, at + 1, gap);
         if (gap !== 'hyphen' && gap !== 'break')
           gap = isWrap(text, at) ? 'wrap' : 'break';
         break;
@@ -126,6 +134,11 @@ function isWrap(text: string, at: number): boolean {
       nextEnd < 0 ? text.length : nextEnd,
     ),
   );
+}
+
+function isBeforeBlankLine(text: string, at: number): boolean {
+  BLANK_LINE.lastIndex = at;
+  return BLANK_LINE.test(text);
 }
 
 function hyphenGap(text: string, at: number): Gap {

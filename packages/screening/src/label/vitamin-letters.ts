@@ -2,8 +2,8 @@ import { english } from '../lexicon/languages/en';
 import { entriesNamed } from '../lexicon/names';
 import type { Term } from './terms';
 
-/** Letters whose vitamin is lost where they are read as the small words "à" and "d'". */
-const LETTERS = /^[ad]$/;
+/** Letters whose vitamin is lost where they are read as the small words "à", "d'" and "e". */
+const LETTERS = /^[ade]$/;
 const LONGEST_SERIES_WORD = 3;
 
 /** Reads the "D" of "vitamines B1, B2 et D" as a vitamin. */
@@ -17,6 +17,8 @@ export function readVitaminLetters(terms: readonly Term[]): void {
     if (!isSeries || term.language === english || !LETTERS.test(text)) return;
 
     const next = terms[at + 1];
+    // Italian "B1 e B2" has no vitamin E.
+    if (text === 'e' && next && !next.token.sign) return;
     if (
       next &&
       next.token.text.length > LONGEST_SERIES_WORD &&

@@ -18,7 +18,7 @@ const SHAPES = Object.entries({
 const SHORTEST_MISREAD = 3;
 /** In a shorter word, one letter's difference is too often another real word. */
 const SHORTEST_MISSPELT = 8;
-const EDGE = 3;
+const LONGEST_EDGE = 3;
 /** What a wrong encoding leaves of a letter with an accent. */
 const LOST_LETTER = /[?\ufffd]/;
 const ACCENTED_LETTERS = ['a', 'c', 'e', 'i', 'n', 'o', 'u', 'oe', 'ss'];
@@ -42,14 +42,19 @@ function shapeOf(text: string): string {
   return shape;
 }
 
-/** Packs three letters and a word's length into one number. */
-function edgeKey(text: string, at: number, length: number): number {
-  return (
-    (text.charCodeAt(at) << 21) ^
-    (text.charCodeAt(at + 1) << 14) ^
-    (text.charCodeAt(at + 2) << 7) ^
-    length
-  );
+/**
+ * One slip leaves either a word's first or its last letters as they were. Each key packs the
+ * letters of one edge with a length.
+ */
+function edgeKeys(text: string, length: number): [number, number] {
+  const edge = Math.min(Math.max(Math.floor(length / 2) - 1, 1), LONGEST_EDGE);
+  let start = length;
+  let end = -length;
+  for (let at = 0; at < edge; at++) {
+    start = start * 128 + text.charCodeAt(at);
+    end = end * 128 - text.charCodeAt(text.length - 1 - at);
+  }
+  return [start, end];
 }
 
 function file<Key>(index: Map<Key, string[]>, key: Key, text: string): void {
@@ -68,20 +73,11 @@ const wordsByShape = remembered((vocabulary: Vocabulary) => {
   return index;
 });
 
-/** One slip leaves either the first or the last letters as they were. */
 const wordsByEdge = remembered((vocabulary: Vocabulary) => {
   const index = new Map<number, string[]>();
   for (const text of vocabulary.listed.keys()) {
-    if (text.length < SHORTEST_MISSPELT - 1) continue;
-    file(index, edgeKey(text, 0, text.length), text);
-    file(index, edgeKey(text, text.length - EDGE, text.length), text);
+    for (const key of edgeKeys(text, text.length)) file(index, key, text);
   }
-  return index;
-});
-
-const wordsByLength = remembered((vocabulary: Vocabulary) => {
-  const index = new Map<number, string[]>();
-  for (const text of vocabulary.listed.keys()) file(index, text.length, text);
   return index;
 });
 
@@ -105,7 +101,7 @@ function differByOneSlip(a: string, b: string): boolean {
 }
 
 /** The word that the candidates agree on. "Sulfote" could be two things, so it stays unread. */
-export function onlyMeaning(
+function onlyMeaning(
   candidates: string[],
   vocabulary: Vocabulary,
 ): Word | null {
@@ -117,6 +113,16 @@ export function onlyMeaning(
   )
     ? first
     : null;
+}
+
+export function onlyGuess(
+  candidates: string[],
+  vocabulary: Vocabulary,
+): Word | null {
+  const word = onlyMeaning(candidates, vocabulary);
+  return entriesOfWord(word).some((entry) => NEVER_GUESSED.has(entry.role))
+    ? null
+    : word;
 }
 
 /** The word that an unknown one looks like on camera: "m1lk", "lodised". */
@@ -136,43 +142,28 @@ export function findMisspelt(
   vocabulary: Vocabulary,
 ): Word | null {
   if (text.length < SHORTEST_MISSPELT - 1) return null;
-  const byEdge = wordsByEdge(vocabulary);
-  const candidates: string[] = [];
-  for (const stem of vocabulary.stemsOf(text)) {
-    for (let length = stem.length - 1; length <= stem.length + 1; length++) {
-      for (const at of [0, stem.length - EDGE]) {
-        for (const listed of byEdge.get(edgeKey(stem, at, length)) ?? []) {
-          if (
-            Math.max(stem.length, length) >= SHORTEST_MISSPELT &&
-            differByOneSlip(stem, listed)
-          )
-            candidates.push(listed);
-        }
-      }
-    }
-  }
-  const word = onlyMeaning(candidates, vocabulary);
-  return entriesOfWord(word).some((entry) => NEVER_GUESSED.has(entry.role))
-    ? null
-    : word;
+  const candidates = wordsOneSlipFrom(text, vocabulary, SHORTEST_MISSPELT);
+  return onlyGuess(candidates, vocabulary);
 }
 
-/** The listed words of any length that an unknown one is a single letter away from. */
+/** The listed words that an unknown one is a single letter away from. */
 export function wordsOneSlipFrom(
   text: string,
   vocabulary: Vocabulary,
+  shortest = 0,
 ): string[] {
-  const byLength = wordsByLength(vocabulary);
-  return vocabulary
-    .stemsOf(text)
-    .flatMap((stem) =>
-      [stem.length - 1, stem.length, stem.length + 1].flatMap(
-        (length) =>
-          byLength
-            .get(length)
-            ?.filter((listed) => differByOneSlip(stem, listed)) ?? [],
-      ),
-    );
+  const byEdge = wordsByEdge(vocabulary);
+  const near: string[] = [];
+  for (const stem of vocabulary.stemsOf(text)) {
+    for (let length = stem.length - 1; length <= stem.length + 1; length++) {
+      if (Math.max(stem.length, length) < shortest) continue;
+      for (const key of edgeKeys(stem, length)) {
+        for (const listed of byEdge.get(key) ?? [])
+          if (differByOneSlip(stem, listed)) near.push(listed);
+      }
+    }
+  }
+  return near;
 }
 
 /** The word whose accented letters were lost: "cr?me". */
@@ -193,7 +184,7 @@ export function findMisencoded(
       ),
     [start],
   );
-  return onlyMeaning(
+  return onlyGuess(
     spellings.filter((spelling) => vocabulary.find(spelling)),
     vocabulary,
   );

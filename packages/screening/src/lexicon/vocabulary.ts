@@ -1,5 +1,6 @@
 import { remembered } from '../remembered';
 import { definitionsOf, type Sense } from './definitions';
+import type { Entry } from './entry';
 import { fold } from './fold';
 import type { Language } from './language';
 import { namesOf } from './notation';
@@ -22,6 +23,8 @@ export interface Word extends Form {
 
   /** What it means when it stands alone. */
   sense: Sense | null;
+  /** The entry of that sense, where it has just the one. */
+  entry: Entry | null;
   startsName: boolean;
   language: Language;
 }
@@ -71,6 +74,7 @@ export class Vocabulary {
     }
     const [listed] = forms;
     if (!listed) return null;
+    const sense = forms.find((form) => form.sense)?.sense ?? null;
     const word = {
       text,
       listed,
@@ -80,7 +84,8 @@ export class Vocabulary {
           (other, form) => ({ listed: form, other }),
           null,
         ),
-      sense: forms.find((form) => form.sense)?.sense ?? null,
+      sense,
+      entry: sense?.entries?.length === 1 ? (sense.entries[0] ?? null) : null,
       startsName: forms.some((form) => form.next),
       language: this.language,
     };

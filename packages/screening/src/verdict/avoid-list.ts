@@ -4,10 +4,13 @@ import type { LabelReading } from '../label/read-label';
 import type { Term } from '../label/terms';
 import { tokenize } from '../label/tokens';
 import type { Sense } from '../lexicon/definitions';
+import type { Role } from '../lexicon/entry';
 import { remembered } from '../remembered';
 import type { Finding } from '../screening';
 import { stemOfToken, stemsIn, wordsOfSense, wordsOfTerm } from './avoid-words';
 import { quotationOf } from './findings';
+
+const UNTRANSLATED: readonly Role[] = ['unknown', 'number', 'qualifier'];
 
 const compile = remembered((avoidList: readonly string[]) => {
   // Each avoided thing as the words that must all be found, filed under the first of them.
@@ -16,9 +19,7 @@ const compile = remembered((avoidList: readonly string[]) => {
     const tokens = tokenize(avoided);
     const meant = termsInLanguages(tokens, languagesOf(tokens)).map(
       ({ entry, token }) =>
-        entry.role === 'unknown' || entry.role === 'number'
-          ? token.text
-          : entry.id,
+        entry.id || (UNTRANSLATED.includes(entry.role) ? token.text : ''),
     );
     for (const words of [stemsIn(avoided), stemsIn(meant.join(' '))]) {
       if (words[0])

@@ -54,24 +54,18 @@ export function quotationOf(
 }
 
 export function clueOf(
-  { kind, affects, certainty, clause, term }: Mention,
+  { kind, effects, affects, certainty, clause, term }: Mention,
   quotation: Quotation,
 ): Clue {
-  const { zone } = clause;
-  const cause =
-    zone === 'statement'
-      ? 'statement'
-      : zone === 'traces'
-        ? 'may_contain'
-        : 'ingredient';
-  let weakness: ExplanationKey | null =
-    certainty === 'named' ? null : certainty;
-  if (zone === 'traces') weakness = 'may_contain';
-  else if (zone === 'optional') weakness = 'optional';
-  else if (zone === 'print') weakness = 'elsewhere';
+  let cause: Clue['cause'] = 'ingredient';
+  let weakness: Clue['weakness'] = certainty === 'named' ? null : certainty;
+  if (clause.zone === 'statement') cause = 'statement';
+  else if (clause.zone === 'traces') cause = weakness = 'may_contain';
+  else if (clause.zone === 'optional') weakness = 'optional';
+  else if (clause.zone === 'print') weakness = 'elsewhere';
   return {
     kind,
-    effects: EFFECTS[kind],
+    effects,
     affects,
     cause,
     weakness,

@@ -1,50 +1,56 @@
-import { isFaith, type Profile, type Requirement } from '@meercart/shared';
-import { ALERTS, bitOf, type RequirementSet } from '../lexicon/effects';
-import type {
-  Finding,
-  RequirementResult,
-  RequirementStatus,
-} from '../screening';
+import {
+  DIETS,
+  FAITHS,
+  type Profile,
+  type Requirement,
+} from '@meercart/shared';
+import { ALERTS, bitOf, setOf, type RequirementSet } from '../lexicon/effects';
+import type { Finding, RequirementResult } from '../screening';
 import { findAvoided } from './avoid-list';
 import type { Evidence } from './evidence';
 import { findingOf, gapFinding, MARK_FINDING } from './findings';
 import { findMixtures } from './kosher-mixtures';
 import { markSettles } from './marks';
 
+const FAITH_RULES = setOf(FAITHS);
+/** The requirements whose mark vouches for a few unread words. */
+const VOUCHING = setOf([...FAITHS, ...DIETS]);
 const NO_ALLERGEN_DATA = gapFinding('no_allergen_data');
 
+/** A result holds only the findings that decide it: a conflict leaves nothing to doubt. */
 export function judgeRequirement(
   evidence: Evidence,
   profile: Profile,
   requirement: Requirement,
 ): RequirementResult {
-  const { reading } = evidence;
-
   const bit = bitOf(requirement);
-  const isAlert = (bit & ALERTS) !== 0;
   const hasMark = (evidence.marks.source & bit) !== 0;
   const findings =
     requirement === 'avoid'
-      ? findAvoided(reading, profile.avoidList)
+      ? findAvoided(evidence.reading, profile.avoidList)
       : weighClues(evidence, profile, bit);
   if (requirement === 'kosher')
     findings.push(...findMixtures(evidence.clues, hasMark));
+  if (findings.some(isConcern)) {
+    return {
+      requirement,
+      status: 'conflict',
+      findings: findings.filter(isConcern),
+    };
+  }
 
-  if (reading.problem) findings.push(gapFinding(reading.problem));
-  const isVouchedFor =
-    hasMark && evidence.isMostlyRead && !isAlert && requirement !== 'lactose';
-  if (!isVouchedFor && reading.problem !== 'unsupported_language') {
-    for (const finding of evidence.unread) findings.push(finding);
-  }
-  if (isAlert) {
-    for (const finding of evidence.allergenGaps) findings.push(finding);
-    if (!evidence.hasAllergenData && !(evidence.marks.freeFrom & bit))
-      findings.push(NO_ALLERGEN_DATA);
-  } else if (isFaith(requirement)) {
-    if (hasMark) findings.push(MARK_FINDING);
-    else if (profile.certifiedOnly) findings.push(gapFinding('no_mark'));
-  }
-  return resultOf(requirement, findings);
+  addGaps(findings, evidence, bit);
+  const isFaith = (bit & FAITH_RULES) !== 0;
+  if (isFaith && !hasMark && profile.certifiedOnly)
+    findings.push(gapFinding('no_mark'));
+  if (findings.length > 0) return { requirement, status: 'doubt', findings };
+  return isFaith && hasMark
+    ? { requirement, status: 'certified', findings: [MARK_FINDING] }
+    : { requirement, status: 'clear', findings };
+}
+
+function isConcern({ effect }: Finding): boolean {
+  return effect === 'concern';
 }
 
 function weighClues(
@@ -54,43 +60,40 @@ function weighClues(
 ): Finding[] {
   const findings: Finding[] = [];
   if (!(affected & requirement)) return findings;
+  let last: Finding | null = null;
   for (const clue of clues) {
     if (!(clue.affects & requirement)) continue;
     if (clue.kind === 'natural_flavor' && strictness !== 'strict') continue;
     const finding = findingOf(clue, requirement);
     if (marks.source & requirement && markSettles(clue, finding, requirement))
       continue;
-    findings.push(finding);
+    // An ingredient of two kinds is named once.
+    if (
+      finding.span &&
+      finding.span === last?.span &&
+      finding.effect === last.effect
+    )
+      continue;
+    findings.push((last = finding));
   }
   return findings;
 }
 
-const STATUSES: Record<Finding['effect'], RequirementStatus> = {
-  concern: 'conflict',
-  unknown: 'doubt',
-  cert: 'certified',
-};
-
-function resultOf(requirement: Requirement, all: Finding[]): RequirementResult {
-  const findings = all.length > 1 ? deciding(all) : all;
-  return {
-    requirement,
-    status: findings[0] ? STATUSES[findings[0].effect] : 'clear',
-    findings,
-  };
-}
-
-/** A conflict leaves nothing to doubt, and an ingredient is named once. */
-function deciding(findings: Finding[]): Finding[] {
-  const gravest = findings.some(({ effect }) => effect === 'concern')
-    ? 'concern'
-    : 'unknown';
-  let lastStart = -1;
-  return findings.filter(({ effect, span, cause }) => {
-    if (effect !== gravest) return false;
-    if (!span || cause === 'unread') return true;
-    const isRepeat = span.start === lastStart;
-    lastStart = span.start;
-    return !isRepeat;
-  });
+/** Adds the doubts that come of missing data. */
+function addGaps(
+  findings: Finding[],
+  evidence: Evidence,
+  requirement: RequirementSet,
+): void {
+  const { reading, marks } = evidence;
+  if (reading.problem) findings.push(gapFinding(reading.problem));
+  const isVouchedFor =
+    marks.source & requirement & VOUCHING && evidence.isMostlyRead;
+  if (!isVouchedFor && reading.problem !== 'unsupported_language') {
+    for (const finding of evidence.unread) findings.push(finding);
+  }
+  if (!(requirement & ALERTS)) return;
+  for (const finding of evidence.allergenGaps) findings.push(finding);
+  if (!evidence.hasAllergenData && !(marks.freeFrom & requirement))
+    findings.push(NO_ALLERGEN_DATA);
 }

@@ -3,7 +3,7 @@ export const OTHER_LANGUAGE_CUES: ReadonlySet<string> = new Set(
   `składniki cukier sol woda maka mleko olej kwas proszku
   acucar farinha leite oleo ovo ovos contem amido azeite agua em sem milho cacau xarope gordura manteiga queijo
   sumo suco girassol alho cebola maca laranja morango aveia amendoa amendoim porco frango peixe atum feijao
-  extrato polpa sementes vegetais especiarias levedura cenoura limao semola
+  extrato polpa sementes vegetais especiarias levedura cenoura limao semola polme marinho
   slozeni zlozenie cukr cukor sul voda mouka muka mlieko
   ingredienser socker sukker vatten vann vand mjolk maelk vetemjol hvetemel hvedemel
   zahar sare apa faina lapte ulei grau oua porumb drojdie pudra soarelui

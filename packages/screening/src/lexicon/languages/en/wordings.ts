@@ -5,7 +5,8 @@ const MADE =
 
 export const wordings: Wordings = {
   heading: 'ingredient, ingredient list/statement, list of ingredients, ingr',
-  minor: `less than/then, or less, one/1 or more, some or all, not/no more than
+  minor: `less than/then, or less, one/1 or more, some or all, contain? not/no more than, does not contain more than
+   
     other/inactive natural/minor? ingredient`,
   placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
     not available/listed/provided/given/specified/known
@@ -17,7 +18,7 @@ export const wordings: Wordings = {
   traces: `trace, facility, factory, equipment, premises, machinery, environment
     in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
     same/shared/production/processing line, cross contact/contamination/contaminated
-    in/into contact with, workshop, also handle/process/manufacture
+    in/into contact with, workshop, alongside, handles, also handle/process/manufacture
     that/which also? handle/process/use/manufacture/produce/pack allergen?, suitable for people/those with`,
   warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
@@ -27,7 +28,7 @@ export const wordings: Wordings = {
     doesn/don t contain/use/process/handle, contain no/none/neither, made without, made with no, never made with
     not a significant source of`,
   no: 'no/without any? added? artificial/synthetic/hydrogenated?',
-  not: 'non, not',
+  not: 'non, not, cannot, can/isn/aren t',
   free: 'free',
   but: 'but, except, however',
 
