@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { profile } from '../../packages/shared/src/test/profiles';
+import { profile } from '@meercart/shared/testing';
 import { admin, callFunction, newUser, withClaims } from './support/accounts';
 
 const REFUSED = { status: 401, error: { code: 'unauthenticated' } };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { profile } from '../../packages/shared/src/test/profiles';
+import { profile } from '@meercart/shared/testing';
 import v1 from './fixtures/firestore-v1.json';
 import { admin, callFunction, newUser } from './support/accounts';
 

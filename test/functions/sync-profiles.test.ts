@@ -1,10 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import {
-  household,
-  minute,
-  profile,
-  removal,
-} from '../../packages/shared/src/test/profiles';
+import { household, minute, profile, removal } from '@meercart/shared/testing';
 import { admin, newUser } from './support/accounts';
 
 const NOTHING = { profiles: [] };

@@ -13,7 +13,7 @@ import {
 } from '@meercart/shared';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll, describe, expect, test } from 'vitest';
-import { profile } from '../../packages/shared/src/test/profiles';
+import { profile } from '@meercart/shared/testing';
 
 setLogLevel('silent');
 const environment = await initializeTestEnvironment({

@@ -1,24 +1,10 @@
 import type { Profile } from '@meercart/shared';
+import { profile } from '@meercart/shared/testing';
 import type { Page } from '@playwright/test';
 
 export function member(needs: Partial<Profile> = {}): Profile {
   const name = needs.name ?? 'Maya';
-  return {
-    id: name.toLowerCase(),
-    name,
-    isActive: true,
-    faith: [],
-    certifiedOnly: false,
-    diet: 'none',
-    allergens: [],
-    glutenCeliac: false,
-    lactose: false,
-    oas: [],
-    strictness: 'moderate',
-    avoidList: [],
-    updatedAt: '2027-01-01T00:00:00.000Z',
-    ...needs,
-  };
+  return profile({ id: name.toLowerCase(), ...needs });
 }
 
 interface PhoneState {

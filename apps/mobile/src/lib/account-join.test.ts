@@ -1,9 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  minute,
-  profile,
-  removal,
-} from '../../../../packages/shared/src/test/profiles';
+import { minute, profile, removal } from '@meercart/shared/testing';
 import { isDuplicate, joinChanges } from './account-join';
 
 const ACCOUNT = [

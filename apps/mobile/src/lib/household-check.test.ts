@@ -1,12 +1,13 @@
+import { profile } from '@meercart/shared/testing';
 import { describe, expect, test } from 'vitest';
-import { listing, member } from '../test/product-fixtures';
+import { listing } from '../test/product-fixtures';
 import { arrangeHousehold, forAlertsOnly } from './household';
 import { checkForHousehold, hasAlertOutsideVerdict } from './household-check';
 import { highlightLabel } from './label-highlights';
 import { gatherReasons } from './verdict-reasons';
 
-const maya = member({ diet: 'vegan' });
-const sam = member({ id: 'sam', name: 'Sam', allergens: ['peanut'] });
+const maya = profile({ diet: 'vegan' });
+const sam = profile({ id: 'sam', name: 'Sam', allergens: ['peanut'] });
 const PEANUT_BAR = listing({ ingredientsText: 'Oats, peanuts, palm oil.' });
 
 const free = (...members) => arrangeHousehold(members, false, false);

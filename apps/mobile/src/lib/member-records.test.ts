@@ -8,11 +8,7 @@ import {
 } from '@meercart/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  household,
-  profile,
-  START,
-} from '../../../../packages/shared/src/test/profiles';
+import { household, profile, START } from '@meercart/shared/testing';
 import {
   localRecordSchema,
   released,

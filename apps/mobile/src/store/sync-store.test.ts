@@ -1,10 +1,6 @@
 import { mergeIntoAccount } from '@meercart/shared';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import {
-  minute,
-  profile,
-  removal,
-} from '../../../../packages/shared/src/test/profiles';
+import { minute, profile, removal } from '@meercart/shared/testing';
 import { disk } from '../test/memory-storage';
 import { afterEachWriteOf, newPhone, restart } from '../test/shopper';
 import { signIn, signOut, useAccountStore } from './account-store';
@@ -133,10 +129,10 @@ describe('when another phone has dropped an allergy and a member who has one', (
   test('a reply that arrives after signing out writes nothing', async () => {
     whileInFlight = async () => {
       await signOut(services.auth);
-      disk.moments = [];
+      disk.changes = [];
     };
     await sync();
-    expect(disk.moments).toEqual([]);
+    expect(disk.changes).toEqual([]);
     expect(members()).toEqual([MAYA, SAM]);
   });
 });
@@ -163,6 +159,20 @@ test('a removal made while signed out survives a restart and a lost reply', asyn
   await sync();
   expect(accounts.get('ana').profiles).toEqual([MAYA]);
   expect(disk.texts.has('meercart:member:sam')).toBe(false);
+});
+
+test('a sync that loses its reply loses neither side’s edit, across a restart', async () => {
+  const fishy = { ...SAM, allergens: ['egg', 'fish'], updatedAt: minute(3) };
+  givenAccount('ana', { profiles: [MAYA, fishy] });
+  await saveMember({ ...MAYA, allergens: ['sesame', 'soy'] });
+  whileInFlight = () => ({ outcome: 'failed' });
+  await sync();
+  await restart();
+  expect(allergies()).toEqual(['sesame', 'soy', 'egg']);
+
+  await sync();
+  expect(allergies()).toEqual(['sesame', 'soy', 'egg', 'fish']);
+  expect(accounts.get('ana').profiles).toEqual(members());
 });
 
 test('an account deleted elsewhere signs the phone out and keeps its members', async () => {

@@ -1,5 +1,5 @@
 import { productSchema } from '@meercart/shared';
-import { profile } from '../../../../packages/shared/src/test/profiles';
+import { profile } from '@meercart/shared/testing';
 import { arrangeHousehold } from '../lib/household';
 
 export const OAT_BAR = '0071234567898';
@@ -36,24 +36,6 @@ export function capturedLabel(fields = {}) {
     photoUri: 'media:flapjack.jpg',
     source: 'label',
     ...fields,
-  });
-}
-
-export function member(needs = {}) {
-  return profileSchema.parse({
-    id: 'maya',
-    name: 'Maya',
-    isActive: true,
-    faith: [],
-    diet: 'none',
-    allergens: [],
-    glutenCeliac: false,
-    lactose: false,
-    oas: [],
-    strictness: 'moderate',
-    avoidList: [],
-    updatedAt: '2027-01-01T00:00:00.000Z',
-    ...needs,
   });
 }
 

@@ -1,9 +1,10 @@
+import { profile } from '@meercart/shared/testing';
 import { describe, expect, test } from 'vitest';
 import { remedyFor } from '../../lib/alert-remedy';
 import { arrangeHousehold } from '../../lib/household';
 import { checkForHousehold } from '../../lib/household-check';
 import { i18n } from '../../locales/i18n';
-import { listing, member } from '../../test/product-fixtures';
+import { listing } from '../../test/product-fixtures';
 import { alertWords } from './alert-words';
 import { needOutcome } from './need-words';
 import { verdictSummary, verdictTitle } from './verdict-words';
@@ -13,7 +14,7 @@ function resultFor(needs, fields) {
   const product = listing(fields);
   const check = checkForHousehold(
     product,
-    arrangeHousehold([member(needs)], true, false),
+    arrangeHousehold([profile(needs)], true, false),
   );
   return {
     banner: `${verdictTitle(t, check)}. ${verdictSummary(t, check, product)}`,
