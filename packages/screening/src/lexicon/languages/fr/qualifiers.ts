@@ -96,6 +96,7 @@ const making = `
   standardisation, standardisé, stérilisation, surface, surgélation, t110, t130, t150, t170, t45
   t55, t65, t70, t80, t85, texture, thermiquement, torréfaction, traitement, transformation
   trempage, usage
+  cuillère, cuillère à soupe/café
 `;
 
 const amounts = `

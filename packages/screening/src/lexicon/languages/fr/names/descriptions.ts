@@ -81,7 +81,7 @@ const qualities = `
   crunchy or a brittle: croquant; crystalline: cristallin; edible: comestible
   fair trade: commerce? équitable, fairtrade; fine: fin; firm: ferme; flat: plat
   free range: poule? de/en? plein air; fresh: frais, fraîche; fully: totalement, entièrement
-  giant: géant; glutinous: gluant; gmo: ogm; golden: doré, golden; green: vert; grey: gris
+  giant: géant; glutinous: gluant, visqueux; gmo: ogm; golden: doré, golden; green: vert; grey: gris
   hard: dur; hen: poule élevée/pondeuse, issu de poule
   high oleic: oléique, riche/teneur/élevée en acide oléique; hot: piquant; instant: instantané
   juicy: juteux; kosher: casher, cacher, kasher; large: gros, grosse, grand; lean: maigre

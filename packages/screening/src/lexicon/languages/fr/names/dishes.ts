@@ -55,6 +55,7 @@ const meals = `
   gyoza, korma, maki, minestrone, moussaka, nacho, nasi goreng, nugget, omelette, osso buco
   pad thai, paella, pilaf, pizza, poutine, quesadilla, quiche, quiche lorraine, ratatouille, risotto
   sandwich, shawarma, stroganoff, sushi, tandoori, tikka
+  quorn
 `;
 
 export const dishes = [components, sauces, meals];

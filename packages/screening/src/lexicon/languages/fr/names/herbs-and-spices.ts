@@ -67,6 +67,7 @@ const botanicals = `
 
   ashwagandha, eucalyptus, geranium, ginkgo, ginseng, hibiscus, neroli, rhodiola, rose, vetiver
   ylang ylang, yucca
+  wood: bois résineux, bois de résineux
 `;
 
 export const herbsAndSpices = [herbs, spices, brews, botanicals];

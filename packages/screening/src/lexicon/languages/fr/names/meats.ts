@@ -32,7 +32,7 @@ const cuts = `
   poultry: sot l'y laisse, croupion; rib: côte, côtelette, plat de côte; roast beef: rosbif
   rump: rumsteck, romsteck; saddle: râble; shank: jarret, gîte
   shoulder: épaule, palette, paleron, macreuse, noix d'épaule; skin: peau; snout: museau, groin
-  spare rib: travers, côte levée; steak: steak, pavé, darne; stomach: estomac; sweetbread: ris
+  spare rib: travers, côte levée; steak: steak, pavé, darne; stomach: estomac; sweetbread of: ris de/d
   tail: queue; tenderloin: filet? mignon; thigh: cuisse, haut de cuisse, cuissot, cuisseau
   tongue: langue; trimming: parure; tripe: tripe, gras double, tripoux, panse, tripous, pied paquet
   turkey breast: blanc de dinde; veal: noix de veau, quasi de veau, tendron, grenadin

@@ -36,7 +36,7 @@ const cultures = `
   microorganism: micro organisme, microorganisme; mold: moisissure; probiotic: probiotique
   water kefir: kéfir de/d fruit/eau; yeast: levure
   yeast extract: extrait/autolysat de levure, levure autolysée/hydrolysée
-  yogurt culture: ferment du/de yaourt/yogourt
+  yogurt culture: ferment/culture du/de yaourt/yogourt
 
   torula
 `;
