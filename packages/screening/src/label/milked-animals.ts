@@ -38,7 +38,7 @@ export function readMilkedAnimals(terms: readonly Term[]): void {
 
 function readAsMilk(term: Term, animal: string): void {
   const entries = entriesNamed(`${animal} milk`);
-  term.entry = entries[0] ?? term.entry;
+  term.entry = entries.at(-1) ?? term.entry;
   term.sense = { english: animal, entries, names: [term.token.text] };
 }
 

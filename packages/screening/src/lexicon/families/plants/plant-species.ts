@@ -151,7 +151,9 @@ export const plantSpecies: Family = [
       pleurotus, pleurotus ostreatus/eryngii < mushroom
       suillus, suillus luteus < mushroom; cantharellus, cantharellus cibarius < mushroom
       ganoderma, ganoderma lucidum < mushroom; hericium, hericium erinaceus < mushroom
-      auricularia < mushroom; inonotus obliquus; cordyceps militaris
+      pholiota, pholiota nameko/mutabilis < mushroom
+      auricularia, auricularia polytricha < mushroom
+      inonotus obliquus; cordyceps militaris
       tuber aestivum, tuber melanosporum/magnatum/borchii
       arthrospira, arthrospira/spirulina platensis; chlorella vulgaris
       ascophyllum, ascophyllum nodosum; laminaria, laminaria digitata/japonica

@@ -25,7 +25,7 @@ export const wordings: Wordings = {
     no es/está? libre/exento de`,
 
   freeFrom: 'no contiene/contienen/lleva, libre/exento de, elaborado/hecho sin',
-  no: 'sin, ni, sin adición/agregado de, sin ningún',
+  no: 'sin, ni, sin adición/agregado/fuentes de, sin derivados de/del? la?, sin ningún',
   not: 'no',
   free: '',
   but: 'pero, excepto, salvo, aunque, sin embargo',
@@ -40,15 +40,19 @@ export const wordings: Wordings = {
   serving: `modo/forma de empleo/preparación/uso/cocción, instrucciones, consejos de preparación/uso
     sugerencia de presentación/consumo/uso, servir/acompañar con, ideal para`,
   print: `consumir/consúmase/consumirse preferentemente/preferiblemente/antes/en/dentro/de, consumo preferente
-    fecha de, caducidad, vencimiento, lote, ${KEEP} en/a/entre/el/refrigerado/congelado/alejado/fuera/bien/protegido
-    consérvese, manténgase, modo/condiciones/consejos de conservación, proteger de/del, refrigérese, refrigerar
+    fecha de, caducidad, vencimiento, lote, ${KEEP} en/a/entre/refrigerado/congelado/alejado/fuera/bien/protegido
+    ${KEEP} el envase/producto/paquete
+    consérvese, manténgase, modo/condiciones/consejos de conservación, proteger de la luz/humedad, proteger del sol/calor, refrigérese, refrigerar
     una vez abierto/descongelado, después de abrir/abierto, agitar, agítese, agite, servir frío/bien/muy
     no volver a congelar, no congelar/recongelar/superar, no necesita/requiere frío/refrigeración
     peso/contenido/cont/cantidad neto/escurrido/drenado/net, masa drenada, envasado? en/bajo atmósfera, envasado al vacío
     ${MADE} en españa/méxico/argentina/chile/colombia/perú/ecuador/italia/francia/uruguay/bolivia/china
     industria argentina/uruguaya/boliviana/colombiana, país de origen, www, http, https, tel, ra org
-    para? más información, apto para, un/su/el? consumo excesivo, ${CAN} tener/producir/causar un? efecto
-    no recomendable/recomendado/apto en/para niños/menores, riesgo de asfixia/atragantamiento, fenilcetonúricos`,
+    para? más información, apto para, apto para celíacos, un/su/el? consumo excesivo, ${CAN} tener/producir/causar un? efecto
+    no recomendable/recomendado/apto en/para niños/menores, riesgo de asfixia/atragantamiento, fenilcetonúricos
+    exceso de/en? calorías/azúcares/sodio/grasas, evitar en niños, retirar el/la, a pesar de/del
+    para los? alérgenos, para los? alérgenos incluidos los cereales que contienen/contengan gluten
+    ver los? ingredientes en, alérgenos están/se/en/indicados/destacados, en negrita/mayúsculas`,
   prose: `es, son, está, están, ha, han, fue, ser, sido, debe, deben, puede, pueden, nuestro, usted, tu, tus
     cuando, recomienda, recomendamos`,
 

@@ -26,7 +26,7 @@ export const wordings: Wordings = {
     non è? privo/esente di/da`,
 
   freeFrom: 'non contiene/contengono, privo di/d, esente da',
-  no: 'senza, né, senza aggiunta/uso di/d, senza alcun, no',
+  no: 'senza, né, senza aggiunta/uso/fonti/derivati di/d/del, senza alcun, no',
   not: 'non',
   free: '',
   but: 'ma, però, tranne, eccetto, salvo, tuttavia',
@@ -34,17 +34,20 @@ export const wordings: Wordings = {
   nutrition: `valore/informazione/dichiarazione/tabella/analisi nutrizionale/nutritivo/energetico/medio
     energia, calorie, kcal, kj, assunzione di riferimento, di cui zuccheri/saturi, di cui acidi grassi saturi`,
   maker: `fabbricato/confezionato/imbottigliato/distribuito/importato/commercializzato da/per, prodotto per
-    prodotto e confezionato da, prodotto da, organismo di controllo, operatore controllato, certificato da
+    prodotto e confezionato da, organismo di controllo, operatore controllato, certificato da
     servizio consumatori/clienti, numero verde, marchio registrato, sede legale`,
   serving: `modalità/modo/istruzioni/consigli/tempo di/d/per la/l? uso/preparazione/cottura/impiego/consumo
     suggerimento di presentazione, servire con, ideale per/con`,
-  print: `da? consumarsi/consumare preferibilmente/entro/previa/dopo, data di, scadenza, lotto
+  print: `da? consumarsi/consumare preferibilmente/entro/previa/dopo, data di, scadenza, lotto, prodotto da
     da? conservare/conservarsi, si conserva, modalità/condizioni di conservazione, tenere al/in/lontano/fuori
     una volta aperto/scongelato, dopo l? apertura, agitare, servire freddo/fresco/ben, teme
     non congelare/ricongelare/disperdere/superare, peso netto/sgocciolato, confezionato? in atmosfera, confezionato sottovuoto
     ${MADE} in italia/svizzera/francia/germania/spagna/ue, paese di/d, www, http, https, tel, ra org
-    per maggiori/ulteriori informazioni, per saperne di più, adatto/idoneo ${TO}/per, un/il? consumo eccessivo
-    ${CAN} avere effetti, ${CAN} influire, non adatto/raccomandato ${TO}/per i? bambini, l? immagine`,
+    per maggiori/ulteriori informazioni, per saperne di più, adatto/idoneo ${TO}/per celiaci?, un/il? consumo eccessivo
+    ${CAN} avere effetti, ${CAN} influire, non adatto/raccomandato ${TO}/per i? bambini, l? immagine
+    nello stabilimento di/in, stabilimento di produzione, sede dello stabilimento, evitare il/l/di, nonostante
+    per gli allergeni, per gli allergeni compresi/inclusi i cereali contenenti glutine
+    vedi/vedere gli? ingredienti, gli? ingredienti evidenziati/sottolineati, in grassetto/maiuscolo`,
   prose: `è, sono, ha, hanno, essere, stato, viene, vengono, deve, devono, può, possono, nostro, vostro, tuo, noi
     quando, consiglia, consigliamo`,
 
