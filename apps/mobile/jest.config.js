@@ -1,7 +1,7 @@
 const preset = require('jest-expo/ios/jest-preset');
 
 const UNTRANSPILED_PACKAGES =
-  'lucide-react-native|nativewind|@gorhom|p-limit|yocto-queue|entities|firebase|@firebase';
+  'lucide-react-native|nativewind|@gorhom|p-limit|quick-lru|yocto-queue|entities|firebase|@firebase';
 
 module.exports = {
   preset: 'jest-expo/ios',

@@ -5,6 +5,7 @@ import { PlanRefresh } from '../components/paywall/plan-refresh';
 import { BackgroundSync } from '../components/account/background-sync';
 import { AppFrame } from '../components/shell/app-frame';
 import { AppStack } from '../components/shell/app-stack';
+import { EngineWarmUp } from '../components/shell/engine-warm-up';
 import { Startup } from '../components/shell/startup';
 import { StorageNotices } from '../components/shell/storage-notices';
 
@@ -18,6 +19,7 @@ export default function RootLayout() {
       <Startup>
         <AppStack />
         <StorageNotices />
+        <EngineWarmUp />
         <BackgroundSync />
         <PlanRefresh />
         <ResumeCapture />

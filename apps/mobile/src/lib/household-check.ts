@@ -15,6 +15,7 @@ import {
   type Product,
   type Profile,
 } from '@meercart/shared';
+import QuickLRU from 'quick-lru';
 import type { Household } from './household';
 
 /** One member's one requirement. */
@@ -43,17 +44,29 @@ const SEVERITY: Record<RequirementStatus, number> = {
   clear: 0,
 };
 
+/** Enough for the rows of every mounted list, which each change to the household judges again. */
+const recentReadings = new QuickLRU<string, LabelReading>({ maxSize: 100 });
+
+function readingOf(text: string): LabelReading {
+  const reading = recentReadings.get(text) ?? readLabel(text);
+  recentReadings.set(text, reading);
+  return reading;
+}
+
 export function checkForHousehold(
   product: Product,
   household: Household,
 ): HouseholdCheck {
-  const reading = readLabel(product.ingredientsText ?? '');
+  const reading = readingOf(product.ingredientsText ?? '');
   const judged = judgeReading(reading, product, household.covered);
   const covered = withMembers(judged, household.covered);
-  const watched = withMembers(
-    judgeReading(reading, product, household.watched),
-    household.watched,
-  );
+  const watched =
+    household.watched.length === 0
+      ? []
+      : withMembers(
+          judgeReading(reading, product, household.watched),
+          household.watched,
+        );
 
   const needs = [...needsOf(covered, true), ...needsOf(watched, false)].sort(
     (a, b) => SEVERITY[b.status] - SEVERITY[a.status],

@@ -1,5 +1,5 @@
 import type { Product } from '@meercart/shared';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import type { CheckScope } from '../lib/check-scope';
 import {
@@ -25,6 +25,11 @@ export const useHousehold = create(currentHousehold);
 
 for (const source of [useMemberStore, useEntitlementStore, useDamagedRecords]) {
   source.subscribe(() => useHousehold.setState(currentHousehold(), true));
+}
+
+/** For tabs and lists, which stay mounted behind other screens. They catch up between frames, so pass it to a `memo`. */
+export function useDeferredHousehold(): Household {
+  return useDeferredValue(useHousehold());
 }
 
 /** A product's verdict for today's household, so that no verdict outlives a new allergy. */

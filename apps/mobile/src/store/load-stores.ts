@@ -13,9 +13,8 @@ import { loadDamagedRecords } from './storage/damaged-records';
 /** Replaces every store's state with what the phone holds: at start-up, and after clearing all data. */
 export async function loadStores(): Promise<void> {
   closeRecords();
-  // First, because the others add to it.
-  await loadDamagedRecords();
   await Promise.all([
+    loadDamagedRecords(),
     loadEntitlement(),
     loadHistory(),
     loadLooseProducts(),

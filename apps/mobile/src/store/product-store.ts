@@ -13,11 +13,11 @@ import {
   openRecords,
   useProductRecords,
 } from './product-records';
-import { isProductSaved, useSavedStore } from './saved-store';
+import { isProductSaved } from './saved-store';
 
 export interface FoundProduct {
   state: 'found';
-  /** With the shopper's corrections applied: this is what to judge and show. */
+  /** With the shopper's corrections applied: this is what to judge and show. Saving leaves it as it is: see `useIsSaved`. */
   product: Product;
   wasChecked: boolean;
   isCorrected: boolean;
@@ -32,7 +32,6 @@ export type StoredProduct =
 /** Found on the first render when the product is in memory; read from storage otherwise. */
 export function useProduct(id: string): StoredProduct {
   const record = useProductRecords(({ opened }) => opened.get(id));
-  const isSaved = useSavedStore(({ places }) => places.has(id));
   const [failedId, setFailedId] = useState<string | null>(null);
   const hasFailed = failedId === id;
 
@@ -46,14 +45,14 @@ export function useProduct(id: string): StoredProduct {
     if (record) {
       return {
         state: 'found',
-        product: { ...currentProduct(record), isSaved },
+        product: currentProduct(record),
         wasChecked: record.wasChecked,
         isCorrected: isCorrected(record),
       };
     }
     if (hasFailed) return { state: 'failed', retry: () => setFailedId(null) };
     return { state: 'loading' };
-  }, [record, isSaved, hasFailed]);
+  }, [record, hasFailed]);
 }
 
 export async function findProductByBarcode({

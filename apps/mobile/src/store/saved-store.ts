@@ -30,6 +30,10 @@ export function isProductSaved(id: string): boolean {
   return useSavedStore.getState().places.has(id);
 }
 
+export function useIsSaved(id: string): boolean {
+  return useSavedStore(({ places }) => places.has(id));
+}
+
 export function newestSavedFirst(
   places: ReadonlyMap<string, number>,
 ): string[] {

@@ -1,10 +1,12 @@
 import type { Profile } from '@meercart/shared';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Household } from '../../lib/household';
 import { statusOf } from '../../lib/member-status';
 import { formatList } from '../../locales/format-list';
-import { useHousehold } from '../../store/household-store';
+import { useDeferredHousehold } from '../../store/household-store';
 import { needLabels } from '../household/need-labels';
 import { AppButton } from '../ui/app-button';
 import { Chip, ChipGroup } from '../ui/chip';
@@ -15,8 +17,15 @@ const NAMES_SHOWN = 3;
 
 /** What the next verdict will cover, and whose allergens only raise alerts. */
 export function ActiveStack() {
+  return <Coverage household={useDeferredHousehold()} />;
+}
+
+const Coverage = memo(function Coverage({
+  household,
+}: {
+  household: Household;
+}) {
   const { t } = useTranslation();
-  const household = useHousehold();
   const outside = household.watched.filter(
     (member) => statusOf(member, household) === 'watched',
   );
@@ -43,7 +52,7 @@ export function ActiveStack() {
       )}
     </>
   );
-}
+});
 
 interface NeedChipsProps {
   heading: 'home.checkingFor' | 'home.alertsOnlyFor';

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -11,7 +11,13 @@ import { useReaction } from './use-reaction';
 const NECK = { transformOrigin: '50% 40%' };
 const SHOULDER = { transformOrigin: '62% 51%' };
 
-export function Mascot({ pose, height }: { pose: PoseName; height: number }) {
+export const Mascot = memo(function Mascot({
+  pose,
+  height,
+}: {
+  pose: PoseName;
+  height: number;
+}) {
   const { t } = useTranslation();
   const reactionOf = useReaction(pose);
   const [leftArm, rightArm] = POSES[pose].arms;
@@ -36,7 +42,7 @@ export function Mascot({ pose, height }: { pose: PoseName; height: number }) {
       </Layer>
     </Animated.View>
   );
-}
+});
 
 interface LayerProps {
   style?: ComponentProps<typeof Animated.View>['style'];

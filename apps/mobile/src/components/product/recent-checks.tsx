@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { formatAge } from '../../locales/format-age';
@@ -14,8 +15,9 @@ const RECENT_ROWS = 3;
 export function RecentChecks() {
   const { t } = useTranslation();
   const now = useNow();
-  const recent = useHistoryStore(
-    useShallow(({ entries }) => entries.slice(0, RECENT_ROWS)),
+  // A new row arrives with a verdict, which goes first.
+  const recent = useDeferredValue(
+    useHistoryStore(useShallow(({ entries }) => entries.slice(0, RECENT_ROWS))),
   );
   if (recent.length === 0) return null;
   return (
@@ -33,6 +35,6 @@ export function RecentChecks() {
   );
 }
 
-function RecentRow(row: { id: string; detail: string }) {
+const RecentRow = memo(function RecentRow(row: { id: string; detail: string }) {
   return <StoredProductRow stored={useProduct(row.id)} {...row} />;
-}
+});

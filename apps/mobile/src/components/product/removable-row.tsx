@@ -42,7 +42,9 @@ export const RemovableRow = memo(function RemovableRow({
     <Swipeable
       rightThreshold={SWIPE_TO_REMOVE}
       overshootRight={false}
-      renderRightActions={() => <RemoveSign />}
+      renderRightActions={() => (
+        <View className="flex-1">{isSwiping && <RemoveSign />}</View>
+      )}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => onRemove(id, name)}

@@ -24,7 +24,6 @@ export function StoredProductRow({
   detail,
   ignoresTaps = false,
 }: StoredProductRowProps) {
-  const { t } = useTranslation();
   const tap = (action: () => void) => () => {
     if (!ignoresTaps) action();
   };
@@ -43,13 +42,23 @@ export function StoredProductRow({
   }
 
   const { name, action } = remedyFor(id, stored);
+  return <DamagedRow name={name} onPress={tap(action)} />;
+}
+
+interface DamagedRowProps {
+  name: ReturnType<typeof remedyFor>['name'];
+  onPress: () => void;
+}
+
+function DamagedRow({ name, onPress }: DamagedRowProps) {
+  const { t } = useTranslation();
   const title = t('products.damaged.title');
   const remedy = t(`products.damaged.${name}`);
   return (
     <Tappable
       label={title}
       accessibilityHint={remedy}
-      onPress={tap(action)}
+      onPress={onPress}
       className={PRODUCT_ROW}
     >
       <View className="h-11 w-11 items-center justify-center rounded-control bg-soft">

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CheckedNeed, HouseholdCheck } from '../../lib/household-check';
@@ -10,7 +11,11 @@ import { distinct, needName } from './finding-words';
 import { needOutcome } from './need-words';
 
 /** A row for each requirement, by member and worst first; then whoever was not checked. */
-export function MemberNeeds({ check }: { check: HouseholdCheck }) {
+export const MemberNeeds = memo(function MemberNeeds({
+  check,
+}: {
+  check: HouseholdCheck;
+}) {
   const { t } = useTranslation();
   const { needs, household } = check;
   const groups = [true, false].flatMap((isInVerdict) =>
@@ -39,7 +44,7 @@ export function MemberNeeds({ check }: { check: HouseholdCheck }) {
       )}
     </View>
   );
-}
+});
 
 function byMember(all: CheckedNeed[]) {
   return distinct(all.map((need) => need.member)).map((member) => {

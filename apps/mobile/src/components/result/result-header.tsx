@@ -5,7 +5,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { checkParams } from '../../lib/check-scope';
-import { setSaved } from '../../store/saved-store';
+import { setSaved, useIsSaved } from '../../store/saved-store';
 import { useSettingsStore } from '../../store/settings-store';
 import { withCheck } from '../paywall/gates';
 import { IconButton } from '../ui/icon-button';
@@ -25,11 +25,9 @@ interface ResultHeaderProps {
   canSave: boolean;
 }
 
-export function ResultHeader({
-  product: { id, isSaved },
-  canSave,
-}: ResultHeaderProps) {
+export function ResultHeader({ product: { id }, canSave }: ResultHeaderProps) {
   const { t } = useTranslation();
+  const isSaved = useIsSaved(id);
   const onboarded = useSettingsStore((settings) => settings.onboarded);
   return (
     <ScreenHeader>

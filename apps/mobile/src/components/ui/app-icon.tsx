@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../../theme/use-palette';
 import type { Tone } from './app-text';
@@ -12,7 +13,7 @@ interface AppIconProps {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function AppIcon({
+export const AppIcon = memo(function AppIcon({
   icon: Glyph,
   tone = 'ink',
   size = 22,
@@ -22,4 +23,4 @@ export function AppIcon({
       <Glyph color={usePalette()[tone]} size={size} strokeWidth={2.2} />
     </View>
   );
-}
+});

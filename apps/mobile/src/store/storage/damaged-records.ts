@@ -18,15 +18,21 @@ export function damagedSubjects(keys: string[]): Subject[] {
   );
 }
 
+function report(damagedKeys: string[]): void {
+  useDamagedRecords.setState(({ keys }) => ({
+    keys: [...new Set([...keys, ...damagedKeys])],
+  }));
+}
+
+/** Keeps whatever the stores that open beside it find. */
 export async function loadDamagedRecords(): Promise<void> {
-  useDamagedRecords.setState({ keys: await keysUnder(DAMAGED_PREFIX) });
+  useDamagedRecords.setState({ keys: [] });
+  report(await keysUnder(DAMAGED_PREFIX));
 }
 
 export async function setAside(key: string, text: string): Promise<void> {
   const damagedKey = key.replace(APP_PREFIX, DAMAGED_PREFIX);
-  useDamagedRecords.setState(({ keys }) => ({
-    keys: [...new Set([...keys, damagedKey])],
-  }));
+  report([damagedKey]);
   await move(key, damagedKey, text);
 }
 
@@ -38,6 +44,7 @@ export async function dismissDamagedRecords(): Promise<void> {
   useDamagedRecords.setState({ keys: [] });
 }
 
+/** Queued as a pair, so that the removal waits for the copy and never takes a newer record. */
 async function move(from: string, to: string, text: string): Promise<void> {
-  if (await writeText(to, text)) await writeText(from, null);
+  await Promise.all([writeText(to, text), writeText(from, null)]);
 }
