@@ -48,13 +48,18 @@ function unsentVotes(): RoadmapItem[] {
   );
 }
 
-/** Sends the votes that are waiting, if any, and brings the counts. */
-export const refreshTally = coalesced(async (functions: FunctionsClient) => {
-  const reply = await functions.call('voteOnRoadmap', {
+/** Rejects if storage does not answer. */
+async function sendBallot(functions: FunctionsClient) {
+  return functions.call('voteOnRoadmap', {
     body: { installationId: await installationId(), itemIds: unsentVotes() },
     replySchema: voteResultSchema,
   });
-  if (reply.outcome !== 'answered') {
+}
+
+/** Sends the votes that are waiting, if any, and brings the counts. */
+export const refreshTally = coalesced(async (functions: FunctionsClient) => {
+  const reply = await sendBallot(functions).catch(() => null);
+  if (reply?.outcome !== 'answered') {
     useRoadmapStore.setState({ hasFailed: true });
     return;
   }

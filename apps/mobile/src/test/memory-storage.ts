@@ -23,7 +23,7 @@ export function applyChange(texts, [key, text]) {
 }
 
 async function change(key, text) {
-  if (disk.refuses(key)) throw new Error('database or disk is full');
+  if (disk.refuses(key, text)) throw new Error('database or disk is full');
   disk.changes.push([key, text]);
   applyChange(disk.texts, [key, text]);
 }

@@ -61,6 +61,14 @@ describe('a damaged record', () => {
     expect([...disk.texts]).toEqual([['meercart:dismissed:member:sam', '{']]);
   });
 
+  test('does not take with it a record that replaces it meanwhile', async () => {
+    disk.texts.set('meercart:member:sam', '{');
+    const reading = members.read('sam');
+    await new Promise((reported) => useDamagedRecords.subscribe(reported));
+    await Promise.all([members.write('sam', { name: 'Sam' }), reading]);
+    expect(await members.read('sam')).toEqual({ name: 'Sam' });
+  });
+
   test('stays where it is when there is no room to move it', async () => {
     disk.texts.set('meercart:member:sam', '{');
     disk.refuses = (key) => key.includes('damaged');

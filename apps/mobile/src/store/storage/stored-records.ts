@@ -28,14 +28,16 @@ export function storedCollection<Value>(
 
   async function readMany(ids: string[]) {
     const values = new Map<string, Value>();
+    const moves: Promise<void>[] = [];
     for (const [key, text] of await readTexts(ids.map((id) => prefix + id))) {
       try {
         const { data } = envelopeSchema.parse(JSON.parse(text));
         values.set(key.slice(prefix.length), schema.parse(data));
       } catch {
-        await setAside(key, text);
+        moves.push(setAside(key, text));
       }
     }
+    await Promise.all(moves);
     return values;
   }
 
