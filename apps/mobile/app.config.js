@@ -40,7 +40,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: asset('favicon.png') },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       [
         'expo-splash-screen',

@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
+import { isolateDirection } from './isolate-direction';
 
 /** "a, b and c", or past `most` items, "a, b and 3 more". Hermes has no `Intl.ListFormat`. */
 export function formatList(
   t: TFunction,
-  items: readonly string[],
+  texts: readonly string[],
   most = Infinity,
 ): string {
+  const items = texts.map(isolateDirection);
   if (items.length <= 1) return items.join('');
   if (items.length > most) {
     const first = items.slice(0, most - 1).join(', ');
@@ -13,4 +15,11 @@ export function formatList(
   }
   const first = items.slice(0, -1).join(', ');
   return t('common.listPair', { first, last: items.at(-1) });
+}
+
+/** "Fieldstone · 2 min ago", without the details that are missing. */
+export function formatDetails(details: (string | null | undefined)[]): string {
+  return details
+    .flatMap((detail) => (detail ? isolateDirection(detail) : []))
+    .join(' · ');
 }

@@ -47,6 +47,7 @@ export function CredentialsScreen({
   return (
     <AppScreen
       header={<ScreenHeader title={title} />}
+      failure={<AuthFailureNotice failure={form.failure} />}
       footer={
         <AppButton
           label={title}
@@ -55,7 +56,6 @@ export function CredentialsScreen({
         />
       }
     >
-      <AuthFailureNotice failure={form.failure} />
       <View className="gap-4">
         <EmailField
           control={form.control}

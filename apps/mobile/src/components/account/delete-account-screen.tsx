@@ -46,6 +46,7 @@ function DeletionForm({
   return (
     <AppScreen
       header={<ScreenHeader title={t('account.deletion.title')} />}
+      failure={<AuthFailureNotice failure={form.failure} />}
       footer={
         <AppButton
           variant="danger"
@@ -55,7 +56,6 @@ function DeletionForm({
         />
       }
     >
-      <AuthFailureNotice failure={form.failure} />
       <AppText>{t('account.deletion.body', { email })}</AppText>
       <PasswordField
         control={form.control}

@@ -56,8 +56,8 @@ export function ResetPasswordScreen() {
           onPress={form.submit}
         />
       }
+      failure={<AuthFailureNotice failure={form.failure} />}
     >
-      <AuthFailureNotice failure={form.failure} />
       <AppText tone="muted">{t('account.reset.body')}</AppText>
       <EmailField
         control={form.control}

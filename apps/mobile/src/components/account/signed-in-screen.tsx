@@ -16,6 +16,7 @@ import { RowText } from '../ui/row-text';
 import { Rows } from '../ui/rows';
 import { ScreenHeader } from '../ui/screen-header';
 import { Section } from '../ui/section';
+import { LIVE_REGION, useAnnouncement } from '../ui/use-announcement';
 import { SyncFacts } from './sync-facts';
 import { SyncFailureNotice } from './sync-failure-notice';
 import { useSyncSummary } from './use-sync-summary';
@@ -24,6 +25,7 @@ export function SignedInScreen({ email }: { email: string }) {
   const { t } = useTranslation();
   const services = useServices();
   const summary = useSyncSummary();
+  useAnnouncement(summary);
   return (
     <AppScreen
       header={<ScreenHeader title={t('account.title')} />}
@@ -35,7 +37,7 @@ export function SignedInScreen({ email }: { email: string }) {
         />
       }
     >
-      <View aria-live="polite" className="flex-row items-center gap-3">
+      <View {...LIVE_REGION} className="flex-row items-center gap-3">
         <View className="rounded-full bg-soft p-4">
           <AppIcon icon={User} size={24} />
         </View>

@@ -35,6 +35,7 @@ export function SignedOutScreen() {
     >
       {hasExpired && (
         <Notice
+          isNews
           icon={LogOut}
           title={t('account.intro.expiredTitle')}
           body={t('account.intro.expiredBody')}

@@ -39,8 +39,8 @@ export function PhotoGuide({ picker, onType }: PhotoGuideProps) {
           />
         </>
       }
+      failure={<PickerNotice picker={picker} />}
     >
-      <PickerNotice picker={picker} />
       <PageTitle
         title={t('capture.guide.title')}
         detail={t('capture.guide.body')}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CAN_CROP } from '../../services/photo-picker';
 import { AppButton } from '../ui/app-button';
-import { AppText } from '../ui/app-text';
 import { ChoiceChip } from '../ui/chip';
+import { LiveText } from '../ui/live-text';
 import { PhotoRow } from './photo-row';
 import { PickerNotice } from './picker-notice';
 import type { LabelPhotos } from './use-label-photos';
@@ -48,14 +48,13 @@ export function PhotoList({ photos, picker }: PhotoListProps) {
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-3">
-        <AppText
-          aria-live="polite"
+        <LiveText
           className="shrink grow basis-3/5"
           variant="detail"
           tone={hint === 'patchy' ? 'doubt' : 'muted'}
         >
           {t(`capture.photos.hints.${hint}`)}
-        </AppText>
+        </LiveText>
         {CAN_CROP && (
           <ChoiceChip
             role="checkbox"

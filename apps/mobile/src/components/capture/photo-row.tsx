@@ -6,6 +6,7 @@ import type { LabelPhoto } from '../../lib/label-capture';
 import { PhotoViewer } from '../result/photo-viewer';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
+import { LiveText } from '../ui/live-text';
 import { Sheet } from '../ui/sheet';
 import { Tappable } from '../ui/tappable';
 
@@ -50,14 +51,14 @@ export function PhotoRow({ photo, number, onRemove }: PhotoRowProps) {
           </AppText>
         </Tappable>
       ) : (
-        <View aria-live="polite" className="flex-1">
+        <View className="flex-1">
           {title}
-          <AppText
+          <LiveText
             variant="detail"
             tone={state === 'reading' ? 'muted' : 'conflict'}
           >
             {t(`capture.photos.states.${state}`)}
-          </AppText>
+          </LiveText>
         </View>
       )}
       <IconButton

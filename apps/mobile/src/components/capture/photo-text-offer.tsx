@@ -28,7 +28,7 @@ export function PhotoTextOffer({
   });
   if (!holdsBoth) return null;
   return (
-    <Notice icon={ListPlus} body={t('capture.photos.added')}>
+    <Notice isNews icon={ListPlus} body={t('capture.photos.added')}>
       <AppButton
         size="small"
         variant="raised"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../ui/app-text';
 import { ChipGroup } from '../ui/chip';
+import { LiveText } from '../ui/live-text';
 import { Tappable } from '../ui/tappable';
 
 const MOST_SHOWN = 8;
@@ -26,17 +27,17 @@ export const ReadingNotes = memo(function ReadingNotes({
   return (
     <View className="gap-2">
       {problem && (
-        <AppText aria-live="polite" variant="detail" tone="doubt">
+        <LiveText variant="detail" tone="doubt">
           {t(`capture.text.problems.${problem}`)}
-        </AppText>
+        </LiveText>
       )}
       {unread.length > 0 && problem !== 'unsupported_language' && (
         <UnreadWords reading={reading} onPickWords={onPickWords} />
       )}
       {unread.length === 0 && !problem && (
-        <AppText variant="detail" tone="muted">
+        <LiveText variant="detail" tone="muted">
           {t('capture.text.allRead', { count: ingredients.length })}
-        </AppText>
+        </LiveText>
       )}
     </View>
   );
@@ -52,9 +53,9 @@ function UnreadWords({
   ];
   return (
     <>
-      <AppText aria-live="polite" variant="detail" tone="doubt">
+      <LiveText variant="detail" tone="doubt">
         {t('capture.text.unread', { count: all.length })}
-      </AppText>
+      </LiveText>
       <ChipGroup>
         {all.slice(0, MOST_SHOWN).map((words) => (
           <Tappable

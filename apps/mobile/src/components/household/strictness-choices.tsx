@@ -17,11 +17,12 @@ export function StrictnessChoices({ value, onChange }: StrictnessChoicesProps) {
         label={t('strictness.name')}
         choices={STRICTNESS_LEVELS.map((level) => ({
           label: t(`strictness.${level}.name`),
+          detail: t(`strictness.${level}.effect`),
           isChosen: level === value,
           onPress: () => onChange(level),
         }))}
       />
-      <AppText aria-live="polite" variant="detail" tone="muted">
+      <AppText variant="detail" tone="muted">
         {t(`strictness.${value}.effect`)}
       </AppText>
     </>

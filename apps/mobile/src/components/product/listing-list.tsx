@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { currentProduct, type ProductRecord } from '../../lib/product-record';
 import { AppButton } from '../ui/app-button';
-import { AppText } from '../ui/app-text';
+import { LiveText } from '../ui/live-text';
 import { Notice } from '../ui/notice';
 import { NoRows, RowList } from '../ui/row-list';
 import { Skeleton } from '../ui/skeleton';
@@ -67,14 +67,9 @@ export function ListingList({
       ListHeaderComponent={
         <View className="gap-3">
           {hasFailure && <PartlyFailedNotice onRetry={retry} />}
-          <AppText
-            aria-live="polite"
-            variant="label"
-            tone="muted"
-            numberOfLines={2}
-          >
+          <LiveText variant="label" tone="muted" numberOfLines={2}>
             {caption}
-          </AppText>
+          </LiveText>
         </View>
       }
       ListFooterComponent={footer}
@@ -95,6 +90,7 @@ function PartlyFailedNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
     <Notice
+      isNews
       icon={CloudOff}
       title={t('products.partlyFailed.title')}
       body={t('products.partlyFailed.body')}

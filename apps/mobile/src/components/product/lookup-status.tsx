@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTEMPTS } from '../../services/functions-client';
-import { AppText } from '../ui/app-text';
+import { LiveText } from '../ui/live-text';
 
 interface LookupStatusProps {
   attempt: number;
@@ -11,10 +11,10 @@ interface LookupStatusProps {
 export function LookupStatus({ attempt, label }: LookupStatusProps) {
   const { t } = useTranslation();
   return (
-    <AppText aria-live="polite" variant="label" tone="muted">
+    <LiveText variant="label" tone="muted">
       {attempt === 1
         ? label
         : t('lookup.retrying', { attempt, most: MAX_ATTEMPTS })}
-    </AppText>
+    </LiveText>
   );
 }

@@ -1,8 +1,12 @@
 import type { Product } from '@meercart/shared';
 import type { TFunction } from 'i18next';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHouseholdCheck } from '../../store/household-store';
+import type { Household } from '../../lib/household';
+import { checkForHousehold } from '../../lib/household-check';
+import { formatDetails } from '../../locales/format-list';
+import { useDeferredHousehold } from '../../store/household-store';
 import { AppText } from '../ui/app-text';
 import { Bone } from '../ui/skeleton';
 import { Tappable } from '../ui/tappable';
@@ -24,9 +28,21 @@ interface ProductRowProps {
 }
 
 /** A product with its verdict for today's household. */
-export function ProductRow({ product, detail, onPress }: ProductRowProps) {
+export function ProductRow(props: ProductRowProps) {
+  return <JudgedRow {...props} household={useDeferredHousehold()} />;
+}
+
+const JudgedRow = memo(function JudgedRow({
+  product,
+  detail,
+  onPress,
+  household,
+}: ProductRowProps & { household: Household }) {
   const { t } = useTranslation();
-  const check = useHouseholdCheck(product);
+  const check = useMemo(
+    () => checkForHousehold(product, household),
+    [product, household],
+  );
   const name = productName(t, product);
   const details = [product.brand, detail].filter(Boolean);
   return (
@@ -39,12 +55,12 @@ export function ProductRow({ product, detail, onPress }: ProductRowProps) {
       {/* With large text the verdict drops below the name. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-1/2">
-          <AppText variant="strong" numberOfLines={2} className="text-left">
+          <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
           {details.length > 0 && (
             <AppText variant="caption" tone="muted" numberOfLines={2}>
-              {details.join(' · ')}
+              {formatDetails(details)}
             </AppText>
           )}
         </View>
@@ -52,7 +68,7 @@ export function ProductRow({ product, detail, onPress }: ProductRowProps) {
       </View>
     </Tappable>
   );
-}
+});
 
 export function ProductRowBones() {
   return (

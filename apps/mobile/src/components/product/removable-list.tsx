@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppButton } from '../ui/app-button';
 import type { Icon } from '../ui/app-icon';
 import { AppScreen } from '../ui/app-screen';
-import { AppText } from '../ui/app-text';
+import { LiveText } from '../ui/live-text';
 import { PageMessage } from '../ui/page-message';
 import { RowList } from '../ui/row-list';
 import { ScreenHeader } from '../ui/screen-header';
@@ -128,17 +128,16 @@ function UndoBar({ name, onUndo }: { name: string; onUndo: () => void }) {
   return (
     <View
       role="status"
-      aria-live="polite"
       className="flex-row items-center gap-3 rounded-notice bg-ink py-2 pl-4 pr-2"
     >
-      <AppText
+      <LiveText
         variant="label"
         tone="canvas"
         numberOfLines={2}
         className="flex-1"
       >
         {t('products.removed', { name })}
-      </AppText>
+      </LiveText>
       <AppButton
         size="small"
         variant="raised"

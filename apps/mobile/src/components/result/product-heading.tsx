@@ -2,6 +2,7 @@ import type { Product } from '@meercart/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatDetails } from '../../locales/format-list';
 import { productName } from '../product/product-row';
 import { ProductThumbnail } from '../product/product-thumbnail';
 import { usePhotoUri } from '../product/use-photo-uri';
@@ -34,7 +35,7 @@ export function ProductHeading({ product }: { product: Product }) {
           {name}
         </AppText>
         <AppText variant="detail" tone="muted" numberOfLines={2}>
-          {[product.brand, sourceName(t, product)].filter(Boolean).join(' · ')}
+          {formatDetails([product.brand, sourceName(t, product)])}
         </AppText>
       </View>
       {isViewing && photoUri !== null && (

@@ -11,6 +11,7 @@ import { useHouseholdCheck } from '../../store/household-store';
 import type { FoundProduct } from '../../store/product-store';
 import { useProductRefresh } from '../product/use-product-refresh';
 import { AppScreen } from '../ui/app-screen';
+import { Deferred } from '../ui/deferred';
 import { Notice } from '../ui/notice';
 import { AllergenWarning } from './allergen-warning';
 import { MemberNeeds } from './member-needs';
@@ -20,8 +21,9 @@ import { ProductHeading } from './product-heading';
 import { RecordFacts } from './record-facts';
 import { ResultFooter } from './result-footer';
 import { ResultHeader } from './result-header';
-import { useAnnouncement } from './use-announcement';
+import { useVerdictAnnouncement } from './use-verdict-announcement';
 import { VerdictBanner } from './verdict-banner';
+import { allergensOnlySummary } from './verdict-words';
 import { WhySheet } from './why-sheet';
 
 interface ResultScreenProps {
@@ -37,7 +39,7 @@ export function ResultScreen({ found, scope }: ResultScreenProps) {
   const check = useHouseholdCheck(product, { allergensOnly });
   const refresh = useProductRefresh(product.id);
   const [sheet, setSheet] = useState<'why' | 'pack' | null>(null);
-  useAnnouncement(product, check, allergensOnly);
+  useVerdictAnnouncement(product, check, allergensOnly);
 
   const closeSheet = () => setSheet(null);
   const correct = () =>
@@ -73,15 +75,14 @@ export function ResultScreen({ found, scope }: ResultScreenProps) {
           <Notice
             icon={ShieldAlert}
             title={t('result.allergensOnly.title')}
-            body={t(
-              `result.allergensOnly.${check.needs.length > 0 ? 'body' : 'nobody'}`,
-            )}
+            body={allergensOnlySummary(t, check)}
           />
         ) : (
           <VerdictBanner check={check} product={product} />
         )}
         {refresh.hasFailed && (
           <Notice
+            isNews
             icon={CloudOff}
             title={t('result.stale.title')}
             body={t('result.stale.body', {
@@ -90,15 +91,17 @@ export function ResultScreen({ found, scope }: ResultScreenProps) {
           />
         )}
       </View>
-      <MemberNeeds check={check} />
-      <PollenNotes check={check} />
-      {product.id !== SAMPLE_PRODUCT_ID && (
-        <RecordFacts
-          product={product}
-          isCorrected={isCorrected}
-          onCorrect={correct}
-        />
-      )}
+      <Deferred>
+        <MemberNeeds check={check} />
+        <PollenNotes check={check} />
+        {product.id !== SAMPLE_PRODUCT_ID && (
+          <RecordFacts
+            product={product}
+            isCorrected={isCorrected}
+            onCorrect={correct}
+          />
+        )}
+      </Deferred>
 
       {sheet === 'why' && (
         <WhySheet

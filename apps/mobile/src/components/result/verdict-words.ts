@@ -76,6 +76,15 @@ export function verdictSummary(
   }
 }
 
+export function allergensOnlySummary(
+  t: TFunction,
+  { household, needs }: HouseholdCheck,
+): string {
+  if (household.hasUnreadableMember)
+    return t('result.allergensOnly.unreadableMember');
+  return t(`result.allergensOnly.${needs.length > 0 ? 'body' : 'nobody'}`);
+}
+
 export function membersWithNothingChosen({ household }: HouseholdCheck) {
   return household.covered.filter(
     (member) => requirementsOf(member).length + member.oas.length === 0,

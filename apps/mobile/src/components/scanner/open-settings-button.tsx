@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../ui/app-button';
-import { AppText } from '../ui/app-text';
+import { LiveText } from '../ui/live-text';
 
 /** Leads to where a refused camera can be allowed. */
 export function OpenSettingsButton(
@@ -18,9 +18,9 @@ export function OpenSettingsButton(
         {...look}
       />
       {hasNoSettings && (
-        <AppText role="alert" variant="detail" className="text-center">
+        <LiveText role="alert" variant="detail" className="text-center">
           {t('scanner.permission.noSettings')}
-        </AppText>
+        </LiveText>
       )}
     </>
   );

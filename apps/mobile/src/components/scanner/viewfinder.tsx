@@ -10,8 +10,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/use-palette';
-import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
+import { LiveText } from '../ui/live-text';
 
 /** The square codes can hold a GS1 Digital Link. */
 const SQUARE_CODES = ['qr', 'datamatrix'] as const;
@@ -56,14 +56,9 @@ export function Viewfinder({ onBarcode, onMountError }: ViewfinderProps) {
       />
       <View className="z-10 flex-1 items-center justify-between gap-4 p-4">
         <View className="rounded-notice bg-black px-4 py-2">
-          <AppText
-            aria-live="polite"
-            variant="label"
-            tone="white"
-            className="text-center"
-          >
+          <LiveText variant="label" tone="white" className="text-center">
             {t(sawOtherCode ? 'scanner.notAProduct' : 'scanner.aim')}
-          </AppText>
+          </LiveText>
         </View>
         {/* Its shadow dims all around it, so that it shows against a white pack too. */}
         <View

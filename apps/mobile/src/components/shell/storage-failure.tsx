@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../ui/app-text';
+import { LiveText } from '../ui/live-text';
 
 /** Stands above a button whose action could not read the phone's storage. */
 export function StorageFailure() {
   const { t } = useTranslation();
   return (
-    <AppText
+    <LiveText
       role="alert"
       variant="detail"
       tone="conflict"
       className="text-center"
     >
       {t('shell.storage.unavailableBody')}
-    </AppText>
+    </LiveText>
   );
 }

@@ -16,6 +16,7 @@ import {
 import { AppButton } from '../ui/app-button';
 import { CONTENT_COLUMN } from '../ui/app-screen';
 import { Notice } from '../ui/notice';
+import { useForeground } from '../ui/use-foreground';
 
 /** Stands below every screen for as long as something is unsaved or damaged. */
 export function StorageNotices() {
@@ -35,8 +36,12 @@ export function StorageNotices() {
   );
 }
 
+const trySaving = () => void saveChanges();
+
 function UnsavedNotice() {
   const { t } = useTranslation();
+  // The shopper may be back from freeing some space.
+  useForeground(trySaving);
   return (
     <Notice
       isError

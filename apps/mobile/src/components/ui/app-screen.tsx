@@ -11,6 +11,8 @@ interface AppScreenProps {
   header?: ReactNode;
   /** The fixed bottom area, which holds the screen's one primary button. */
   footer?: ReactNode;
+  /** Why that button's action failed. It heads the page, or stays by the button if that scrolls. */
+  failure?: ReactNode;
   /** The children scroll by themselves, as a virtualised list does. */
   isList?: boolean;
   /** The tab bar below already clears the home bar. */
@@ -21,6 +23,7 @@ export function AppScreen({
   children,
   header,
   footer,
+  failure,
   isList = false,
   isTab = false,
 }: AppScreenProps) {
@@ -41,8 +44,14 @@ export function AppScreen({
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`}
           >
+            {!footerScrolls && failure}
             {children}
-            {footerScrolls && <View className="mt-auto gap-2">{footer}</View>}
+            {footerScrolls && (
+              <View className="mt-auto gap-2">
+                {failure}
+                {footer}
+              </View>
+            )}
           </ScrollView>
         )}
         {footer && !footerScrolls && (

@@ -43,7 +43,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      // A right-to-left name stays in line with the rest of its row.
+      className={`text-left ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

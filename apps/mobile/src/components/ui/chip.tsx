@@ -24,6 +24,7 @@ export function Chip({ label, icon }: { label: string; icon: Icon }) {
 
 interface ChoiceChipProps {
   label: string;
+  accessibilityHint?: string | undefined;
   role: 'checkbox' | 'radio';
   isChosen: boolean;
   onPress: () => void;

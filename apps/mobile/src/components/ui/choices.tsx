@@ -5,7 +5,7 @@ import { ChoiceCard } from './choice-card';
 
 export interface Choice {
   label: string;
-  /** A card shows these two, and a chip leaves them off. */
+  /** A card shows these two. A chip gives only the detail, to a screen reader. */
   detail?: string;
   icon?: Icon;
   isChosen: boolean;
@@ -40,7 +40,12 @@ export function Choices({ label, role, look, choices }: ChoicesProps) {
       ) : (
         <ChipGroup>
           {choices.map(({ detail, icon, ...choice }) => (
-            <ChoiceChip key={choice.label} role={role} {...choice} />
+            <ChoiceChip
+              key={choice.label}
+              role={role}
+              accessibilityHint={detail}
+              {...choice}
+            />
           ))}
         </ChipGroup>
       )}

@@ -2,23 +2,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppIcon, type Icon } from './app-icon';
 import { AppText } from './app-text';
+import { LIVE_REGION, useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   icon: Icon;
   title?: string;
   body: string;
-  /** Something failed: a screen reader says it at once. */
   isError?: boolean;
+  /** It comes while its screen is open, as an error does, so a screen reader says it. */
+  isNews?: boolean;
   /** Small `raised` buttons. */
   children?: ReactNode;
 }
 
 /** A neutral box, since colour is kept for verdicts. */
-export function Notice({ icon, title, body, isError, children }: NoticeProps) {
+export function Notice({
+  icon,
+  title,
+  body,
+  isError = false,
+  isNews = isError,
+  children,
+}: NoticeProps) {
+  useAnnouncement(isNews ? [title, body].filter(Boolean).join('. ') : '');
   return (
     <View
       role={isError ? 'alert' : 'note'}
-      aria-live={isError ? 'assertive' : undefined}
+      {...(isNews && LIVE_REGION)}
       className="flex-row gap-3 rounded-notice bg-soft p-4"
     >
       <AppIcon icon={icon} tone={isError ? 'conflict' : 'ink'} size={20} />

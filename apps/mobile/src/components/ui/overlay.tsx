@@ -9,7 +9,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the window while mounted. It keeps a screen reader inside, and takes Android's back button. */
+/** Covers the window while mounted. It keeps a screen reader inside, and closes on Android's back or VoiceOver's escape. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   return (
     <Modal
@@ -20,7 +20,9 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       animationType={useMotion() ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        {children}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppIcon, type Icon } from './app-icon';
 import { AppText } from './app-text';
+import { LIVE_REGION, useAnnouncement } from './use-announcement';
 
 interface PageMessageProps {
   icon: Icon;
@@ -13,8 +14,9 @@ interface PageMessageProps {
 
 /** An empty or failed state that fills the page and says what to do next. */
 export function PageMessage({ icon, title, body, children }: PageMessageProps) {
+  useAnnouncement(`${title}. ${body}`);
   return (
-    <View aria-live="polite" className="grow justify-center gap-2 py-8">
+    <View {...LIVE_REGION} className="grow justify-center gap-2 py-8">
       <View className="mb-3 h-20 w-20 items-center justify-center self-center rounded-full bg-soft">
         <AppIcon icon={icon} size={32} />
       </View>

@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
@@ -13,9 +14,16 @@ import { usePalette } from '../../theme/use-palette';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
+import { Tappable } from './tappable';
 import { useMotion } from './use-motion';
 
 const PAGE_LEFT_IN_VIEW = 56;
+/** The library names its own views, which hides their content from a screen reader. */
+const UNSPOKEN = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
 
 interface SheetProps {
   title: string;
@@ -37,9 +45,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
+        {...UNSPOKEN}
         animateOnMount={hasMotion}
         topInset={top + PAGE_LEFT_IN_VIEW}
         backdropComponent={Backdrop}
@@ -69,16 +75,24 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
+/** Its own tap would let a double tap open the sheet and close it again. */
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
+  const sheet = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint={null}
-    />
+      pressBehavior="none"
+      {...UNSPOKEN}
+    >
+      <Tappable
+        label={t('common.dismiss')}
+        onPress={() => sheet.close()}
+        className="flex-1"
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../theme/use-palette';
 import { AppText } from './app-text';
+import { LiveText } from './live-text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -21,15 +22,23 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const border = error ? 'border-conflict' : 'border-soft focus:border-ink';
-  const note = error ?? hint;
+  const errorLine = error !== undefined && (
+    <LiveText role="alert" variant="detail" tone="conflict">
+      {error}
+    </LiveText>
+  );
   return (
     <View className="gap-2">
       <AppText aria-hidden variant="label" tone="muted">
         {label}
       </AppText>
+      {/* Below a tall box it would be off the screen. */}
+      {input.multiline && errorLine}
       <View className="flex-row items-center gap-2">
         <TextInput
           aria-label={label}
+          aria-invalid={error !== undefined}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={usePalette().muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
@@ -38,13 +47,10 @@ export function TextField({
         />
         {trailing}
       </View>
-      {note !== undefined && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          tone={error ? 'conflict' : 'muted'}
-        >
-          {note}
+      {!input.multiline && errorLine}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="detail" tone="muted">
+          {hint}
         </AppText>
       )}
     </View>

@@ -26,6 +26,8 @@ export const result = {
     body: 'This check has no overall verdict, and isn’t kept in History. Faith and diet weren’t checked.',
     nobody:
       'Nobody in your household has an allergy set, so there was nothing to look for.',
+    unreadableMember:
+      'A household member’s profile couldn’t be opened, so their allergens weren’t checked.',
   },
   confidence: {
     high: 'High confidence',

@@ -19,7 +19,7 @@ export const shell = {
     damagedTitle_other: '{{count}} stored records couldn’t be opened',
     damagedBody: 'We set aside {{subjects}}. Everything else is as it was.',
     damagedMemberBody:
-      'A household member’s profile is damaged, so their needs aren’t being checked. Add them again, then dismiss this notice. Until then nothing gets a pass.',
+      'A member’s profile is damaged, so nothing gets a pass. Add them again if they’re missing, then dismiss this.',
     openHousehold: 'Open household',
     subjects: {
       member: 'a household member',

@@ -1,14 +1,16 @@
 import type { Product } from '@meercart/shared';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { HouseholdCheck } from '../../lib/household-check';
+import { useAnnouncement } from '../ui/use-announcement';
 import { alertWords } from './alert-words';
-import { verdictSummary, verdictTitle } from './verdict-words';
+import {
+  allergensOnlySummary,
+  verdictSummary,
+  verdictTitle,
+} from './verdict-words';
 
 /** Has a screen reader say the warning and then the verdict, and again if either changes. */
-export function useAnnouncement(
+export function useVerdictAnnouncement(
   product: Product,
   check: HouseholdCheck,
   allergensOnly: boolean,
@@ -19,13 +21,9 @@ export function useAnnouncement(
       ({ title, body }) => `${title}. ${body}`,
     ),
     allergensOnly
-      ? t('result.allergensOnly.title')
+      ? `${t('result.allergensOnly.title')}. ${allergensOnlySummary(t, check)}`
       : `${verdictTitle(t, check)}. ${verdictSummary(t, check, product)}`,
   ].join(' ');
 
-  useFocusEffect(
-    useCallback(() => {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }, [announcement]),
-  );
+  useAnnouncement(announcement, 'first');
 }
