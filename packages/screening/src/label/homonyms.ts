@@ -23,7 +23,7 @@ function isColor(clause: Clause): boolean {
     parent !== null &&
     (parent.depth < depth || parent.children[0] === clause) &&
     foods === 1 &&
-    names(parent, 'color')
+    names(parent, 'color, natural color')
   );
 }
 

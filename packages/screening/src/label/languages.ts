@@ -3,11 +3,10 @@ import { fold } from '../lexicon/fold';
 import type { Language } from '../lexicon/language';
 import { LANGUAGES } from '../lexicon/languages';
 import { english } from '../lexicon/languages/en';
-import { entriesOfWord } from '../lexicon/names';
+import { NOT_LATIN, OTHER_LANGUAGE_CUES } from '../lexicon/languages/other';
 import { vocabularyOf } from '../lexicon/vocabulary';
 import { lookUp } from './spelling';
-import { termsOf, type Term } from './terms';
-import { startsWithDigit, type Token } from './tokens';
+import { isWord, type Token } from './tokens';
 
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
 const CUES_FOR_ANOTHER_LANGUAGE = 2;
@@ -83,6 +82,7 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
     return [english];
 
   const words = tokens.filter(isWord).map(({ text }) => text);
+  if (isInOtherLanguage(foreign)) return [english];
   const isMostlyEnglish = foreign.length < words.length / 5;
   const cued = mostCued(
     foreign,
@@ -109,6 +109,17 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
   return guess === english ? languages : [guess];
 }
 
+/** None of our languages need be loaded for a text that is plainly in another. */
+function isInOtherLanguage(foreign: readonly string[]): boolean {
+  const theirs = foreign.filter(
+    (word) => OTHER_LANGUAGE_CUES.has(word) || NOT_LATIN.test(word),
+  ).length;
+  return (
+    theirs > CUES_FOR_ANOTHER_LANGUAGE &&
+    mostCued(foreign, CUES_FOR_ANOTHER_LANGUAGE * 2).length === 0
+  );
+}
+
 /** "Tuna, water, salt", beside its Spanish, holds only one cue. */
 function isShortEnglishList(words: readonly string[]): boolean {
   return (
@@ -116,10 +127,6 @@ function isShortEnglishList(words: readonly string[]): boolean {
     mostCued(words, 1).includes(english) &&
     unknownIn(english, words).length === 0
   );
-}
-
-function isWord({ sign, text }: Token): boolean {
-  return !sign && !startsWithDigit(text);
 }
 
 /** A short list, such as "Lentilles vertes", may hold no cue. A language must then read most of it. */
@@ -142,65 +149,4 @@ function guessWithoutCues(
   if (foreign.length === 0 || foreign.length < aThird) return english;
   const best = readingMost(LANGUAGES, words) ?? english;
   return unknownIn(best, words).length <= aThird ? best : english;
-}
-
-/** Reads each stretch between signs in the one language that suits it best. */
-export function termsInLanguages(
-  tokens: readonly Token[],
-  languages: readonly Language[],
-): Term[] {
-  let current = languages[0] ?? english;
-  if (languages.length < 2) return termsOf(tokens, current);
-
-  const runs: Term[][] = [];
-  let runStart = 0;
-  let start = 0;
-  for (let end = 1; end <= tokens.length; end++) {
-    const next = tokens[end];
-    if (
-      next &&
-      next.gap !== 'break' &&
-      (next.sign || !endsStretch(tokens[end - 1]))
-    )
-      continue;
-    const best = suitedTo(
-      tokens.slice(start, end).filter(isWord),
-      current,
-      languages,
-    );
-    if (best !== current) {
-      runs.push(termsOf(tokens.slice(runStart, start), current));
-      runStart = start;
-      current = best;
-    }
-    start = end;
-  }
-  return [...runs, termsOf(tokens.slice(runStart), current)].flat();
-}
-
-function endsStretch(token: Token | undefined): boolean {
-  return Boolean(token?.sign) && token?.sign !== 'unit';
-}
-
-/** The language that knows most of the words. Of two that know them all, the riskier meaning holds. */
-function suitedTo(
-  words: readonly Token[],
-  current: Language,
-  languages: readonly Language[],
-): Language {
-  const scores = languages.map((language) => {
-    const vocabulary = vocabularyOf(language);
-    let score = language === current ? 1 : 0;
-    let isRisky = false;
-    for (const { text } of words) {
-      const word = vocabulary.find(text);
-      if (
-        word ? word.sense || words.length > 1 : splitCompound(text, vocabulary)
-      )
-        score += 4;
-      isRisky ||= entriesOfWord(word).some((entry) => entry.hasKinds);
-    }
-    return isRisky ? score + 2 : score;
-  });
-  return languages[scores.indexOf(Math.max(...scores))] ?? current;
 }

@@ -1,4 +1,4 @@
-import { OTHER_LANGUAGE_WARNINGS } from '../lexicon/languages/other';
+import { NOT_LATIN, OTHER_LANGUAGE_WARNINGS } from '../lexicon/languages/other';
 import { isAmong } from '../lexicon/names';
 import { hasRole, names, type Clause } from './clause';
 import { readsAsIngredient } from './passages';
@@ -29,6 +29,15 @@ export function isDefinite(term: Term): boolean {
       traits.usually.length > 0 &&
       role !== 'compound' &&
       !isNutrient(term))
+  );
+}
+
+/** Print that cannot even be sounded out could be an allergen statement. A lone character is camera noise. */
+function isInOtherScript({ entry, token }: Term): boolean {
+  return (
+    entry.role === 'unknown' &&
+    token.text.length > 2 &&
+    NOT_LATIN.test(token.text)
   );
 }
 
@@ -110,6 +119,8 @@ export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
     run.forEach((clause, at) => {
       // Whatever commas tie to an ingredient is an ingredient too, read or not.
       if (isList) clause.zone = clause.opener ? 'print' : 'list';
+      else if (kind !== 'title' && clause.terms.some(isInOtherScript))
+        clause.zone = 'statement';
       else if (clause.terms.some(isForeignWarning)) clause.zone = 'traces';
       else
         clause.zone =

@@ -1,4 +1,5 @@
 import type { Role } from '../lexicon/entry';
+import { NOT_LATIN } from '../lexicon/languages/other';
 import type { LabelProblem } from '../screening';
 import { hasRole, type Clause } from './clause';
 import { isCue, isNeighbourLanguage } from './neighbour-languages';
@@ -13,7 +14,6 @@ const EXPECTS_MORE: readonly Role[] = [
   'but',
   'minor',
 ];
-const NOT_LATIN = /[\u0370-\u1dff\u2e80-\ud7ff]/;
 /** Below this share of unknown words, a foreign word or two is just an unread ingredient. */
 const FOREIGN_SHARE = 0.3;
 /** Camera noise can look foreign here and there, but not as often as this. */
@@ -79,6 +79,7 @@ function isCutOff(clauses: readonly Clause[]): boolean {
     )
       return true;
     const next = clauses[at + 1];
+    if (next && warnsOfNothing(clause, next)) return true;
     if (!next) return endsTextEarly(clause, clauses);
     return (
       clause.zone === 'list' &&
@@ -86,6 +87,17 @@ function isCutOff(clauses: readonly Clause[]): boolean {
       endsListEarly(clause)
     );
   });
+}
+
+/** "May contain traces." */
+function warnsOfNothing(clause: Clause, next: Clause): boolean {
+  return (
+    clause.opener === 'mayContain' &&
+    clause.foods === 0 &&
+    next.opener === 'traces' &&
+    (next.endedBy === 'stop' || next.endedBy === 'end') &&
+    next.terms.every(({ entry }) => entry.role === 'of')
+  );
 }
 
 /** The list stops at "and" or at "2% or less of:", and something else follows. */

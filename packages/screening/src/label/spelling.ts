@@ -19,7 +19,8 @@ const MENDABLE = /^[ -~]{3,30}$/;
 export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
   const { language } = vocabulary;
   for (const token of tokens) {
-    if (token.sign || token.word?.language === language) continue;
+    if (token.sign || token.language === language) continue;
+    token.language = language;
     token.word = vocabulary.find(
       language.keepsAccents?.includes(token.accented)
         ? token.accented

@@ -1,5 +1,6 @@
 import type { Punctuation } from '../lexicon/entry';
 import { fold } from '../lexicon/fold';
+import type { Language } from '../lexicon/language';
 import type { Word } from '../lexicon/vocabulary';
 import type { Span } from '../screening';
 import { classAt } from './characters';
@@ -24,12 +25,14 @@ export interface Token extends Span {
   text: string;
   accented: string;
   gap: Gap;
-  /** Filled in once the language is known. */
+  /** The language that it was last looked up in, and what was found. */
+  language: Language | null;
   word: Word | null;
 }
 
 const BLANK_LINE = /\n[ \t\r]*\n/y;
 const DECIMALS = /[.,]\d+/y;
+const ANY_SIGN = /[,;，.:()[\]]/;
 const RUNNING_TEXT = /[,;，]|: *\w[^:.]*\./;
 
 export function tokenize(original: string): Token[] {
@@ -73,9 +76,10 @@ export function tokenize(original: string): Token[] {
         token = createToken(null, '&', at, at + 1, gap);
         break;
       default:
-        token = text.startsWith('...', at)
-          ? createToken('ellipsis', '', at, at + 3, gap)
-          : createToken(kind, '', at, at + 1, gap);
+        token =
+          kind === 'stop' && text.startsWith('...', at)
+            ? createToken('ellipsis', '', at, at + 3, gap)
+            : createToken(kind, '', at, at + 1, gap);
     }
     if (token) {
       tokens.push(token);
@@ -96,7 +100,16 @@ export function createToken(
   end: number,
   gap: Gap,
 ): Token {
-  return { sign, text, accented: text, start, end, gap, word: null };
+  return {
+    sign,
+    text,
+    accented: text,
+    start,
+    end,
+    gap,
+    language: null,
+    word: null,
+  };
 }
 
 function wordAt(text: string, start: number, gap: Gap): Token {
@@ -125,14 +138,13 @@ function wordAt(text: string, start: number, gap: Gap): Token {
   return token;
 }
 
-/** Where commas part the ingredients, a line end does not. */
+/** Where commas part the ingredients, a line end does not, unless the next line has no sign at all. */
 function isWrap(text: string, at: number): boolean {
   const nextEnd = text.indexOf('\n', at + 1);
-  return RUNNING_TEXT.test(
-    text.slice(
-      text.lastIndexOf('\n', at - 1) + 1,
-      nextEnd < 0 ? text.length : nextEnd,
-    ),
+  const end = nextEnd < 0 ? text.length : nextEnd;
+  return (
+    ANY_SIGN.test(text.slice(at, end)) &&
+    RUNNING_TEXT.test(text.slice(text.lastIndexOf('\n', at - 1) + 1, end))
   );
 }
 
@@ -157,4 +169,8 @@ function possessiveEnd(text: string, apostrophe: number): number {
 
 export function startsWithDigit(text: string): boolean {
   return classAt(text, 0) === 'digit';
+}
+
+export function isWord({ sign, text }: Token): boolean {
+  return !sign && !startsWithDigit(text);
 }

@@ -26,7 +26,6 @@ export interface Word extends Form {
   /** The entry of that sense, where it has just the one. */
   entry: Entry | null;
   startsName: boolean;
-  language: Language;
 }
 
 const SEVERAL_WORDS = /[ /?&'’-]/;
@@ -87,7 +86,6 @@ export class Vocabulary {
       sense,
       entry: sense?.entries?.length === 1 ? (sense.entries[0] ?? null) : null,
       startsName: forms.some((form) => form.next),
-      language: this.language,
     };
     this.words.set(text, word);
     return word;

@@ -1,5 +1,6 @@
 import { isListed, type Clause } from '../label/clause';
-import { languagesOf, termsInLanguages } from '../label/languages';
+import { languagesOf } from '../label/languages';
+import { termsInLanguages } from '../label/mixed-languages';
 import type { LabelReading } from '../label/read-label';
 import type { Term } from '../label/terms';
 import { tokenize } from '../label/tokens';

@@ -3,12 +3,7 @@ import { quote } from '../label/markup';
 import type { Mention } from '../label/mentions';
 import type { Term } from '../label/terms';
 import { inEnglish, spanOf } from '../label/wording';
-import {
-  ALERTS,
-  EFFECTS,
-  type Effects,
-  type RequirementSet,
-} from '../lexicon/effects';
+import { ALERTS, type Effects, type RequirementSet } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { ExplanationKey, Finding, FindingCause, Span } from '../screening';
 

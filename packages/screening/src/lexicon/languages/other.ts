@@ -24,3 +24,5 @@ export const OTHER_LANGUAGE_WARNINGS: ReadonlySet<string> = new Set(
     /\s+/,
   ),
 );
+
+export const NOT_LATIN = /[\u0370-\u1dff\u2e80-\ud7ff]/;

@@ -70,4 +70,11 @@ export const classes: Family = [
       electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
       prebiotic; ins, ins no, e no/number`,
   },
+  // Carmine is a natural color.
+  {
+    type: 'class',
+    is: [],
+    may: ['insect'],
+    entries: 'natural color, natural food? color/coloring',
+  },
 ];
