@@ -34,6 +34,23 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+/** Stands for any household, to learn all that a record could conflict with. */
+export const EVERY_NEED: Profile = {
+  id: 'anyone',
+  name: 'Anyone',
+  isActive: true,
+  faith: [...FAITHS],
+  certifiedOnly: false,
+  diet: 'vegan',
+  allergens: [...ALLERGENS],
+  glutenCeliac: true,
+  lactose: false,
+  oas: [],
+  strictness: 'moderate',
+  avoidList: [],
+  updatedAt: new Date(0).toISOString(),
+};
+
 export function alertCodesOf(profile: Profile): AlertCode[] {
   return profile.glutenCeliac
     ? [...profile.allergens, 'gluten']

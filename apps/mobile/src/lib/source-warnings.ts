@@ -1,11 +1,5 @@
-import { judgeReading, readLabel } from '@meercart/screening';
-import {
-  ALLERGENS,
-  FAITHS,
-  isAlertCode,
-  type Product,
-  type Profile,
-} from '@meercart/shared';
+import { screenProduct } from '@meercart/screening';
+import { EVERY_NEED, isAlertCode, type Product } from '@meercart/shared';
 import { z } from 'zod';
 
 export const warningsSchema = z.object({
@@ -16,32 +10,13 @@ export type Warnings = z.infer<typeof warningsSchema>;
 
 export const NO_WARNINGS: Warnings = { allergenTags: [], traceTags: [] };
 
-/** Stands for whoever may join the household later. */
-const EVERY_NEED: Profile = {
-  id: 'anyone',
-  name: 'Anyone',
-  isActive: true,
-  faith: [...FAITHS],
-  certifiedOnly: false,
-  diet: 'vegan',
-  allergens: [...ALLERGENS],
-  glutenCeliac: true,
-  lactose: false,
-  oas: [],
-  strictness: 'moderate',
-  avoidList: [],
-  updatedAt: new Date(0).toISOString(),
-};
-
 /** All that a record warns of, in its tags or its text, as tags that can stand beside another text. */
 export function warningsOf(product: Product): Warnings {
   const allergenTags = product.allergenTags.filter((tag) => tag !== 'none');
   const traceTags = [...product.traceTags];
-  const results = judgeReading(
-    readLabel(product.ingredientsText ?? ''),
-    { ...product, ...NO_WARNINGS },
-    [EVERY_NEED],
-  ).members.flatMap((member) => member.requirements);
+  const results = screenProduct({ ...product, ...NO_WARNINGS }, [
+    EVERY_NEED,
+  ]).members.flatMap((member) => member.requirements);
 
   for (const { requirement, findings } of results) {
     for (const { effect, cause, ingredient, inEnglish } of findings) {

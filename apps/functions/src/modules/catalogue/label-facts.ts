@@ -1,21 +1,10 @@
-import { readLabel, screenProduct, type Finding } from '@meercart/screening';
-import { ALLERGENS, type Product, type Profile } from '@meercart/shared';
-
-const EVERY_ALLERGY: Profile = {
-  id: 'every-allergy',
-  name: 'Every allergy',
-  isActive: true,
-  faith: [],
-  certifiedOnly: false,
-  diet: 'none',
-  allergens: [...ALLERGENS],
-  glutenCeliac: true,
-  lactose: false,
-  oas: [],
-  strictness: 'moderate',
-  avoidList: [],
-  updatedAt: new Date(0).toISOString(),
-};
+import {
+  readLabel,
+  screenProduct,
+  type Finding,
+  type RequirementStatus,
+} from '@meercart/screening';
+import { EVERY_NEED, isAlertCode, type Product } from '@meercart/shared';
 
 /** A whole list, mostly readable: not a placeholder, a fragment or scanner noise. */
 export function isUsableList(text: string | null): boolean {
@@ -44,9 +33,7 @@ function assess(text: string) {
 export function statedWarnings(
   product: Product,
 ): Pick<Product, 'allergenTags' | 'traceTags'> {
-  const results = screenProduct(product, [EVERY_ALLERGY]).members.flatMap(
-    ({ requirements }) => requirements,
-  );
+  const results = allergenResults(product);
   const named = (test: (finding: Finding) => boolean) =>
     results
       .filter(({ findings }) => findings.some(test))
@@ -57,4 +44,19 @@ export function statedWarnings(
     ),
     traceTags: named(({ cause }) => cause === 'may_contain'),
   };
+}
+
+export function allergensAt(
+  status: RequirementStatus,
+  product: Product,
+): string[] {
+  return allergenResults(product)
+    .filter((result) => result.status === status)
+    .map(({ requirement }) => requirement);
+}
+
+function allergenResults(product: Product) {
+  return screenProduct(product, [EVERY_NEED])
+    .members.flatMap(({ requirements }) => requirements)
+    .filter(({ requirement }) => isAlertCode(requirement));
 }

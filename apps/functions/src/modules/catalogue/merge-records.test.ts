@@ -80,6 +80,25 @@ test('warnings stated in the losing record’s text are kept', () => {
   });
 });
 
+test('an allergen in the losing list is never cleared, and is no allergen data either', () => {
+  const usda = entry('usda', { ...older, ingredientsText: 'OATS, PEANUTS.' });
+  const tagsBeside = (allergenTags) =>
+    merged(entry('open', { ...newer, allergenTags }), usda).allergenTags;
+  expect(tagsBeside(['gluten'])).toEqual(['gluten', 'peanut']);
+  expect(tagsBeside(['none'])).toEqual(['peanut']);
+  expect(tagsBeside([])).toEqual([]);
+});
+
+test('a whole list beats a newer stub of it', () => {
+  const ingredientsText = 'SUGAR, CORN SYRUP, WATER, GELATIN, CITRIC ACID.';
+  expect(
+    merged(
+      entry('open', { ...newer, ingredientsText: 'Sugar, corn syrup' }),
+      entry('usda', { ...older, ingredientsText }),
+    ),
+  ).toMatchObject({ source: 'usda', ingredientsText });
+});
+
 test('the losing record’s "none" does not vouch for the winning list', () => {
   const open = entry('open', { ...older, allergenTags: ['none'] });
   expect(merged(open, entry('usda', newer)).allergenTags).toEqual([]);

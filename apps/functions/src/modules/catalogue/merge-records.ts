@@ -1,9 +1,9 @@
 import type { Product } from '@meercart/shared';
-import { orderBy, uniq } from 'es-toolkit';
+import { compact, intersection, orderBy, partition, uniq } from 'es-toolkit';
 import type { Holding } from './catalogue';
 import { codesOf } from './codes';
 import { isFresh } from './freshness';
-import { isUsableList, statedWarnings } from './label-facts';
+import { allergensAt, bestList, statedWarnings } from './label-facts';
 import {
   changedAt,
   warningTags,
@@ -18,15 +18,18 @@ export function rankedHits({ entries }: Holding): Hit[] {
   const hits = entries.filter((entry): entry is Hit => entry.record !== null);
   const reviewed = hits.find(({ source }) => source === 'reviewed');
   if (reviewed) return [reviewed];
-  return orderBy(
+  const newestFirst = orderBy(
     hits,
-    [
-      ({ record }) => isUsableList(record.ingredientsText),
-      ({ record }) => record.ingredientsText !== null,
-      ({ record }) => changedAt(record),
-    ],
+    [({ record }) => changedAt(record)],
     ['desc'],
   );
+  const list = bestList(
+    compact(newestFirst.map(({ record }) => record.ingredientsText)),
+  );
+  return partition(
+    newestFirst,
+    ({ record }) => record.ingredientsText === list,
+  ).flat();
 }
 
 /** Open Food Facts is the only public source of trace warnings, so USDA's word is not enough. */
@@ -75,13 +78,14 @@ export function productOf(holding: Holding): Product | null {
 
 /** USDA has no tags, so the statements in a record's text count as warnings too. */
 function withWarningsOf(product: Product, { record }: Hit): Product {
-  const stated = statedWarnings({
+  const other = {
     ...product,
     ingredientsText: record.ingredientsText,
     allergenTags: [],
     traceTags: [],
     certificationTags: [],
-  });
+  };
+  const stated = statedWarnings(other);
   const joined = (field: keyof typeof stated) =>
     warningTags([
       ...product[field],
@@ -89,10 +93,19 @@ function withWarningsOf(product: Product, { record }: Hit): Product {
       ...record[field].filter((tag) => tag !== 'none'),
       ...stated[field],
     ]);
-  return {
+  const warned = {
     ...product,
     allergenTags: joined('allergenTags'),
     traceTags: joined('traceTags'),
+  };
+  // Only these of its ingredients: any tag counts as allergen data, which a bare list is not.
+  const disputed = intersection(
+    allergensAt('conflict', other),
+    allergensAt('clear', warned),
+  );
+  return {
+    ...warned,
+    allergenTags: warningTags([...warned.allergenTags, ...disputed]),
   };
 }
 
