@@ -6,9 +6,7 @@ import {
 import type { Request } from 'firebase-functions/https';
 import { ServiceError } from '../lib/service-error';
 
-/** Any other error is an outage of ours, which must not sign the caller out. */
 const REFUSED_TOKEN_CODES = [
-  'auth/argument-error',
   'auth/invalid-id-token',
   'auth/id-token-expired',
   'auth/id-token-revoked',
@@ -33,10 +31,7 @@ export async function authenticate(
   try {
     return await auth.verifyIdToken(token, true);
   } catch (error) {
-    if (
-      error instanceof FirebaseAuthError &&
-      REFUSED_TOKEN_CODES.includes(error.code)
-    ) {
+    if (isRefusedToken(error)) {
       throw new ServiceError(
         'unauthenticated',
         'The ID token is not valid. Sign in again.',
@@ -44,4 +39,13 @@ export async function authenticate(
     }
     throw error;
   }
+}
+
+/** Any other error is an outage of ours, which must not sign the caller out. */
+function isRefusedToken(error: unknown): boolean {
+  if (!(error instanceof FirebaseAuthError)) return false;
+  // A failure to fetch Google's signing keys has the same code as a malformed token.
+  return error.code === 'auth/argument-error'
+    ? error.message.includes('ID token')
+    : REFUSED_TOKEN_CODES.includes(error.code);
 }
