@@ -5,7 +5,7 @@ import { authUrl, functionsUrl } from '../../../dev/addresses';
 
 export const admin = connectToFirebase();
 
-async function post<Answer>(url: string, body: unknown, headers = {}) {
+export async function post<Answer>(url: string, body: unknown, headers = {}) {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...headers },
