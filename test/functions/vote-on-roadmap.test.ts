@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY } from '@meercart/functions/src/lib/durations';
+import { createVoteOnRoadmap } from '@meercart/functions/src/modules/roadmap/vote-on-roadmap';
 import { ROADMAP_ITEMS } from '@meercart/shared';
 import { expect, test } from 'vitest';
 import { callFunction } from './support/accounts';
+import { startInstance } from './support/one-instance';
+import { letTimePass, startService } from './support/product-service';
 
 const vote = (installationId, itemIds, more = {}) =>
   callFunction('voteOnRoadmap', { installationId, itemIds, ...more });
@@ -30,14 +34,39 @@ test('each installation counts once for an item, with no account', async () => {
   });
 });
 
-test('votes that arrive at once are each counted once', async () => {
-  const before = await counts();
-  const voters = [randomUUID(), randomUUID()];
+async function startPoll(dailyVotersPerAddress) {
+  // Stops the clock, so that no test runs across midnight.
+  letTimePass(0);
+  const { firestore } = await startService([]);
+  const send = await startInstance(
+    createVoteOnRoadmap({ firestore, dailyVotersPerAddress }),
+  );
+  return (installationId, itemIds, address = '192.0.2.1') =>
+    send({ installationId, itemIds }, { 'X-Forwarded-For': address });
+}
+
+test('votes that arrive at once are each counted once, up to their address’s limit', async () => {
+  const cast = await startPoll(3);
+  const voters = Array.from({ length: 5 }, () => randomUUID());
   await Promise.all(
-    [...voters, ...voters].map((id) => vote(id, ['more_diets'])),
+    [...voters, ...voters].map((id) => cast(id, ['more_diets'])),
   );
 
-  expect((await counts()).more_diets).toBe(before.more_diets + 2);
+  expect((await cast(randomUUID(), [])).data.counts.more_diets).toBe(3);
+});
+
+test('an address’s limit holds back only its new voters, and only for the day', async () => {
+  const cast = await startPoll(1);
+  const [early, late] = [randomUUID(), randomUUID()];
+  await cast(early, ['more_diets']);
+
+  expect((await cast(late, ['more_diets'])).status).toBe(429);
+  expect((await cast(late, [])).data.countedIds).toEqual([]);
+  expect((await cast(early, ['shopping_list'])).status).toBe(200);
+  await cast(randomUUID(), ['more_diets'], '192.0.2.2');
+
+  letTimePass(DAY);
+  expect((await cast(late, ['more_diets'])).data.counts.more_diets).toBe(3);
 });
 
 test.each([

@@ -39,6 +39,7 @@ const OWNER_MAY = {
   'accounts/maya/members/0/roles/0': [],
   'entitlements/maya': [],
   'roles/maya': [],
+  'roadmapAddresses/maya': [],
   'roadmapBallots/maya': [],
   'roadmapCounts/maya': [],
   'reviewedProducts/maya': [],

@@ -15,6 +15,8 @@ export interface Dependencies extends FirebaseServices {
   lookupSettings: () => LookupSettings;
   /** The secrets that `lookupSettings` reads. */
   lookupSecrets?: HttpsOptions['secrets'];
+  /** How many installations may cast their first roadmap vote from one address in a day. */
+  dailyVotersPerAddress: number;
 }
 
 /** Connects to the project, or the emulators, that the environment names. */

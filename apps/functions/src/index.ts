@@ -1,6 +1,7 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './create-functions';
 import { connectToFirebase } from './dependencies';
+import { DAILY_VOTERS_PER_ADDRESS } from './modules/roadmap/new-voters';
 import { PROVIDER_LIMITS } from './modules/upstream/limits';
 
 const usdaApiKey = defineSecret('USDA_API_KEY');
@@ -27,6 +28,7 @@ const functions = createFunctions({
     usda: { url: 'https://api.nal.usda.gov', apiKey: usdaApiKey.value() },
     limits: PROVIDER_LIMITS,
   }),
+  dailyVotersPerAddress: DAILY_VOTERS_PER_ADDRESS,
 });
 
 export const { lookupProduct, syncProfiles, deleteAccount, voteOnRoadmap } =

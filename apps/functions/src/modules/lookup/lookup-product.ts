@@ -10,7 +10,7 @@ export function createLookupProduct({
   firestore,
   lookupSettings,
   lookupSecrets = [],
-}: Dependencies) {
+}: Pick<Dependencies, 'firestore' | 'lookupSettings' | 'lookupSecrets'>) {
   return endpoint(
     async (request) => {
       const body = parseBody(request, lookupRequestSchema);

@@ -7,14 +7,16 @@ import {
 import { difference, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import type { FirebaseServices } from '../../dependencies';
+import type { Dependencies } from '../../dependencies';
 import type { Write } from '../../lib/firestore';
 import {
   optimisticTransaction,
   replacing,
 } from '../../lib/optimistic-transaction';
+import { clientAddress } from '../../middleware/client-address';
 import { endpoint } from '../../middleware/endpoint';
 import { parseBody } from '../../middleware/parse-body';
+import { admitVoter } from './new-voters';
 
 const BALLOTS = 'roadmapBallots';
 const COUNTS = 'roadmapCounts';
@@ -24,10 +26,15 @@ const ballotSchema = z
   .default({ itemIds: [] });
 const countSchema = z.object({ votes: z.int() }).default({ votes: 0 });
 
-export function createVoteOnRoadmap({ firestore }: FirebaseServices) {
+export function createVoteOnRoadmap({
+  firestore,
+  dailyVotersPerAddress,
+}: Pick<Dependencies, 'firestore' | 'dailyVotersPerAddress'>) {
   return endpoint(async (request): Promise<VoteResult> => {
     const body = parseBody(request, voteRequestSchema);
-    const countedIds = await castVotes(firestore, body);
+    const countedIds = await castVotes(firestore, body, () =>
+      admitVoter(firestore, clientAddress(request), dailyVotersPerAddress),
+    );
     return { counts: await readCounts(firestore), countedIds };
   });
 }
@@ -36,6 +43,7 @@ export function createVoteOnRoadmap({ firestore }: FirebaseServices) {
 function castVotes(
   firestore: Firestore,
   { installationId, itemIds }: VoteRequest,
+  admit: () => Promise<Write>,
 ): Promise<string[]> {
   const ballot = firestore.collection(BALLOTS).doc(installationId);
   const raise =
@@ -54,10 +62,12 @@ function castVotes(
     if (added.length === 0) return { result: counted, writes: [] };
 
     const result = [...counted, ...added];
-    return {
-      result,
-      writes: [replacing(snapshot, { itemIds: result }), ...added.map(raise)],
-    };
+    const writes = [
+      replacing(snapshot, { itemIds: result }),
+      ...added.map(raise),
+    ];
+    if (!snapshot.exists) writes.push(await admit());
+    return { result, writes };
   });
 }
 

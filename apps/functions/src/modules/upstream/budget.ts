@@ -1,15 +1,12 @@
 import { memoize, Mutex } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { digest } from '../../lib/digest';
+import { addressDigest } from '../../lib/digest';
 import {
   optimisticTransaction,
   replacing,
 } from '../../lib/optimistic-transaction';
 import type { BudgetName, Limit } from './limits';
 import { SourceFailure } from './source-failure';
-
-/** Enough to tell an hour's callers apart, and too little to give an address back. */
-const CALLER_DIGITS = 6;
 
 /** An instance's requests take turns, so that only instances race each other. */
 const turnFor = memoize((_name: BudgetName) => new Mutex());
@@ -42,7 +39,7 @@ export function createBudget(
     const snapshot = await document.get();
     const ledger: Ledger = { calls: [], pausedUntil: 0, ...snapshot.data() };
     const at = Date.now();
-    const caller = digest(address).slice(0, CALLER_DIGITS);
+    const caller = addressDigest(address);
     const recent = ledger.calls.filter((call) => at - call.at < limit.windowMs);
     const own = recent.filter((call) => call.caller === caller);
 
