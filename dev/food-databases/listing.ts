@@ -3,7 +3,7 @@ import { z } from 'zod';
 const tagsSchema = z.array(z.string()).default([]);
 const textSchema = z.string().nullable().default(null);
 
-export const PACK_SHAPES = ['box', 'bag', 'jar', 'can', 'bottle'] as const;
+const PACK_SHAPES = ['box', 'bag', 'jar', 'can', 'bottle'] as const;
 export type PackShape = (typeof PACK_SHAPES)[number];
 
 /** One database's record of one product, and one row of a `--products` file. */

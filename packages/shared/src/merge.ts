@@ -9,7 +9,7 @@ import {
   type SyncRequest,
 } from './sync';
 
-export const CLOCK_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 export interface AccountCopy {
   profiles: Profile[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const REPLY_ERROR_CODES = [
+const REPLY_ERROR_CODES = [
   'invalid_request',
   'too_large',
   'unauthenticated',
@@ -15,7 +15,7 @@ export const errorReplySchema = z.object({
   ok: z.literal(false),
   error: z.object({ code: z.enum(REPLY_ERROR_CODES), message: z.string() }),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
+type ErrorReply = z.infer<typeof errorReplySchema>;
 
 /** The one envelope that every Cloud Function answers in. */
 export type Reply<Data> = { ok: true; data: Data } | ErrorReply;

@@ -44,5 +44,5 @@ export function isAlertCode(value: string): value is AlertCode {
 }
 
 export function isFaith(value: string): value is Faith {
-  return value === 'halal' || value === 'kosher';
+  return FAITHS.some((faith) => faith === value);
 }

@@ -1,18 +1,19 @@
 import { z } from 'zod';
 import type { FirebaseServices } from '../../dependencies';
+import { MINUTE, SECOND } from '../../lib/durations';
 import { ServiceError } from '../../lib/service-error';
 import { authenticate } from '../../middleware/authenticate';
 import { endpoint } from '../../middleware/endpoint';
 import { parseBody } from '../../middleware/parse-body';
 import { accountDocument } from '../profiles/account-documents';
 
-const RECENT_SIGN_IN_MS = 5 * 60_000;
+const RECENT_SIGN_IN_MS = 5 * MINUTE;
 
 export function createDeleteAccount({ auth, firestore }: FirebaseServices) {
   return endpoint(async (request) => {
     const token = await authenticate(request, auth);
     parseBody(request, z.strictObject({}));
-    if (Date.now() - token.auth_time * 1000 > RECENT_SIGN_IN_MS) {
+    if (Date.now() - token.auth_time * SECOND > RECENT_SIGN_IN_MS) {
       throw new ServiceError(
         'unauthenticated',
         'Sign in again to delete the account.',

@@ -17,7 +17,7 @@ const BATCH_SIZE = 2000;
 const ROWS_PER_REPORT = 10_000;
 const MAX_ROW_LENGTH = 16_000_000;
 
-export type SkipReason = 'malformed' | 'other_country' | 'unscannable';
+type SkipReason = 'malformed' | 'other_country' | 'unscannable';
 
 export interface ImportTally {
   rows: number;

@@ -7,6 +7,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import { digest } from '../../lib/digest';
+import { writeAll } from '../../lib/firestore';
 import { isLostRace, replacing } from '../../lib/optimistic-transaction';
 import { CALL_DEADLINE } from './limits';
 import { SourceFailure } from './source-failure';
@@ -63,11 +64,9 @@ export async function shareCall<Value>(
 
 /** False if another request has claimed the call since `snapshot` was read. */
 async function claim(snapshot: DocumentSnapshot): Promise<boolean> {
-  const batch = snapshot.ref.firestore.batch();
   const call = { answer: null, isSlow: false, expiresAt: fromNow(CLAIM_LIFE) };
-  replacing(snapshot, call)(batch);
   try {
-    await batch.commit();
+    await writeAll(snapshot.ref.firestore, [replacing(snapshot, call)]);
     return true;
   } catch (error) {
     if (isLostRace(error)) return false;
