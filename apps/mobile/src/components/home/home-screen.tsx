@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { RecentChecks } from '../product/recent-checks';
 import { AppScreen } from '../ui/app-screen';
+import { Deferred } from '../ui/deferred';
 import { IconButton } from '../ui/icon-button';
 import { ScreenHeader } from '../ui/screen-header';
 import { ActiveStack } from './active-stack';
@@ -33,7 +34,9 @@ export function HomeScreen() {
       <Greeting />
       <WaysToCheck />
       <ActiveStack />
-      <RecentChecks />
+      <Deferred>
+        <RecentChecks />
+      </Deferred>
     </AppScreen>
   );
 }
