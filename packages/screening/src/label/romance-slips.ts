@@ -109,7 +109,7 @@ export function withoutStraySigns(
       start.end + 1 === token.start &&
       !(start.word && token.word);
     const text = isSplit ? `${start.text}i${token.text}` : '';
-    const word = /\d/.test(text) ? null : findMisread(text, vocabulary);
+    const word = isSplit && !/\d/.test(text) && findMisread(text, vocabulary);
     if (start && word)
       kept.splice(-2, 2, {
         ...createToken(null, text, start.start, token.end, start.gap),

@@ -7,6 +7,7 @@ import type { Vocabulary, Word } from './vocabulary';
 
 const SHORTEST_PART = 4;
 const LONGEST_WORD = 60;
+const RECENT_SPLITS = 1000;
 /** Small words that would turn up by chance inside longer ones. */
 const NEVER_A_PART = new Set<Role>([
   'and',
@@ -42,12 +43,25 @@ interface Split {
   risks: number;
 }
 
+/** A word is split to tell its language, and then again to read it. */
+const recentSplitsIn = remembered<Vocabulary, Map<string, Word[] | null>>(
+  () => new Map(),
+);
+
 /** Splits "magermilchpulver" into its words: as few as possible, and then the riskier reading. */
 export function splitCompound(
   text: string,
   vocabulary: Vocabulary,
 ): Word[] | null {
-  return split(text, vocabulary, false);
+  if (!vocabulary.language.compounding) return null;
+  const recent = recentSplitsIn(vocabulary);
+  let parts = recent.get(text);
+  if (parts === undefined) {
+    if (recent.size === RECENT_SPLITS) recent.clear();
+    parts = split(text, vocabulary, false);
+    recent.set(text, parts);
+  }
+  return parts;
 }
 
 /** The compound that an unknown word looks like on camera: "magermilchpuiver". */
