@@ -11,8 +11,8 @@ import { joinAccount } from '../../store/sync-store';
 import { describeNeeds } from '../household/describe-needs';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
-import { AppText } from '../ui/app-text';
 import { ConfirmDialog } from '../ui/dialog';
+import { PageTitle } from '../ui/page-title';
 import { RowText } from '../ui/row-text';
 import { Rows } from '../ui/rows';
 import { ScreenHeader } from '../ui/screen-header';
@@ -63,12 +63,10 @@ export function JoinScreen({ email, accountProfiles }: JoinScreenProps) {
         </>
       }
     >
-      <View className="gap-2">
-        <AppText role="heading" variant="title">
-          {t('account.join.title')}
-        </AppText>
-        <AppText tone="muted">{t('account.join.body', { email })}</AppText>
-      </View>
+      <PageTitle
+        title={t('account.join.title')}
+        detail={t('account.join.body', { email })}
+      />
       <Section title={t('account.join.onPhone')} hint={t('account.join.hint')}>
         <Rows>
           {rows.map(({ member, isCopy, joins }) => (

@@ -6,8 +6,8 @@ import { useAccountStore } from '../../store/account-store';
 import { Mascot } from '../mascot/mascot';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
-import { AppText } from '../ui/app-text';
 import { Notice } from '../ui/notice';
+import { PageTitle } from '../ui/page-title';
 import { ScreenHeader } from '../ui/screen-header';
 import { useIsCramped } from '../ui/use-is-cramped';
 import { SyncFacts } from './sync-facts';
@@ -41,13 +41,11 @@ export function SignedOutScreen() {
           body={t('account.intro.expiredBody')}
         />
       )}
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-2">
-          <AppText role="heading" variant="title">
-            {t('account.intro.title')}
-          </AppText>
-          <AppText tone="muted">{t('account.intro.body')}</AppText>
-        </View>
+      <View className="flex-row items-center justify-between gap-4">
+        <PageTitle
+          title={t('account.intro.title')}
+          detail={t('account.intro.body')}
+        />
         {!isCramped && <Mascot pose="lookout" height={120} />}
       </View>
       <SyncFacts />

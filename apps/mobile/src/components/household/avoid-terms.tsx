@@ -52,7 +52,7 @@ const TermChip = memo(function TermChip({
       onPress={() => onRemove(term)}
       className="max-w-full flex-row items-center gap-1.5 rounded-notice bg-soft py-2 pl-4 pr-3"
     >
-      <AppText variant="label" className="min-w-0 shrink">
+      <AppText variant="label" className="shrink">
         {term}
       </AppText>
       <AppIcon icon={X} tone="muted" size={16} />

@@ -45,11 +45,7 @@ export const MemberRow = memo(function MemberRow({
         <Initial name={name} isCovered={isCovered} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1">
-            <AppText
-              variant="strong"
-              numberOfLines={2}
-              className="min-w-0 shrink"
-            >
+            <AppText variant="strong" numberOfLines={2} className="shrink">
               {name}
             </AppText>
             <AppIcon icon={ChevronRight} tone="muted" size={16} />

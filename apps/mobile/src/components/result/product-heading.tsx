@@ -8,14 +8,19 @@ import { ProductThumbnail } from '../product/product-thumbnail';
 import { usePhotoUri } from '../product/use-photo-uri';
 import { AppText } from '../ui/app-text';
 import { Tappable } from '../ui/tappable';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { PhotoViewer } from './photo-viewer';
 import { sourceName } from './verdict-words';
+
+/** More than two lines of a heading hold. The end of a name is often its flavour. */
+const LONG_NAME = 32;
 
 export function ProductHeading({ product }: { product: Product }) {
   const { t } = useTranslation();
   const photoUri = usePhotoUri(product.photoUri);
   const [isViewing, setIsViewing] = useState(false);
   const name = productName(t, product);
+  const isTight = useIsCramped() || name.length > LONG_NAME;
   const thumbnail = <ProductThumbnail product={product} size={56} />;
 
   return (
@@ -31,7 +36,11 @@ export function ProductHeading({ product }: { product: Product }) {
         </Tappable>
       )}
       <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={isTight ? 'strong' : 'heading'}
+          numberOfLines={3}
+        >
           {name}
         </AppText>
         <AppText variant="detail" tone="muted" numberOfLines={2}>

@@ -12,6 +12,9 @@ import { useIsCramped } from '../ui/use-is-cramped';
 import { VERDICT_LOOKS } from '../verdict/verdict-looks';
 import { verdictSummary, verdictTitle } from './verdict-words';
 
+/** What "Insufficient" needs to stay in one piece beside the full-size meerkat. */
+const FULL_SIZE_WIDTH = 350;
+
 interface VerdictBannerProps {
   check: HouseholdCheck;
   product: Product;
@@ -21,9 +24,11 @@ export function VerdictBanner({ check, product }: VerdictBannerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isCramped = useIsCramped();
+  const isNarrow = useIsCramped(FULL_SIZE_WIDTH);
+  const mascotHeight = isCramped ? 64 : isNarrow ? 96 : 124;
   const { icon, banner } = VERDICT_LOOKS[check.overall];
   const mark = <AppIcon icon={icon} tone={banner.tone} size={28} />;
-  const mascot = <Mascot pose={check.overall} height={isCramped ? 64 : 124} />;
+  const mascot = <Mascot pose={check.overall} height={mascotHeight} />;
 
   return (
     <LinearGradient
@@ -44,7 +49,7 @@ export function VerdictBanner({ check, product }: VerdictBannerProps) {
             {!isCramped && mark}
             <AppText
               role="heading"
-              variant={isCramped ? 'heading' : 'verdict'}
+              variant={isNarrow ? 'heading' : 'verdict'}
               tone={banner.tone}
               className="flex-1"
             >

@@ -1,5 +1,6 @@
 import type { Finding, RequirementStatus } from '@meercart/screening';
 import type { TFunction } from 'i18next';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HouseholdCheck } from '../../lib/household-check';
@@ -10,9 +11,13 @@ import { RowText } from '../ui/row-text';
 import { Rows } from '../ui/rows';
 import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { StatusIcon } from '../verdict/status-icon';
 import { distinct, MOST_NAMED, needName } from './finding-words';
 import { HighlightedLabel } from './highlighted-label';
+
+/** A full sheet of them. Any others are drawn just after it opens. */
+const REASONS_IN_VIEW = 12;
 
 interface WhySheetProps {
   title: string;
@@ -23,6 +28,7 @@ interface WhySheetProps {
 export function WhySheet({ title, check, onClose }: WhySheetProps) {
   const { t } = useTranslation();
   const reasons = gatherReasons(check.needs);
+  const drawn = useDeferredValue(Infinity, REASONS_IN_VIEW);
   const { text, ingredients } = check.reading;
   return (
     <Sheet title={title} onClose={onClose}>
@@ -32,7 +38,7 @@ export function WhySheet({ title, check, onClose }: WhySheetProps) {
         </AppText>
       )}
       <Rows>
-        {reasons.map((reason) => (
+        {reasons.slice(0, drawn).map((reason) => (
           <ReasonRow key={reason.key} reason={reason} />
         ))}
       </Rows>
@@ -66,16 +72,22 @@ function ReasonRow({ reason: { findings, needs } }: { reason: VerdictReason }) {
   const requirements = distinct(
     needs.map((need) => needName(t, need.requirement)),
   );
+  const width = useIsCramped() ? 'w-full' : 'flex-1';
   return (
-    <View accessible className="flex-row items-center gap-3 py-3">
-      <StatusIcon status={STATUSES[effect]} />
-      <RowText
-        title={t('why.reason', {
-          subject: subjectOf(t, findings),
-          needs: formatList(t, requirements, MOST_NAMED).toLowerCase(),
-        })}
-        detail={`${formatList(t, names)} · ${t(`explanations.${explanation}`)}`}
-      />
+    <View
+      accessible
+      className="flex-row flex-wrap items-center justify-end gap-3 py-3"
+    >
+      <View className={`flex-row items-center gap-3 ${width}`}>
+        <StatusIcon status={STATUSES[effect]} />
+        <RowText
+          title={t('why.reason', {
+            subject: subjectOf(t, findings),
+            needs: formatList(t, requirements, MOST_NAMED).toLowerCase(),
+          })}
+          detail={`${formatList(t, names)} · ${t(`explanations.${explanation}`)}`}
+        />
+      </View>
       <View
         role="img"
         aria-label={t(`result.confidence.${confidence}`)}

@@ -2,13 +2,12 @@ import { ROADMAP_ITEMS } from '@meercart/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useServices } from '../../services/services';
 import { refreshTally, useRoadmapStore } from '../../store/roadmap-store';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
-import { AppText } from '../ui/app-text';
 import { Notice } from '../ui/notice';
+import { PageTitle } from '../ui/page-title';
 import { Rows } from '../ui/rows';
 import { ScreenHeader } from '../ui/screen-header';
 import { RoadmapRow } from './roadmap-row';
@@ -41,12 +40,7 @@ export function RoadmapScreen() {
       header={<ScreenHeader title={t('roadmap.title')} />}
       footer={failure}
     >
-      <View className="gap-2">
-        <AppText role="heading" variant="title">
-          {t('roadmap.heading')}
-        </AppText>
-        <AppText tone="muted">{t('roadmap.body')}</AppText>
-      </View>
+      <PageTitle title={t('roadmap.heading')} detail={t('roadmap.body')} />
       <Rows>
         {ROADMAP_ITEMS.map((item) => (
           <RoadmapRow key={item} item={item} />

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
 import { Tappable } from '../ui/tappable';
+import { useIsCramped } from '../ui/use-is-cramped';
 
 const TABS = [
   { route: 'index', title: 'shell.tabs.home', icon: House },
@@ -19,6 +20,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const current = state.routes[state.index]?.name;
+  const width = useIsCramped() ? 'shrink grow' : 'flex-1';
   return (
     <View
       className="border-t border-divider bg-canvas"
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             label={t(title)}
             aria-selected={route === current}
             onPress={() => navigation.navigate(route)}
-            className="flex-1 items-center gap-0.5 py-2"
+            className={`items-center gap-0.5 py-2 ${width}`}
           >
             <View
               className={`rounded-full px-4 py-1.5 ${route === current ? 'bg-soft' : 'bg-canvas'}`}

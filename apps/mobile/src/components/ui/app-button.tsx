@@ -65,11 +65,7 @@ export function AppButton({
       ) : (
         icon && <AppIcon icon={icon} tone={tone} size={iconSize} />
       )}
-      <AppText
-        variant={text}
-        tone={tone}
-        className="min-w-0 shrink text-center"
-      >
+      <AppText variant={text} tone={tone} className="shrink text-center">
         {label}
       </AppText>
     </Tappable>

@@ -41,6 +41,8 @@ export function AppScreen({
           <View className="flex-1">{children}</View>
         ) : (
           <ScrollView
+            // So that a keyboard can scroll a page that has no control in it.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`}
           >

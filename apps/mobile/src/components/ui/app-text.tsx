@@ -43,8 +43,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
-      // A right-to-left name stays in line with the rest of its row.
-      className={`text-left ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      // A long word pushes nothing out of its row, and a right-to-left name stays in line.
+      className={`min-w-0 text-left  ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

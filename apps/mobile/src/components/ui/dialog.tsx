@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppButton } from './app-button';
 import { AppText } from './app-text';
 import { Overlay } from './overlay';
+import { useIsCramped } from './use-is-cramped';
 import type { Action } from './use-single-flight';
 
 interface DialogProps {
@@ -20,6 +21,7 @@ export function Dialog({
   onCancel,
   children,
 }: DialogProps & { children: ReactNode }) {
+  const variant = useIsCramped() ? 'lead' : 'heading';
   return (
     <Overlay label={title} onClose={onCancel}>
       <ScrollView
@@ -27,7 +29,7 @@ export function Dialog({
         contentContainerClassName="grow items-center justify-center px-5 py-16"
       >
         <View className="w-full max-w-96 gap-2 rounded-banner bg-raised p-6">
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant={variant}>
             {title}
           </AppText>
           <AppText tone="muted" className="mb-4">

@@ -4,6 +4,9 @@ import { usePalette } from '../../theme/use-palette';
 import { AppText } from './app-text';
 import { LiveText } from './live-text';
 
+/** The border shows the focus, and Tailwind's base styles would grey an empty field's caret. */
+const BROWSER_RESET = 'web:outline-none web:placeholder-shown:text-ink';
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string | undefined;
@@ -42,7 +45,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={usePalette().muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-control border-2 bg-soft px-4 py-3 font-regular text-body text-ink web:outline-none ${border} ${className}`}
+          className={`min-w-0 flex-1 rounded-control border-2 bg-soft px-4 py-3 font-regular text-body text-ink ${BROWSER_RESET} ${border} ${className}`}
           {...input}
         />
         {trailing}
