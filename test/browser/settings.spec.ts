@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { BARCODES } from '../../dev/food-databases/barcodes';
 import { button } from './support/account-steps';
+import { breakStorage } from './support/faults';
 import { expect, test } from './support/fixtures';
 import {
   choice,
@@ -95,13 +96,7 @@ test('Clear all data says when the phone refuses, and Retry finishes the job', a
 }) => {
   await givenPhone(page, { members });
   await page.goto('/settings');
-  const mend = await page.evaluateHandle(() => {
-    const { removeItem } = Storage.prototype;
-    Storage.prototype.removeItem = () => {
-      throw new Error('The storage is locked.');
-    };
-    return () => void Object.assign(Storage.prototype, { removeItem });
-  });
+  const mend = await page.evaluateHandle(breakStorage, 'removeItem' as const);
   await tap(page, 'Clear all data', 'Clear everything');
   await expect(heading(page, 'Not everything was cleared')).toBeVisible();
 

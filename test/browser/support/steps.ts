@@ -21,3 +21,8 @@ export async function openTab(page: Page, name: string) {
 export async function goBack(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 }
+
+/** Opens a row whose name goes on with a second line. */
+export async function openRow(page: Page, title: string) {
+  await page.getByRole('button', { name: `${title},` }).click();
+}

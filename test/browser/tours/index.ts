@@ -1,0 +1,3 @@
+export * from './household-tours';
+export * from './product-tours';
+export * from './settings-tours';
