@@ -34,6 +34,12 @@ describe('a refresh', () => {
     );
   });
 
+  it('does not let an old record’s tags count as allergen data for a new list', () => {
+    const old = newRecord(listing({ allergenTags: ['none'] }));
+    const hit = { ingredientsText: OWN_TEXT, allergenTags: [] };
+    expect(verdictOf(refreshed(old, hit, false), PEANUT)).toBe('insufficient');
+  });
+
   it.each([
     ['a partial record', { source: 'usda', isPartial: true }],
     ['a record with no list', { ingredientsText: null }],

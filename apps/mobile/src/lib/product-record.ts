@@ -162,11 +162,7 @@ function bestOf(kept: Product, listing: Product, isWhole: boolean): Product {
     listing.source === kept.source &&
     Date.parse(listing.fetchedAt) > Date.parse(kept.fetchedAt);
   if (gain < 0 || (gain === 0 && !isWhole && !isNewer)) return kept;
-  return {
-    ...listing,
-    ...(!isWhole && joinWarnings(kept, listing)),
-    id: kept.id,
-  };
+  return { ...listing, id: kept.id };
 }
 
 /** A source must be credited wherever something of its record is shown. */
