@@ -1,3 +1,4 @@
+import { removePickedPhotos } from '../services/picked-photos';
 import type { Services } from '../services/services';
 import { signOut } from './account-store';
 import { loadStores } from './load-stores';
@@ -12,6 +13,7 @@ export async function clearAllData({
   await signOut(auth);
   // Before the records, so that a failure leaves the app in a state to try again.
   await mediaStore?.removeAll();
+  removePickedPhotos();
   // The installation's id is what keeps the roadmap to one vote a phone.
   await eraseStorageExcept('entitlement', 'installation');
   await loadStores();

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of a picked photo. */
+export function removePickedPhotos(): void {}
