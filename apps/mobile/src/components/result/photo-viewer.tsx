@@ -2,13 +2,23 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View, type ImageStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/icon-button';
 import { Overlay } from '../ui/overlay';
 import { useZoom } from './use-zoom';
+
+/** Phones decode a picture at its view's size, so this one is laid out at double and scaled down. */
+const OVERSAMPLED: ImageStyle = {
+  position: 'absolute',
+  top: '-50%',
+  left: '-50%',
+  width: '200%',
+  height: '200%',
+  transform: [{ scale: 0.5 }],
+};
 
 interface PhotoViewerProps {
   uri: string;
@@ -34,7 +44,7 @@ export function PhotoViewer({ uri, name, onClose }: PhotoViewerProps) {
                 accessibilityIgnoresInvertColors
                 source={{ uri: layer }}
                 resizeMode="contain"
-                style={StyleSheet.absoluteFill}
+                style={OVERSAMPLED}
               />
             ))}
           </Animated.View>

@@ -32,7 +32,6 @@ export function ClearDataRow() {
       />
       {dialog && (
         <ConfirmDialog
-          key={dialog}
           title={t(`settings.clear.${dialog}.title`)}
           body={t(`settings.clear.${dialog}.body`)}
           confirmLabel={t(`settings.clear.${dialog}.confirm`)}

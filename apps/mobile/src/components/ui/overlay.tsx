@@ -9,7 +9,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the window while mounted. It keeps a screen reader inside, and closes on Android's back or VoiceOver's escape. */
+/** Covers the window while mounted. It keeps a screen reader inside, and closes on Android's back button. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   return (
     <Modal
@@ -20,9 +20,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       animationType={useMotion() ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
-        {children}
-      </GestureHandlerRootView>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
     </Modal>
   );
 }
