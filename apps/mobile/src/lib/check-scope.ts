@@ -11,3 +11,8 @@ export function checkParams({ allergensOnly }: CheckScope) {
 export function checkScopeIn(params: Record<string, unknown>): CheckScope {
   return { allergensOnly: params.allergensOnly === '1' };
 }
+
+export function resultRoute(id: string, scope?: CheckScope) {
+  const params = { id, ...(scope && checkParams(scope)) };
+  return { pathname: '/result/[id]', params };
+}

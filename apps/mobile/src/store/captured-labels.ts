@@ -1,7 +1,7 @@
 import { productSchema, type Product } from '@meercart/shared';
 import { randomUUID } from 'expo-crypto';
 import type { Href } from 'expo-router';
-import { checkParams } from '../lib/check-scope';
+import { resultRoute } from '../lib/check-scope';
 import type { CaptureTarget } from '../lib/label-capture';
 import { shoppersPhoto } from '../lib/product-record';
 import type { MediaStore } from '../services/media-store';
@@ -51,7 +51,7 @@ async function keepLabel(
 ): Promise<Href> {
   if (id === undefined) return finishCheck(labelProduct(label, barcode), scope);
   await correctLabel(id, label);
-  return { pathname: '/result/[id]', params: { id, ...checkParams(scope) } };
+  return resultRoute(id, scope);
 }
 
 function labelProduct(

@@ -1,6 +1,6 @@
 import type { Product } from '@meercart/shared';
 import type { Href } from 'expo-router';
-import { checkParams, type CheckScope } from '../lib/check-scope';
+import { resultRoute, type CheckScope } from '../lib/check-scope';
 import { checkForHousehold } from '../lib/household-check';
 import {
   currentProduct,
@@ -30,10 +30,7 @@ export function checkRecord(record: ProductRecord, scope: CheckScope): Href {
     keepRecord(record);
   }
   scheduleEviction();
-  return {
-    pathname: '/result/[id]',
-    params: { id, ...checkParams({ allergensOnly: !isFull }) },
-  };
+  return resultRoute(id, { allergensOnly: !isFull });
 }
 
 /** Checks a captured label. If its barcode is already known, it corrects that product. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { resultRoute } from '../../lib/check-scope';
 
 /** The Result that this screen was opened from goes on to show the given product. */
 export function returnToResult(id: string): void {
-  router.dismissTo({ pathname: '/result/[id]', params: { id } });
+  router.dismissTo(resultRoute(id));
 }

@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { resultRoute } from '../../lib/check-scope';
 import { withOnlyNeeds } from '../../lib/member-draft';
 import { SAMPLE_PRODUCT_ID, sampleProduct } from '../../lib/sample-product';
 import { keepSample } from '../../store/checks';
@@ -28,7 +29,7 @@ export function FirstCheckStep() {
   function trySample() {
     keepAnswers();
     keepSample(sampleProduct(new Date()));
-    router.navigate(`/result/${SAMPLE_PRODUCT_ID}`);
+    router.navigate(resultRoute(SAMPLE_PRODUCT_ID));
   }
 
   return (

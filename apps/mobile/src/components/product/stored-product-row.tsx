@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { resultRoute } from '../../lib/check-scope';
 import type { StoredProduct } from '../../store/product-store';
 import { AppIcon } from '../ui/app-icon';
 import { RowText } from '../ui/row-text';
@@ -30,8 +31,7 @@ export function StoredProductRow({
 
   if (stored.state === 'loading') return <ProductRowBones />;
   if (stored.state === 'found') {
-    const open = () =>
-      router.navigate({ pathname: '/result/[id]', params: { id } });
+    const open = () => router.navigate(resultRoute(id));
     return (
       <ProductRow
         product={stored.product}
