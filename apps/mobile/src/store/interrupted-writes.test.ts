@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { profile } from '../../../../packages/shared/src/test/profiles';
 import { disk } from '../test/memory-storage';
 import { capturedLabel } from '../test/product-fixtures';
