@@ -49,6 +49,7 @@ export type ExplanationKey =
   | 'ambiguous'
   | 'optional'
   | 'elsewhere'
+  | 'unnamed_allergen'
   | 'avoided'
   | 'meat_with_dairy'
   | 'meat_with_fish';

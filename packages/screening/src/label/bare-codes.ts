@@ -6,6 +6,7 @@ import { hasRole, type Clause } from './clause';
 import type { Term } from './terms';
 
 const BARE_CODE = /^[1-9]\d{2,3}$/;
+const ABBREVIATION = /^(e|n|no|nr)$/;
 
 function standsApart(neighbour: Term | undefined): boolean {
   const role = neighbour?.entry.role;
@@ -19,8 +20,20 @@ function standsApart(neighbour: Term | undefined): boolean {
   );
 }
 
+/** The stop of "INS No. 120" or "E.120" ends no sentence. */
+function leadsToCode(previous: Clause | undefined): boolean {
+  const last = previous?.terms.at(-1);
+  return (
+    previous?.zone === 'list' &&
+    (last?.entry.role === 'class' || ABBREVIATION.test(last?.token.text ?? ''))
+  );
+}
+
 /** In a list, a number on its own is an additive: "colour (120)". */
-export function readBareCodes(clause: Clause): void {
+export function readBareCodes(
+  clause: Clause,
+  previous: Clause | undefined,
+): void {
   const { terms, parent } = clause;
   terms.forEach((term, at) => {
     if (term.entry.role !== 'number' || !BARE_CODE.test(term.token.text))
@@ -34,7 +47,7 @@ export function readBareCodes(clause: Clause): void {
         ? next?.entry.role === 'unit'
         : !standsApart(terms[at - 1]) ||
           !standsApart(next) ||
-          clause.startsSentence
+          (clause.startsSentence && !leadsToCode(previous))
     )
       return;
 

@@ -1,6 +1,7 @@
-import { hasRole, type Clause } from './clause';
+import { isAmong } from '../lexicon/names';
+import { hasRole, isOpenEnded, type Clause } from './clause';
 import { accepts, isTwin } from './source-fit';
-import type { Sourcing, Term } from './terms';
+import { isConjunction, isFiller, type Sourcing, type Term } from './terms';
 
 /** The source that a clause names, if it names nothing else: "from palm oil", "non-GMO soy". */
 function soleSource({ opener, unknowns, terms }: Clause, form: Term): Term[] {
@@ -18,7 +19,18 @@ function soleSource({ opener, unknowns, terms }: Clause, form: Term): Term[] {
       !sources.includes(term)
     );
   });
-  return namesMore ? [] : sources;
+  return namesMore || isHedged(terms, sources[0]) ? [] : sources;
+}
+
+/** "Partly vegetable", "may be vegetable", "vegetable or other". */
+function isHedged(terms: readonly Term[], source: Term | undefined): boolean {
+  if (!source) return false;
+  const before = terms[terms.indexOf(source) - 1]?.entry;
+  const last = terms.at(-1);
+  return (
+    (before !== undefined && isAmong(before, '@prose, partly')) ||
+    (last !== undefined && isFiller(last) && isConjunction(terms.at(-2)))
+  );
 }
 
 /** "Lecithin (sunflower)", "oil (contains one or more of: corn, soybean)". */
@@ -28,7 +40,7 @@ export function lookInBracket(
   form: Term,
   sourcing: Sourcing,
 ): void {
-  if (children.length === 0) return;
+  if (children.length === 0 || isOpenEnded(children)) return;
   const isOfLaterFood = terms.some(
     (term, index) =>
       index > at &&

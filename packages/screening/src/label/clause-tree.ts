@@ -60,6 +60,8 @@ export function clausesOf(
     const { id, role } = term.entry;
     const { sign } = term.token;
     if (sign && sign !== 'or' && sign !== 'unit') {
+      // What stood before an opening ellipsis was lost, like the rest of an unclosed bracket.
+      if (at === 0 && sign === 'ellipsis') tree.openBracket(term, false);
       tree.punctuate(sign);
       if (sign === 'open') tree.openBracket(term, !unclosed.includes(term));
       else if (sign === 'close') tree.closeBracket();

@@ -1,4 +1,9 @@
-import { ROLE_BITS, type NotedRole, type Punctuation } from '../lexicon/entry';
+import {
+  INCLUDING,
+  ROLE_BITS,
+  type NotedRole,
+  type Punctuation,
+} from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
 import type { Term } from './terms';
 
@@ -69,4 +74,14 @@ export function names(clause: Clause | null, entries: string): boolean {
 
 export function isListed({ zone }: Clause): boolean {
   return zone === 'list' || zone === 'optional';
+}
+
+/** Whether an "including" or the like comes before their first food, or ends them. */
+export function isOpenEnded(clauses: readonly Clause[]): boolean {
+  if (clauses.at(-1)?.terms.at(-1)?.entry === INCLUDING) return true;
+  for (const { terms } of clauses) {
+    for (const { entry } of terms)
+      if (entry.isFood || entry === INCLUDING) return !entry.isFood;
+  }
+  return false;
 }

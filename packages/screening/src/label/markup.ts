@@ -7,7 +7,15 @@ const ENTITY = /&(?:amp;)*(#?\w{1,8};)/gi;
 const TAG =
   /<\/?(?:(li)|(p|br|div|ul|ol|tr|td|h\d)|a|b|i|u|em|strong|span|font|su[bp])(?:\s+[\w-]+=(?:"[^"<>]*"|'[^'<>]*'|[^\s"'<>]+))*\s*\/?>/gi;
 
-const GARBLED = /[Ãã][\u0080-\u00bf]|[Ââ]€|_x000D_/;
+const GARBLED = /[Ãã][\u0080-\u00bf€‡ˆ‰”]|[Ââ]€|_x000D_/;
+/** The second halves of À, Ç, È, É and Ô, which Windows-1252 shows as signs. */
+const CAPITALS: Record<string, string> = {
+  '€': 'à',
+  '‡': 'ç',
+  ˆ: 'è',
+  '‰': 'é',
+  '”': 'ô',
+};
 
 /** Databases hold UTF-8 that was saved as Windows-1252: "crÃ¨me", "bakerâ€™s". */
 function ungarble(text: string): string {
@@ -16,9 +24,10 @@ function ungarble(text: string): string {
       "'".padEnd(sign.length, FILLER),
     )
     .replace(
-      /[Ãã]([\u0080-\u00bf])/g,
+      /[Ãã]([\u0080-\u00bf€‡ˆ‰”])/g,
       (_, low: string) =>
-        String.fromCharCode(low.charCodeAt(0) + 0x40) + FILLER,
+        (CAPITALS[low] ?? String.fromCharCode(low.charCodeAt(0) + 0x40)) +
+        FILLER,
     );
 }
 

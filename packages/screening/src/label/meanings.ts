@@ -1,6 +1,7 @@
-import { bitOf, EFFECTS } from '../lexicon/effects';
-
+import { ALERTS, bitOf, EFFECTS, setOf } from '../lexicon/effects';
+import { kindsOf } from '../lexicon/entry';
 import type { Kind } from '../lexicon/kinds';
+import { isAmong } from '../lexicon/names';
 import { names, type Clause } from './clause';
 import { isHarmlessHomonym } from './homonyms';
 import {
@@ -8,12 +9,15 @@ import {
   hasSubList,
   namesItsAdditive,
   subListHasBody,
+  namesVarieties,
 } from './recipes';
 
 import type { Term } from './terms';
 
 /** How sure it is that the food holds a kind. Anything but `named` is a doubt at most. */
 export type Certainty = 'named' | 'recipe' | 'imitated' | 'ambiguous';
+
+const MILK_OR_EGG = setOf(['milk', 'egg']);
 
 interface Meaning {
   kind: Kind;
@@ -31,7 +35,12 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
   const named = isImitated(clause, at, term) ? 'imitated' : 'named';
   for (const own of traits.is) {
     const kind = term.form ? turn(own, clause, term.form) : own;
-    if (kind) meanings.push({ kind, certainty: named, isGuess: false });
+    if (kind)
+      meanings.push({
+        kind,
+        certainty: isDisclaimed(kind, clause, at) ? 'recipe' : named,
+        isGuess: false,
+      });
   }
   if (role === 'class' && namesItsAdditive(clause, at)) return meanings;
   if (role === 'qualifier' && hasItsNoun(clause)) return meanings;
@@ -46,7 +55,11 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
   for (const kind of traits.usually) {
     if (settled && EFFECTS[kind].touches & settled) continue;
     if (!source && !isListed)
-      meanings.push({ kind, certainty: named, isGuess: true });
+      meanings.push({
+        kind,
+        certainty: isDisclaimed(kind, clause, at) ? 'recipe' : named,
+        isGuess: true,
+      });
     else if (isWeak && EFFECTS[kind].fails)
       meanings.push({
         kind,
@@ -54,12 +67,34 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
         isGuess: true,
       });
   }
-  if (isListed || clause.zone === 'print') return meanings;
+  // A bracket after a comma may belong to a word that was lost.
+  const isOwnList = isListed && clause.endedBy !== 'comma';
+  if (clause.zone === 'print' || (isOwnList && !namesVarieties(clause)))
+    return meanings;
   for (const kind of traits.may) {
-    if (!(EFFECTS[kind].touches & settled))
+    const { fails, touches } = EFFECTS[kind];
+    if (!(touches & settled) && (!isOwnList || fails & MILK_OR_EGG))
       meanings.push({ kind, certainty: 'recipe', isGuess: true });
   }
   return meanings;
+}
+
+/** "Soy-free tamari" is not made to the usual recipe. The claim clears nothing, but leaves a doubt. */
+function isDisclaimed(
+  kind: Kind,
+  { denials, terms }: Clause,
+  at: number,
+): boolean {
+  if (denials === 0 || terms[at]?.entry.role !== 'compound') return false;
+  const claimed = terms[at - 2];
+  return (
+    terms[at - 1]?.entry.role === 'free' &&
+    claimed?.denied === true &&
+    !isAmong(claimed.entry, 'lactose, gluten') &&
+    kindsOf(claimed.entry).some(
+      (own) => EFFECTS[own].fails & EFFECTS[kind].fails & ALERTS,
+    )
+  );
 }
 
 /** What a form makes of its source: soy becomes soy oil, unless the oil is unrefined. */
@@ -69,6 +104,13 @@ function turn(kind: Kind, clause: Clause, form: Term): Kind | null {
   // "(Wheat)" is how a label declares an allergen, and a declaration is never cleared.
   if (turned === 'wheat_sugar' && form.start < clause.start)
     return 'declared_wheat_sugar';
+  // "Vinegar (rum)" may have had it added.
+  if (
+    kind === 'alcohol' &&
+    form.start < clause.start &&
+    !names(clause, 'cider, spirit, alcohol')
+  )
+    return 'carrier_alcohol';
   const isOil = turned === 'soy_oil' || turned === 'peanut_oil';
   return isOil &&
     [clause, clause.parent].some((said) => names(said, 'unrefined, roasted'))

@@ -7,7 +7,6 @@ import {
   type RequirementSet,
 } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
-import { isAmong } from '../lexicon/names';
 import type { Clause, Zone } from './clause';
 import { meaningsOf, type Certainty } from './meanings';
 import { isDeclaredFreeOf } from './negation';
@@ -27,6 +26,12 @@ export interface Mention {
 
 const GLUTEN = bitOf('gluten');
 const LACTOSE = bitOf('lactose');
+const UNSUITED = new Map<string, Kind>([
+  ['vegan', 'not_vegan'],
+  ['vegetarian', 'not_vegetarian'],
+  ['halal', 'not_halal'],
+  ['kosher', 'not_kosher'],
+]);
 
 export function mentionsOf(clauses: readonly Clause[]): Mention[] {
   const mentions: Mention[] = [];
@@ -65,13 +70,12 @@ function addMentions(
   }
 }
 
-/** "Not suitable for vegetarians", "not vegan". */
+/** "Not suitable for vegetarians", "not halal". */
 function addUnsuitedDiets(mentions: Mention[], clause: Clause): void {
   for (const term of clause.terms) {
     const isRuledOut = term.denied || clause.opener === 'warning';
-    if (!isRuledOut || !isAmong(term.entry, 'vegan, vegetarian')) continue;
-    const kind =
-      term.entry.traits.suits === 'vegan' ? 'not_vegan' : 'not_vegetarian';
+    const kind = isRuledOut && UNSUITED.get(term.entry.id);
+    if (!kind) continue;
     mentions.push({
       kind,
       effects: EFFECTS[kind],

@@ -1,7 +1,7 @@
 import { rolesOf } from '../lexicon/entry';
 import { entriesOfWord, isAmong } from '../lexicon/names';
 import type { Clause } from './clause';
-import type { Term } from './terms';
+import { isConjunction, type Term } from './terms';
 
 const NEGATIONS = rolesOf('no', 'not', 'free');
 
@@ -14,13 +14,18 @@ export function markDenied(clause: Clause): void {
     const role = terms[at]?.entry.role;
     if (role === 'free' && !isReversed) denyBefore(clause, at);
     if (role !== 'no' && role !== 'not') continue;
-    // "Not nut free" denies nothing.
-    isReversed =
-      role === 'not' &&
-      terms[at + 1]?.gap !== 'hyphen' &&
-      terms[afterAmount(terms, at + 1) + 1]?.entry.role === 'free';
+    isReversed = reversesClaim(terms, at);
     if (!isReversed) denyAfter(clause, at);
   }
+}
+
+/** "Not nut free" and "not gluten or dairy free" deny nothing. */
+export function reversesClaim(terms: readonly Term[], at: number): boolean {
+  if (terms[at]?.entry.role !== 'not' || terms[at + 1]?.gap === 'hyphen')
+    return false;
+  let after = afterAmount(terms, at + 1) + 1;
+  if (isConjunction(terms[after]) && terms[after - 1]?.entry.isFood) after += 2;
+  return terms[after]?.entry.role === 'free';
 }
 
 /** Passes over the "100%" of "not 100% nut free", and the "zu 100%" that German has for it. */
@@ -35,12 +40,22 @@ export function deny(clause: Clause, term: Term): void {
   term.denied = true;
 }
 
+/** The word that the "no" or "not" at `at` is said of: the "milk" of "not from milk". */
+export function negatedBy(
+  terms: readonly Term[],
+  at: number,
+): Term | undefined {
+  const isLinked =
+    terms[at]?.entry.role === 'not' && terms[at + 1]?.entry.role === 'of';
+  return terms[at + (isLinked ? 2 : 1)];
+}
+
 function denyAfter(clause: Clause, at: number): void {
   const { terms } = clause;
-  const term = terms[at + 1];
-
+  const term = negatedBy(terms, at);
   if (!term || term.gap === 'footnote') return;
-  if (!term.entry.isFood && term.entry.role !== 'origin') return;
+  if (!term.entry.isFood && !isAmong(term.entry, '@origin, halal, kosher'))
+    return;
   deny(clause, term);
   if (terms[at]?.entry.role === 'not') return;
 

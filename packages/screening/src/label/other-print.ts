@@ -1,9 +1,10 @@
 import { NOT_LATIN, OTHER_LANGUAGE_WARNINGS } from '../lexicon/languages/other';
 import { isAmong } from '../lexicon/names';
 import { hasRole, names, type Clause } from './clause';
-import { readsAsIngredient } from './passages';
-import { namesOnlyClasses, setZone } from './statements';
-import type { Term } from './terms';
+import { namesOnlyClasses } from './denials';
+import { namesAnAllergen, readsAsIngredient } from './passages';
+import { setZone } from './statements';
+import { isFiller, type Term } from './terms';
 
 /** What kind of print a passage is. A title is whatever stands before the list's heading. */
 export type PrintKind = 'title' | 'nutrition' | 'maker' | 'serving' | 'print';
@@ -137,6 +138,13 @@ function isAside(
   next: Clause | undefined,
   kind: PrintKind,
 ): boolean {
+  // "Acme, who also pack peanuts" is a warning in words of its own.
+  if (
+    kind !== 'nutrition' &&
+    namesAnAllergen(clause) &&
+    clause.terms.some(isFiller)
+  )
+    return false;
   if (kind === 'maker') return !endsWithFood(clause) || isRegion(next);
   if (kind === 'nutrition') return isPanelColumn(clause);
   // A title's "with real butter" is no brand.

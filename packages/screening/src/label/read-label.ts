@@ -3,6 +3,7 @@ import type { Ingredient, LabelProblem, Span } from '../screening';
 import { readBareCodes } from './bare-codes';
 import { hasRole, isListed, type Clause } from './clause';
 import { clausesOf, surveyBrackets } from './clause-tree';
+import { markFalseFriends } from './false-friends';
 import { markHedgedClaims } from './hedges';
 import { languagesOf } from './languages';
 import { markLoneAdjectives } from './lone-adjectives';
@@ -13,6 +14,7 @@ import { markDenied } from './negation';
 import { problemOf } from './problems';
 import { markRemnant } from './remnants';
 import { tokenize } from './tokens';
+import { vagueWarningsOf } from './vague-warnings';
 import { readVitaminLetters } from './vitamin-letters';
 import { spanOf, unreadSpansOf } from './wording';
 import { assignZones } from './zones';
@@ -27,6 +29,8 @@ export interface LabelReading {
   ingredients: Ingredient[];
   /** The exact words that could not be read, in the list or in an allergen statement. */
   unread: Span[];
+  /** The warnings that do not say which allergen they mean. */
+  vagueWarnings: Span[];
   problem: LabelProblem | null;
   clauses: readonly Clause[];
   mentions: readonly Mention[];
@@ -37,6 +41,7 @@ export function readLabel(text: string): LabelReading {
   const tokens = tokenize(text);
   const languages = languagesOf(tokens);
   const terms = termsInLanguages(tokens, languages);
+  markFalseFriends(terms);
   if (languages.some(({ head }) => head === 'first')) {
     readVitaminLetters(terms);
     readMilkedAnimals(terms);
@@ -54,8 +59,9 @@ export function readLabel(text: string): LabelReading {
   const unread: Span[] = [];
   clauses.forEach((clause, at) => {
     if (isListed(clause)) {
-      if (hasRole(clause, 'number')) readBareCodes(clause);
-      if (clause.foods === 0) markRemnant(clause, clauses[at + 1]);
+      if (hasRole(clause, 'number')) readBareCodes(clause, clauses[at - 1]);
+      if (clause.foods === 0)
+        markRemnant(clause, clauses[at - 1], clauses[at + 1]);
       if (isIngredient(clause)) ingredients.push(ingredientOf(clause, text));
     }
     if (hasUnreadWords(clause)) unread.push(...unreadSpansOf(clause));
@@ -64,6 +70,7 @@ export function readLabel(text: string): LabelReading {
     text,
     ingredients,
     unread,
+    vagueWarnings: vagueWarningsOf(clauses, text),
     problem: problemOf(clauses),
     clauses,
     mentions: mentionsOf(clauses),
@@ -96,6 +103,7 @@ function refusal(text: string, problem: LabelProblem): LabelReading {
     text,
     ingredients: [],
     unread: [],
+    vagueWarnings: [],
     problem,
     clauses: [],
     mentions: [],

@@ -1,10 +1,12 @@
 import { namesAllergen } from '../lexicon/effects';
 import { isAmong } from '../lexicon/names';
-import { hasRole, names, type Clause } from './clause';
+import { hasRole, isOpenEnded, names, type Clause } from './clause';
 import type { Term } from './terms';
 
 const BODIES =
   '@grain, @pulse, @root, @nut, @seed, @meat, @seafood, @egg, @dairy, @lookalike, flour, semolina, starch, oil, fat, protein, coconut';
+
+const BASES = `${BODIES}, @form, @compound, @vegetable, water, sugar, cocoa, cocoa mass, tomato, chili`;
 
 function isBaseFood({ entry }: Term): boolean {
   return entry.isFood && entry.role !== 'additive' && entry.role !== 'class';
@@ -61,7 +63,8 @@ function reachesBackTo(
 
 /** Whether the bracket lists what the compound at `at` is made of, so that no guess is needed. */
 export function hasSubList(clause: Clause, at: number): boolean {
-  if (clause.children.length === 0) return false;
+  if (clause.children.length === 0 || isOpenEnded(clause.children))
+    return false;
   const parts = clause.children.filter(
     (child) => child.zone === 'list' && child.foods + child.unknowns > 0,
   );
@@ -85,6 +88,11 @@ export function subListHasBody({ children, endedBy }: Clause): boolean {
   return endedBy !== 'comma' && children.some((child) => names(child, BODIES));
 }
 
+/** "Chocolate (orange, mint)" names flavors, which say nothing of its milk or egg. */
+export function namesVarieties({ children }: Clause): boolean {
+  return children.length <= 2 && !children.some((child) => names(child, BASES));
+}
+
 function isSubstance(term: Term): boolean {
   return isFood(term) && term.entry.role !== 'class';
 }
@@ -94,15 +102,19 @@ export function namesItsAdditive(
   { terms, children, parent, bracket }: Clause,
   at: number,
 ): boolean {
+  // "Salt and emulsifier", "emulsifier and salt".
   const isListedApart =
-    at > 0 && at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
+    at === 0
+      ? terms[1]?.entry.role === 'and' && terms[2]?.entry.role !== 'class'
+      : at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
   return (
     (!isListedApart && terms.some(isSubstance)) ||
     // "Lecithin, an emulsifier".
     (terms[0]?.entry.role === 'article' && terms[0].language.code === 'en') ||
-    children.some(
-      (child) => child.foods + child.unknowns > 0 && !child.opener,
-    ) ||
+    (!isOpenEnded(children) &&
+      children.some(
+        (child) => child.foods + child.unknowns > 0 && !child.opener,
+      )) ||
     (parent !== null &&
       parent.foods > 0 &&
       parent.children.length <= 3 &&

@@ -1,8 +1,12 @@
 import { UNKNOWN } from '../lexicon/entry';
 import { hasRole, type Clause } from './clause';
 
-/** Known words can add up to no ingredient: "proprietary blend", "E G G". Those count as unread. */
-export function markRemnant(clause: Clause, next: Clause | undefined): void {
+/** Known words can add up to no ingredient: "proprietary blend", "E G G", "other". Those count as unread. */
+export function markRemnant(
+  clause: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): void {
   const { terms, parent, children, opener, endedBy } = clause;
   if (
     parent ||
@@ -20,26 +24,55 @@ export function markRemnant(clause: Clause, next: Clause | undefined): void {
       ({ entry }) => entry.role === 'preparation' || entry.role === 'qualifier',
     );
   const isSpacedOut =
-    terms.length > 2 && terms.every(({ token }) => /^[a-z]$/.test(token.text));
-  if (!lacksFood && !isSpacedOut && !isLoneAdjective(clause, next)) return;
+    terms.every(({ token }) => /^[a-z]$/.test(token.text)) &&
+    terms.reduce((letters, { rest }) => letters + 1 + rest.length, 0) > 2;
+  const isStrayWord =
+    terms.length === 1 &&
+    previous?.endedBy === 'comma' &&
+    endedBy === 'comma' &&
+    terms[0]?.sense?.english === '' &&
+    terms[0].language.code === 'en';
+  if (
+    !lacksFood &&
+    !isSpacedOut &&
+    !isStrayWord &&
+    !isLoneAdjective(clause, previous, next)
+  )
+    return;
   for (const term of terms) term.entry = UNKNOWN;
   clause.unknowns = terms.length;
 }
 
-/** "Minced, onion" opens a list that has lost a noun, but "boneless, skinless chicken" does not. */
+/**
+ * "Minced, onion" and "rice, white, salt" have lost a noun. "Onion, minced" has it before, and
+ * "red, green and yellow peppers" after.
+ */
 function isLoneAdjective(
   { startsSentence, endedBy, terms }: Clause,
+  previous: Clause | undefined,
   next: Clause | undefined,
 ): boolean {
-  return (
-    startsSentence &&
-    endedBy === 'comma' &&
-    next?.terms[0]?.entry.isFood === true &&
+  const isAdjective =
+    terms.length > 0 &&
     terms.every(
-      ({ entry, language }) =>
-        language.code === 'en' &&
+      ({ entry, gap, language }) =>
         entry.role === 'qualifier' &&
-        entry.id.length > 2,
-    )
+        !entry.hasKinds &&
+        entry.id.length > 2 &&
+        gap !== 'footnote' &&
+        !language.compounding,
+    );
+  if (!isAdjective) return false;
+  const precedesFood =
+    endedBy === 'comma' && next?.terms[0]?.entry.isFood === true;
+  if (startsSentence) return precedesFood && terms[0]?.language.code === 'en';
+  const sort = terms.find(({ entry }) => entry.traits.needsNoun)?.entry.traits;
+  const sharesNoun =
+    endedBy === 'comma' && next?.terms[0]?.entry.traits === sort;
+  return (
+    sort !== undefined &&
+    !sharesNoun &&
+    previous?.endedBy === 'comma' &&
+    previous.foods > 0
   );
 }

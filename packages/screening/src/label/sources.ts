@@ -1,11 +1,10 @@
 import { namesAllergen } from '../lexicon/effects';
 import { rolesOf, type Role } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
-import { vocabularyOf } from '../lexicon/vocabulary';
 import { lookAtClass, lookInBracket } from './bracket-sources';
 import { hasRole, type Clause } from './clause';
 import { accepts, isTwin } from './source-fit';
-import type { Sourcing, Term } from './terms';
+import { isConjunction, isPluralWord, type Sourcing, type Term } from './terms';
 
 /** With this many foods in a row, a clause is a list without commas. */
 const RUN_ON_FOODS = 4;
@@ -27,7 +26,7 @@ export function linkSources(clause: Clause): void {
   if (
     terms.length === 1 &&
     children.length === 0 &&
-    !(parent && hasRole(parent, 'origin'))
+    !(parent && (hasRole(parent, 'origin') || parent.children.length === 1))
   )
     return;
   terms.forEach((term, at) => {
@@ -60,12 +59,30 @@ export function linkSeries(clauses: readonly Clause[]): void {
   });
 }
 
+/** The name that a code only repeats: the lecithin of "soy lecithin (E322)". */
+function restatedBy(
+  { terms, parent, depth }: Clause,
+  at: number,
+  code: Term,
+): Term | undefined {
+  const isNote =
+    at === 0 && parent?.children.length === 1 && parent.depth < depth;
+  const name = isNote
+    ? parent.terms.find(({ entry }) => entry === code.entry)
+    : terms[at - 1];
+  return name?.entry === code.entry && /\d/.test(code.token.text)
+    ? name
+    : undefined;
+}
+
 function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
+  const stated = restatedBy(clause, at, form)?.sourcing;
+  if (stated && (stated.source ?? stated.origin)) return stated;
   const sourcing: Sourcing = { source: null, origin: null, isShaky: false };
   lookBefore(clause, at, form, sourcing);
   if (!sourcing.source) lookAfter(clause, at, form, sourcing);
   if (sourcing.source) {
-    sourcing.isShaky ||= isRunOn(clause);
+    sourcing.isShaky ||= isRunOn(clause) || isAllergenPair(clause, form);
     if (!sourcing.isShaky) sourcing.source.form = form;
   } else if (form.entry.role !== 'lookalike') {
     lookInBracket(clause, at, form, sourcing);
@@ -74,8 +91,17 @@ function findSourcing(clause: Clause, at: number, form: Term): Sourcing {
   return sourcing;
 }
 
-function isConjunction(term: Term | undefined): boolean {
-  return term?.entry.role === 'and' || term?.entry.role === 'or';
+/** "Contains: soy milk" is more likely two allergens than one drink. */
+function isAllergenPair(
+  { zone }: Clause,
+  { entry, gap, language }: Term,
+): boolean {
+  return (
+    (zone === 'statement' || zone === 'traces') &&
+    entry.id === 'milk' &&
+    gap !== 'joined' &&
+    language.head === 'last'
+  );
 }
 
 function isRunOn({ terms, foods }: Clause): boolean {
@@ -130,8 +156,7 @@ function lookBefore(
 
 /** A source is named in the singular: "almonds milk" is two ingredients. */
 function isPlural({ token, rest, language }: Term): boolean {
-  const { text } = rest.at(-1) ?? token;
-  return text.endsWith('s') && !vocabularyOf(language).listed.get(text)?.sense;
+  return isPluralWord(rest.at(-1) ?? token, language);
 }
 
 /** In "soybean and/or canola oil", the soybean is an oil too. */

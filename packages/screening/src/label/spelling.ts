@@ -1,19 +1,16 @@
 import { findAdditive } from '../lexicon/additive-codes';
-import { splitCompound, splitMisreadCompound } from '../lexicon/compounds';
-import type { Role } from '../lexicon/entry';
-import { entriesOfWord, longestName } from '../lexicon/names';
-import { findMisread, findMisspelt } from '../lexicon/slips';
+import { splitCompound } from '../lexicon/compounds';
+import { wordHasRole } from '../lexicon/names';
 import type { Vocabulary, Word } from '../lexicon/vocabulary';
+import { guess } from './guesses';
 import { isNeighbourWord } from './neighbour-languages';
 import { guessRomance, withoutStraySigns } from './romance-slips';
 import { createToken, startsWithDigit, type Token } from './tokens';
 
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
 const AMOUNT = /^[\d.,]+([a-z]*)$/;
-const WORD_WITH_AMOUNT = /^[\d.,]*([a-z]{3,}|kj)\d*$/;
 const FEW_UNREAD = 6;
 const FOREIGN_SHARE = 0.3;
-const MENDABLE = /^[ -~]{3,30}$/;
 
 /** Gives each token the vocabulary's word for it, or none. */
 export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
@@ -85,16 +82,12 @@ function isSettled(token: Token, vocabulary: Vocabulary): boolean {
   );
 }
 
-function hasRole(word: Word | null | undefined, ...roles: Role[]): boolean {
-  return entriesOfWord(word).some((entry) => roles.includes(entry.role));
-}
-
 /** "12", "7,4" or "30g". */
 export function isAmount(text: string, vocabulary: Vocabulary): boolean {
   const unit = startsWithDigit(text) ? AMOUNT.exec(text)?.[1] : undefined;
   return (
     unit === '' ||
-    (unit !== undefined && hasRole(vocabulary.find(unit), 'unit'))
+    (unit !== undefined && wordHasRole(vocabulary.find(unit), 'unit'))
   );
 }
 
@@ -144,7 +137,7 @@ function isBrokenCompound(
 
 function mayBeOneWord(first: Token, second: Token): boolean {
   // The "en" of Dutch "kokos- en melkpoeder" is no ending.
-  if (second.gap === 'hyphen' && !hasRole(second.word, 'and')) return true;
+  if (second.gap === 'hyphen' && !wordHasRole(second.word, 'and')) return true;
   return (
     (!first.word || !second.word) &&
     !startsWithDigit(first.text) &&
@@ -158,7 +151,7 @@ function isSpacedCode(tokens: readonly Token[], at: number): boolean {
   const after = tokens[at + 2];
   return (
     after?.sign !== 'unit' &&
-    !hasRole(after?.word, 'unit') &&
+    !wordHasRole(after?.word, 'unit') &&
     !tokens[at - 1]?.text.startsWith('vit')
   );
 }
@@ -166,58 +159,4 @@ function isSpacedCode(tokens: readonly Token[], at: number): boolean {
 function partsOf({ text }: Token, vocabulary: Vocabulary): Word[] | null {
   const additive = findAdditive(text, vocabulary);
   return additive ? [additive] : splitCompound(text, vocabulary);
-}
-
-function guess(
-  { text, word }: Token,
-  vocabulary: Vocabulary,
-  isLast: boolean,
-): Word[] | null {
-  if (word || !MENDABLE.test(text)) return null;
-  const misread =
-    findMisread(text, vocabulary) ?? findBesideAmount(text, vocabulary);
-  const mended = misread ? [misread] : splitRunTogether(text, vocabulary);
-  if (mended) return mended;
-  const misspelt = findMisspelt(text, vocabulary);
-  if (!misspelt) return splitMisreadCompound(text, vocabulary);
-  // A last word that lacks its last letter shows a cut-off text, not a slip.
-  return isLast && misspelt.text.startsWith(text) ? null : [misspelt];
-}
-
-function findBesideAmount(text: string, vocabulary: Vocabulary): Word | null {
-  const letters = WORD_WITH_AMOUNT.exec(text)?.[1];
-  return letters && letters !== text ? vocabulary.find(letters) : null;
-}
-
-/**
- * Parts two words that lost their space: "citricacid", "wheatflour", "dolive". Any two words
- * would not do, since a yellowtail is neither yellow nor a tail.
- */
-function splitRunTogether(text: string, vocabulary: Vocabulary): Word[] | null {
-  for (let cut = text.length - 3; cut > 0; cut--) {
-    const first = vocabulary.listed.has(text.slice(0, cut))
-      ? vocabulary.find(text.slice(0, cut))
-      : null;
-    const second = first && vocabulary.find(text.slice(cut));
-    if (!first || !second) continue;
-    if (
-      longestName([{ word: first }, { word: second }], 0, 2) ||
-      (cut > 2 &&
-        first.sense &&
-        hasRole(
-          second,
-          'form',
-          'preparation',
-          'additive',
-          'pantry',
-          'class',
-        )) ||
-      (text.length - cut > 3 &&
-        hasRole(first, 'of', 'and') &&
-        entriesOfWord(second).some((entry) => entry.isFood))
-    ) {
-      return [first, second];
-    }
-  }
-  return null;
 }

@@ -1,12 +1,12 @@
 import { rolesOf, type Role } from '../lexicon/entry';
 import { hasRole, names, type Clause, type Zone } from './clause';
-import { deny } from './negation';
+
 import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
 
 /** A warning may name coconut or corn, but sugar, oil or an additive shows a list. */
 const STAPLES: readonly Role[] = ['pantry', 'additive', 'class', 'form'];
 
-const TURNS = rolesOf('but', 'with', 'prose', 'minor');
+const DETAILS = rolesOf('preparation', 'unit');
 
 export function setZone(clauses: readonly Clause[], zone: Zone): void {
   for (const clause of clauses) clause.zone = zone;
@@ -23,8 +23,25 @@ function isPlainFood(clause: Clause): boolean {
   );
 }
 
+/** A warning names "milk", and a list "milk powder" or "milk 10%". */
+function resumesList(clause: Clause): boolean {
+  return (
+    isPlainFood(clause) ||
+    (!clause.opener &&
+      readsAsIngredient(clause) &&
+      (clause.roles & DETAILS) !== 0)
+  );
+}
+
+/** The "Milk chocolate:" of a next part, after a warning that lacks its full stop. */
+function headsSubList(clause: Clause): boolean {
+  return (
+    clause.children.length > 1 && clause.terms.at(-1)?.entry.role === 'compound'
+  );
+}
+
 /** An ingredient stands before it in the same sentence. */
-function interruptsList({ first, previous }: Passage): boolean {
+export function interruptsList({ first, previous }: Passage): boolean {
   const before = previous?.clauses.at(-1);
   return (
     first.parent !== null ||
@@ -57,9 +74,11 @@ export function isAllergenStatement({ first, clauses }: Passage): boolean {
 /** Tells a warning of traces from optional ingredients: "oil (may contain palm, lard)". */
 export function zoneWarning(passage: Passage): void {
   const { opener, first, clauses } = passage;
-  const showsList = interruptsList(passage) ? isPlainFood : isStaple;
+  const showsList = interruptsList(passage) ? resumesList : isStaple;
   const isList = clauses.some(
-    (clause) => clause.depth === first.depth && showsList(clause),
+    (clause) =>
+      clause.depth === first.depth &&
+      (showsList(clause) || headsSubList(clause)),
   );
   for (const clause of clauses) {
     // "May contain carmine" is about the recipe: no one warns of its traces.
@@ -69,84 +88,4 @@ export function zoneWarning(passage: Passage): void {
     if (opener === 'warning')
       for (const term of clause.terms) term.denied = false;
   }
-}
-
-/** "Free from a, b and c" covers its sentence. Inside a list, it ends at the comma. */
-export function zoneDenial(passage: Passage): void {
-  const { first, clauses } = passage;
-  const isClosedSeries = clauses.slice(-1).some(hasConjunction);
-  const runsIntoList =
-    !isClosedSeries &&
-    clauses.slice(1).some((clause) => hasRole(clause, 'pantry'));
-  const isClaim =
-    !runsIntoList &&
-    (first.parent?.children[0] === first || !interruptsList(passage));
-
-  for (const clause of isClaim ? clauses : [first]) {
-    const runsOn =
-      clause.foods > 1 &&
-      (isClaim
-        ? !hasConjunction(clause) &&
-          clause.terms.some(({ gap }, at) => at > 0 && gap === 'wrap')
-        : !hasRole(clause, 'or'));
-    if (
-      runsOn ||
-      clause.roles & TURNS ||
-      (clause !== first && startsWithFiller(clause))
-    ) {
-      // Where the sentence turns, only the food before the turn is denied.
-      if (clause.terms[0]) deny(clause, clause.terms[0]);
-      return;
-    }
-    clause.zone = 'denial';
-    if (clause.endedBy === 'break') return;
-  }
-}
-
-/** The "handling" of "free from nuts, handling milk". */
-function startsWithFiller({ terms: [first], foods }: Clause): boolean {
-  return (
-    foods > 0 &&
-    first?.entry.id === '' &&
-    (first.entry.role === 'qualifier' || first.entry.role === 'unknown')
-  );
-}
-
-function hasConjunction(clause: Clause): boolean {
-  return hasRole(clause, 'and') || hasRole(clause, 'or');
-}
-
-/** "Flavors or preservatives": the words of a claim, more often than of a list. */
-export function namesOnlyClasses({ children, terms }: Clause): boolean {
-  return (
-    children.length === 0 &&
-    terms.every(
-      ({ entry }) =>
-        entry.role === 'class' || entry.traits.imitates || !entry.isFood,
-    )
-  );
-}
-
-const LONGEST_DENIED_SERIES = 6;
-
-/** "No colors, flavors or preservatives" denies all three; "no added sugar, pork" denies one. */
-export function zoneDeniedSeries(
-  clauses: readonly Clause[],
-  followsList: boolean,
-): void {
-  clauses.forEach((clause, at) => {
-    if (clause.terms[0]?.entry.role !== 'no' || clause.foods > 0) return;
-    const rest = clauses.slice(at + 1, at + LONGEST_DENIED_SERIES);
-    const series = rest.slice(
-      0,
-      rest.findIndex((next) => hasRole(next, 'or')) + 1,
-    );
-    const isWholeSentence =
-      followsList && clause.startsSentence && series.at(-1) === clauses.at(-1);
-    if (
-      isWholeSentence ||
-      series.every((next) => readsAsIngredient(next) && namesOnlyClasses(next))
-    )
-      setZone(series, 'denial');
-  });
 }

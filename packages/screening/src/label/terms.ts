@@ -1,4 +1,5 @@
 import type { Sense } from '../lexicon/definitions';
+import { namesAllergen } from '../lexicon/effects';
 import {
   createEntry,
   kindsOf,
@@ -84,6 +85,15 @@ function createTerm(
   };
 }
 
+export function isConjunction(term: Term | undefined): boolean {
+  return term?.entry.role === 'and' || term?.entry.role === 'or';
+}
+
+/** One of the small words that statements are made with: "also", "using", "where". */
+export function isFiller({ entry }: Term): boolean {
+  return entry.role === 'qualifier' && entry.id === '';
+}
+
 /** Cuts tokens into one language's names, from left to right and the longest first. */
 export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
   const vocabulary = vocabularyOf(language);
@@ -151,12 +161,29 @@ function hidesAnotherName(tokens: readonly Token[], match: Match): boolean {
   );
 }
 
+export function isPluralWord({ text }: Token, language: Language): boolean {
+  return text.endsWith('s') && !vocabularyOf(language).listed.get(text)?.sense;
+}
+
+function isAllergenPlural(token: Token): boolean {
+  return (
+    token.language?.code === 'en' &&
+    isPluralWord(token, token.language) &&
+    entriesOfWord(token.word).some(namesAllergen)
+  );
+}
+
 function maySpan(
   { sense }: Match,
   token: Token | undefined,
   before: Token | undefined,
 ): boolean {
-  if (!token || !before || (!token.sign && token.gap !== 'break')) return true;
+  if (
+    !token ||
+    !before ||
+    (!token.sign && token.gap !== 'break' && !isAllergenPlural(before))
+  )
+    return true;
   const entries = entriesOf(sense);
   const kindsBefore = entriesOfWord(before.word).flatMap(kindsOf);
   // "For allergens, including...".
@@ -172,7 +199,8 @@ function maySpan(
       entries.every(({ role }) => role !== 'no')
     );
   }
-  // "Cocoa" and "Butter" on lines of their own are two ingredients, but "Pine" and "Nuts" may be one.
+  // "Cocoa" and "Butter" on lines of their own are two ingredients, as are "cashews apples". But
+  // "Pine" and "Nuts" may be one.
   return entries.some((entry) =>
     entry.id === ''
       ? entry.role !== 'freeFrom'

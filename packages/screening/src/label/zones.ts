@@ -1,4 +1,5 @@
 import { hasRole, type Clause } from './clause';
+import { zoneDenial, zoneDeniedSeries, zoneSharedFree } from './denials';
 import { zonePrint, type PrintKind } from './other-print';
 import {
   namesAnAllergen,
@@ -7,10 +8,9 @@ import {
   type Passage,
 } from './passages';
 import {
+  interruptsList,
   isAllergenStatement,
   setZone,
-  zoneDenial,
-  zoneDeniedSeries,
   zoneWarning,
 } from './statements';
 
@@ -25,7 +25,10 @@ export function assignZones(clauses: readonly Clause[]): void {
 
   for (const passage of passages) {
     zoneDeniedSeries(passage.clauses, followsList || print !== null);
-    if (followsList) print ??= unmarkedPrint(passage);
+    if (followsList) {
+      zoneSharedFree(passage);
+      print ??= unmarkedPrint(passage);
+    }
     print = zonePassage(passage, print);
 
     const listed = passage.clauses.filter(
@@ -66,6 +69,16 @@ function zonePassage(
       // A note in an ingredient's bracket does not end the list.
       if (!print && first.parent) {
         zonePrint([first], 'print');
+        return null;
+      }
+      // The sauce of "rice, salt, served with cheese sauce" may be in the pack.
+      if (
+        opener === 'serving' &&
+        !first.startsLine &&
+        readsAsIngredient(first) &&
+        interruptsList(passage)
+      ) {
+        first.zone = 'optional';
         return null;
       }
       zonePrint(clauses, opener);

@@ -1,5 +1,12 @@
 import { remembered } from '../remembered';
-import { createEntry, NUMBER, traitsOf, type Entry, type Role } from './entry';
+import {
+  createEntry,
+  INCLUDING,
+  NUMBER,
+  traitsOf,
+  type Entry,
+  type Role,
+} from './entry';
 import { FAMILIES } from './families';
 import type { Group } from './family';
 import type { Language } from './language';
@@ -63,6 +70,7 @@ export function ownDefinitions(language: Language): Sense[] {
 
 /** Every name of a language. Where two are spelt alike, the later one holds. */
 export function definitionsOf(language: Language): Sense[] {
+  const { including, ...wordings } = language.wordings;
   return [
     { english: '', entries: [NUMBER], names: ROMAN_NUMERALS },
     defineRole('qualifier', language.qualifiers),
@@ -70,8 +78,9 @@ export function definitionsOf(language: Language): Sense[] {
       ? []
       : FAMILIES.flat().flatMap(defineInternational)),
     ...ownDefinitions(language),
-    ...Object.entries(language.wordings).map(([role, names]) =>
-      defineRole(role as Role, names as string),
+    ...Object.entries(wordings).map(([role, names]) =>
+      defineRole(role as Role, names),
     ),
+    { english: '', entries: [INCLUDING], names: namesOf(including) },
   ];
 }

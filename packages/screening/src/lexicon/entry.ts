@@ -6,7 +6,11 @@ export type Punctuation =
   'comma' | 'semicolon' | 'colon' | 'stop' | 'ellipsis' | 'open' | 'close';
 
 export type Role =
-  EntryType | keyof Wordings | Punctuation | 'number' | 'unknown';
+  | EntryType
+  | Exclude<keyof Wordings, 'including'>
+  | Punctuation
+  | 'number'
+  | 'unknown';
 
 /** One meaning, shared by all of its names in every language. */
 export interface Entry {
@@ -30,6 +34,7 @@ export interface Traits extends Required<
   turns: Group['turns'];
   suits: Group['suits'];
   imitates: boolean;
+  needsNoun: boolean;
 }
 
 const NOTED_ROLES = [
@@ -80,6 +85,7 @@ export function traitsOf(group: Partial<Group>): Traits {
     turns,
     suits,
     imitates: group.imitates ?? false,
+    needsNoun: group.needsNoun ?? false,
   };
 }
 
@@ -111,3 +117,5 @@ export function kindsOf({ traits }: Entry): Kind[] {
 
 export const UNKNOWN = createEntry('unknown');
 export const NUMBER = createEntry('number');
+/** A connective like any other, except that what follows it is only some of the whole. */
+export const INCLUDING = createEntry('with');

@@ -57,6 +57,8 @@ export interface Group {
   suits?: 'vegan' | 'vegetarian';
   /** The food named beside it may only be imitated, so is a doubt: "butter flavor". */
   imitates?: true;
+  /** For a qualifier that stands for an unknown food where it has no noun: "white", "Greek". */
+  needsNoun?: true;
   /** Spelt the same on every language's labels, as Latin names are. */
   international?: true;
   /**

@@ -124,6 +124,8 @@ export const KINDS = {
     maybe('unsuitable', 'pescatarian'),
   ],
   not_vegan: [fails('unsuitable', 'vegan')],
+  not_halal: [fails('unsuitable', 'halal')],
+  not_kosher: [fails('unsuitable', 'kosher')],
 
   // Alcohol and grapes
   alcohol: [fails('alcohol', 'halal')],

@@ -48,6 +48,8 @@ export interface Wordings {
   of: string;
   /** Every other connective: "with", "in", "for". */
   with: string;
+  /** Leads to some of the ingredients only: "including", "such as". */
+  including: string;
   /** Articles, and other small words that mean nothing alone. */
   article: string;
   /** Follows an amount: "g", "ml", "percent". */
@@ -69,6 +71,8 @@ export interface Language {
   keepsAccents?: readonly string[];
   /** Adjectives that name a food where they have no noun: Italian "cotto" is then ham. */
   nounsWhenAlone?: readonly string[];
+  /** Its foods whose spelling is a milder food in English: Spanish "rape" is monkfish. */
+  falseFriends?: readonly string[];
   /** Given for a language that writes several words as one. */
   compounding?: {
     /** Letters that may join two parts. */

@@ -1,5 +1,5 @@
 import type { Sense } from './definitions';
-import { NUMBER, UNKNOWN, type Entry } from './entry';
+import { NUMBER, UNKNOWN, type Entry, type Role } from './entry';
 import { fold } from './fold';
 import { english } from './languages/en';
 import { namesOf } from './notation';
@@ -85,6 +85,13 @@ export function entriesOf(sense: Sense): readonly Entry[] {
 /** The entries that a word stands for alone. */
 export function entriesOfWord(word: Word | null | undefined): readonly Entry[] {
   return word?.sense ? entriesOf(word.sense) : [];
+}
+
+export function wordHasRole(
+  word: Word | null | undefined,
+  ...roles: Role[]
+): boolean {
+  return entriesOfWord(word).some((entry) => roles.includes(entry.role));
 }
 
 const entrySets = new Map<string, ReadonlySet<Entry | string>>();

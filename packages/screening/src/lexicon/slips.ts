@@ -81,6 +81,13 @@ const wordsByEdge = remembered((vocabulary: Vocabulary) => {
   return index;
 });
 
+const wordsByInitial = remembered((vocabulary: Vocabulary) => {
+  const index = new Map<string, string[]>();
+  for (const text of vocabulary.listed.keys())
+    file(index, text.charAt(0), text);
+  return index;
+});
+
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
 function differByOneSlip(a: string, b: string): boolean {
   let start = 0;
@@ -187,5 +194,20 @@ export function findMisencoded(
   return onlyGuess(
     spellings.filter((spelling) => vocabulary.find(spelling)),
     vocabulary,
+  );
+}
+
+/** Whether a word is also how the name of a food or its form starts: "sun", "extra". */
+export function startsLongerNoun(
+  text: string,
+  vocabulary: Vocabulary,
+): boolean {
+  return (wordsByInitial(vocabulary).get(text.charAt(0)) ?? []).some(
+    (listed) =>
+      listed.startsWith(text) &&
+      listed !== text &&
+      entriesOfWord(vocabulary.find(listed)).some(
+        ({ id, role }) => id !== '' && role !== 'qualifier',
+      ),
   );
 }

@@ -6,19 +6,36 @@ import type { Term } from '../label/terms';
 import { tokenize } from '../label/tokens';
 import type { Sense } from '../lexicon/definitions';
 import type { Role } from '../lexicon/entry';
+import { isAmong } from '../lexicon/names';
 import { remembered } from '../remembered';
-import type { Finding } from '../screening';
+import type { ExplanationKey, Finding } from '../screening';
 import { stemOfToken, stemsIn, wordsOfSense, wordsOfTerm } from './avoid-words';
 import { quotationOf } from './findings';
 
 const UNTRANSLATED: readonly Role[] = ['unknown', 'number', 'qualifier'];
 
+/** What an oil of unnamed source is mostly pressed from. */
+const OIL_CROPS =
+  'rapeseed, canola, sunflower, soy, corn, cottonseed, coconut, seed';
+const OILS = 'oil, fat, shortening';
+
+function isCommonOil(terms: readonly Term[]): boolean {
+  const has = (names: string) =>
+    terms.some(({ entry }) => isAmong(entry, names));
+  return has(OILS)
+    ? has(OIL_CROPS) || has('palm')
+    : terms.length === 1 && has('palm');
+}
+
 const compile = remembered((avoidList: readonly string[]) => {
   // Each avoided thing as the words that must all be found, filed under the first of them.
   const index = new Map<string, string[][]>();
+  let avoidsAnOil = false;
   for (const avoided of avoidList) {
     const tokens = tokenize(avoided);
-    const meant = termsInLanguages(tokens, languagesOf(tokens)).map(
+    const terms = termsInLanguages(tokens, languagesOf(tokens));
+    avoidsAnOil ||= isCommonOil(terms);
+    const meant = terms.map(
       ({ entry, token }) =>
         entry.id || (UNTRANSLATED.includes(entry.role) ? token.text : ''),
     );
@@ -32,6 +49,7 @@ const compile = remembered((avoidList: readonly string[]) => {
   );
   return {
     index,
+    avoidsAnOil,
     /** A quick test that spares nearly every clause the full one. */
     isLead: ({ sense, token }: Term) =>
       sense ? isSenseLead(sense) : !token.sign && index.has(stemOfToken(token)),
@@ -39,10 +57,10 @@ const compile = remembered((avoidList: readonly string[]) => {
 });
 
 export function findAvoided(
-  { text, clauses }: LabelReading,
+  { text, clauses, mentions }: LabelReading,
   avoidList: readonly string[],
 ): Finding[] {
-  const { index, isLead } = compile(avoidList);
+  const { index, avoidsAnOil, isLead } = compile(avoidList);
   const findings: Finding[] = [];
   for (const clause of clauses) {
     if (!isListed(clause) && clause.zone !== 'statement') continue;
@@ -53,7 +71,13 @@ export function findAvoided(
     )
       continue;
     const term = avoidedIn(clause, index);
-    if (term) findings.push(avoidFinding(text, clause, term));
+    const doubt = clause.zone === 'optional' ? 'optional' : null;
+    if (term) findings.push(avoidFinding(text, clause, term, doubt));
+  }
+  // An oil may be soy only for as long as the label names no source for it.
+  for (const { kind, clause, term } of avoidsAnOil ? mentions : []) {
+    if (kind === 'maybe_soy' && isListed(clause) && isAmong(term.entry, OILS))
+      findings.push(avoidFinding(text, clause, term, 'unnamed_recipe'));
   }
   return findings;
 }
@@ -78,16 +102,20 @@ function avoidedIn(
   );
 }
 
-function avoidFinding(text: string, clause: Clause, term: Term): Finding {
-  const isOptional = clause.zone === 'optional';
+function avoidFinding(
+  text: string,
+  clause: Clause,
+  term: Term,
+  doubt: ExplanationKey | null,
+): Finding {
   const { ingredient, inEnglish, span } = quotationOf(text, clause, term);
   return {
-    effect: isOptional ? 'unknown' : 'concern',
+    effect: doubt ? 'unknown' : 'concern',
     cause: clause.zone === 'statement' ? 'statement' : 'ingredient',
     ingredient,
     inEnglish,
-    explanation: isOptional ? 'optional' : 'avoided',
-    confidence: isOptional ? 'medium' : 'high',
+    explanation: doubt ?? 'avoided',
+    confidence: doubt ? 'medium' : 'high',
     span,
   };
 }

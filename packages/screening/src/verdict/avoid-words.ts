@@ -83,6 +83,9 @@ export function wordsOfTerm(clause: Clause, at: number, term: Term): string[] {
     : []) {
     if (certainty === 'named') words.push(...wordsOfKind(kind));
   }
-  if (form) words.push(...wordsOfEntry(form.entry));
+  // The palm of "oils (sunflower with citric acid, palm)" is an oil too.
+  const last = clause.parent?.terms.at(-1);
+  const taken = form ?? (last?.entry.role === 'form' ? last : null);
+  if (taken) words.push(...wordsOfEntry(taken.entry));
   return words;
 }

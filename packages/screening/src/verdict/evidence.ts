@@ -41,6 +41,16 @@ export function gatherEvidence(
     gapFinding('unread_tag', words),
   );
   if (product.isPartial) allergenGaps.push(gapFinding('partial_record'));
+  for (const span of reading.vagueWarnings) {
+    allergenGaps.push({
+      ...gapFinding(
+        'may_contain',
+        quote(text.slice(span.start, span.end)),
+        span,
+      ),
+      explanation: 'unnamed_allergen',
+    });
+  }
   for (const clause of clauses) {
     if (!hasUnreadWords(clause)) continue;
     for (const span of unreadSpansOf(clause)) {

@@ -11,6 +11,7 @@ export const explanations = {
   ambiguous: 'These words could be one ingredient or two.',
   optional: 'The maker may or may not have used this.',
   elsewhere: 'Mentioned on the pack, outside the ingredient list.',
+  unnamed_allergen: 'This warning doesn’t say which allergens it means.',
   avoided: 'On the avoid list.',
   mark: 'The product’s record shows this mark.',
 

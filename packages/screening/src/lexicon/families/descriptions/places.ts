@@ -5,6 +5,7 @@ export const places: Family = [
   {
     type: 'qualifier',
     is: [],
+    needsNoun: true,
     entries: `
       africa, african; america, american; usa, united states; argentina, argentine, argentinian
       asia, asian; australia, australian; austria, austrian; belgium, belgian; bolivia, bolivian
@@ -29,6 +30,7 @@ export const places: Family = [
   {
     type: 'qualifier',
     is: [],
+    needsNoun: true,
     entries: `
       north, northern; south, southern; east, eastern; west, western; northeast; northwest
       southeast; southwest; central; country; region; valley; island; coast; river; ocean
@@ -48,6 +50,7 @@ export const places: Family = [
   {
     type: 'qualifier',
     is: [],
+    needsNoun: true,
     entries: `
       roma; hass; fuji; gala; braeburn; cox; honeycrisp; mcintosh; pink lady; delicious; bartlett
       williams; anjou; bosc; conference; bing; rainier; navel; meyer; key; thompson; mission

@@ -27,7 +27,7 @@ export const processes: Family = [
       broiled; chargrilled, char grilled; charbroiled, char broiled; charred; browned; burnt
       caramelized; boiled, boiling; parboiled; blanched; unblanched; poached; simmered; stewed
       braised; steamed; scalded; melted; heated; heat treated, heat treatment; smoked; unsmoked
-      popped, popping; puffed; parched; oven; fire; flame; kettle; pan; pulled; brewed; steeped
+      popped, popping; puffed; parched; oven; fire; flame; kettle; pan; brewed; steeped
       infused; soaked; tempered; torrefied; crisped; fired; smoking; saute; prebrowned
       stonebaked, stone baked; ovenbaked; unpopped; melting; softened`,
   },
@@ -36,7 +36,7 @@ export const processes: Family = [
     is: [],
     entries: `
       dried, dry, drying; sundried; sun; freeze; drum dried; dehydrated; desiccated, dessicated
-      evaporated; concentrated; rehydrated; hydrated; reconstituted; recombined; diluted; dissolved
+      concentrated; rehydrated; hydrated; reconstituted; recombined; diluted; dissolved
       frozen; iqf; thawed, defrosted; chilled; refrigerated; cooled; canned, tinned; bottled
       preserved; pasteurized; unpasteurized; thermized; sterilized; uht; standardized
       filtered; unfiltered; ultrafiltered; microfiltered; purified; distilled; clarified; deionized

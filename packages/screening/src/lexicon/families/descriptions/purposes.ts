@@ -23,9 +23,9 @@ export const purposes: Family = [
     is: [],
     entries: `
       minimum, min; maximum, max; least; approx, approximately, approximate; about; total; content
-      level; percentage; proportion; ratio; weight, wt; volume, vol; basis; equivalent; equal
+      level; percentage; proportion; ratio; weight, wt; volume; none; basis; equivalent; equal
       varying, variable, vary; trivial; negligible; insignificant; significant; dietarily; only
-      just; more; than; up; mainly, mostly; one; two; three; five; six; seven; first; twice
+      just; more; than; up; one; two; three; five; six; seven; first; twice
       additional; optional; main; remaining; final
       source; origin; based; derived; occurring; consisting, consist, comprising, comprise, composed
       depending; availability; season; variety; species; strain; class; brand; following; below

@@ -4,6 +4,7 @@ export const qualities: Family = [
   {
     type: 'qualifier',
     is: [],
+    needsNoun: true,
     entries: `
       red; green; yellow; blue; black; white; brown; pink; purple; golden; amber; ruby; grey, gray
       blonde, blond; ivory; crimson; scarlet; rainbow; dark; light, lite; pale; bright; brilliant
@@ -22,6 +23,7 @@ export const qualities: Family = [
   {
     type: 'qualifier',
     is: [],
+    needsNoun: true,
     entries: `
       natural, naturally, nat; artificial, artificially; nature identical, identical, nature
       imitation; pure; real; genuine; authentic; traditional, traditionally; classic; original
@@ -33,12 +35,13 @@ export const qualities: Family = [
       insoluble; dietary; nutritional; nutritive; edible; food; culinary; table; essential
       functional; simple; assorted; various; multi
       saturated; unsaturated; monounsaturated; polyunsaturated; oleic; linoleic; mid
-      lowfat, low/lower fat; reduced fat, fat reduced; full fat; half fat; high fat; high protein
+      half fat; high fat; high protein
       medium fat; reduced protein, low protein
       long grain; medium grain; short grain; whole kernel
       caster; sanding; mesophilic; thermophilic; free flowing
       proprietary; complete; balanced; superior; specialty, speciality; artisan, artisanal
-      farmhouse; bakery; baker; ready; drinking, potable; inedible; caloric; nonnutritive; chemical
+      farmhouse; bakery; baker; ready, ready to eat/cook/serve
+      drinking, potable; inedible; caloric; nonnutritive; chemical
       trans; higher, hi; erucic; mother; digestion resistant; beneficial; ancient; ceremonial
       breakfast; christmas; carefully; supersweet; supreme; custom; direct; linolenic
       polyfloral, multifloral; statutory; seasonally; genetic; engineering`,
@@ -52,8 +55,8 @@ export const qualities: Family = [
       rspca, rspca assured; mass balance; segregated; identity preserved; sustainable, sustainably
       responsibly; ethically; gmo; genetically; engineered; bioengineered; pdo, dop, aop; pgi, igp
       kosher; halal; pareve, parve; wild; farmed, farm; cultivated; grown; raised, reared; bred
-      harvested; picked; hand; sourced; barn; outdoor; pasture, pastured; grass fed, grassfed
-      grain fed, corn fed; fed; hormone; antibiotic; rbst, rbgh; local, locally; imported; domestic
+      harvested; picked; hand; sourced; barn; outdoor; pasture, pastured
+      fed; hormone; antibiotic; rbst, rbgh; local, locally; imported; domestic
       seasonal; heirloom; heritage; garden; field; orchard; mountain; forest; spring; summer; winter
       artesian; solar; homemade, homestyle; handmade, handcrafted; handpicked; nonorganic; nongmo
       regenerative; upcycled; humane, humanely; passover

@@ -8,10 +8,15 @@ export const tellingWords: Family = [
     may: ['milk'],
     entries: `
       skimmed, skim; toned; nonfat, non fat; condensed; homogenized; unhomogenized; heavy whipping
-      delactosed; micellar`,
+      delactosed; micellar; evaporated; lowfat, low/lower fat; reduced fat, fat reduced; full fat`,
   },
   // Labels name these animals for their milk and eggs far more often than for their flesh.
-  { type: 'qualifier', is: [], may: ['milk', 'meat'], entries: 'cow' },
+  {
+    type: 'qualifier',
+    is: [],
+    may: ['milk', 'meat'],
+    entries: 'cow; grass fed, grassfed; grain fed, corn fed',
+  },
   {
     type: 'qualifier',
     is: [],
@@ -37,7 +42,7 @@ export const tellingWords: Family = [
     may: ['meat'],
     entries: `
       roast; lean; boneless; deboned; boned; rindless; streaky; corned; rotisserie; rendered
-      mechanically; devon`,
+      mechanically; devon; pulled`,
   },
   {
     type: 'qualifier',
@@ -46,4 +51,5 @@ export const tellingWords: Family = [
     entries: 'caught; filleted; gutted; deveined; headless; shucked',
   },
   { type: 'qualifier', is: [], may: ['insect'], entries: 'natural red' },
+  { type: 'qualifier', is: [], may: ['alcohol'], entries: 'vol' },
 ];

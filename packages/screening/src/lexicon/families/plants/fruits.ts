@@ -58,7 +58,7 @@ export const fruits: Family = [
     type: 'fruit',
     is: [],
     entries: `
-      banana; plantain; saba banana; pineapple, pine apple; mango; alphonso < mango
+      banana; plantain; saba banana; pineapple, pine apple; mango; alphonso < mango; champagne mango < mango
       totapuri < mango; amchur, amchoor < mango; papaya, pawpaw; guava; feijoa; kiwi, kiwifruit
       avocado; passion fruit, passionfruit, passion, maracuja, granadilla; pomegranate
       anardana < pomegranate; persimmon, kaki; lychee, litchi, lichee; longan; rambutan; mangosteen

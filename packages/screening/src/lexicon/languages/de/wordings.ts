@@ -49,8 +49,9 @@ export const wordings: Wordings = {
   and: 'und, sowie, u, plus',
   or: 'oder, und oder, bzw',
   of: 'aus, von, vom, gewonnen/hergestellt aus',
-  with: `mit, in, im, für, als, auf, zum, zur, zu, bei, an, am, nach, je, pro, per, durch
-    einschließlich, inklusive, inkl, darunter`,
+  with: `mit, in, im, für, als, auf, zum, zur, zu, bei, an, am, nach, je, pro, per, durch`,
+  including:
+    'einschließlich, inklusive, inkl, darunter, unter anderem, u a, z b, zum beispiel',
   article:
     'der, die, das, den, dem, des, ein, eine, einer, einem, einen, eines',
   unit: 'g, gr, gramm, mg, ug, kg, ml, cl, liter, prozent, ppm',

@@ -6,22 +6,23 @@ const MADE =
 export const wordings: Wordings = {
   heading: 'ingredient, ingredient list/statement, list of ingredients, ingr',
   minor: `less than/then, or less, one/1 or more, some or all, contain? not/no more than, does not contain more than
-   
     other/inactive natural/minor? ingredient`,
   placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
     not available/listed/provided/given/specified/known
+    main/key/major ingredient
     see pack/package/packaging/label/back/side/individual for? ingredients?`,
 
   contains: `contain, allergen, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning`,
   mayContain: `may/might/can/could also/occasionally/still? contain/include/have allergen?, may also? be present
     may also? be found, possibly contain, maycontain`,
   traces: `trace, facility, factory, equipment, premises, machinery, environment
-    in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
+    in a/the/our same/shared? plant/bakery/kitchen, our bakery/kitchen, in an area, on/at a site/line, on lines
     same/shared/production/processing line, cross contact/contamination/contaminated
     in/into contact with, workshop, alongside, handles, also handle/process/manufacture
     that/which also? handle/process/use/manufacture/produce/pack allergen?, suitable for people/those with`,
   warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
+    no guarantee, not allergen free
     not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
 
   freeFrom: `free from/of, does/do not contain/use/process/handle/include
@@ -62,17 +63,22 @@ export const wordings: Wordings = {
     not suitable/recommended for small/young/home? children/infants/babies/pregnant/freezing/microwave
     small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
     phenylketonurics, traded in compliance, numbers referred, international numbering system
-    not tested on animals, may contain small/some? fish? bones
+    not tested on animals, not kosher for passover, may contain small/some? fish? bones
     proprietary food, adds a dietarily? trivial/negligible/insignificant, for feedback
-    sold by weight, this pack contains/serves, portions per pack`,
+    sold by weight, this pack contains/serves, portions per pack, contents may settle, settling may occur
+    natural/oil? separation may/is/occurs, wash/rinse/stir before, stir well
+    cook thoroughly, perishable, protect from heat/light/sunlight/moisture, avoid direct
+    image/picture/photo is? for illustration/illustrative/representation`,
   prose: `is, are, was, were, be, been, has, have, will, can, should, do, does, it, its, this, these, our
     we, us, you, your, they, their, please, when, visit, call, enjoy, ltd, inc, llc, plc, pty, pvt, corp, com`,
 
   and: 'and, plus, as well as',
   or: 'or, and or, nor',
   of: 'of, from, derived/sourced/obtained/made from',
-  with: `with, w, in, for, as, to, on, by, at, into, per, including, include, incl, containing
+  with: `with, w, in, for, as, to, on, by, at, into, per, containing
     that/which also? contain, in addition to`,
+  including:
+    'including, include, incl, such as, e g, for example, mainly, mostly',
   article: 'a, an, the',
   unit: 'g, gm, gr, gram, mg, mcg, ug, kg, ml, cl, oz, lb, iu, ppm, percent, per cent, th, cfu',
 };
@@ -85,5 +91,5 @@ export const qualifiers = `
   shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
   other/following/some/any/major/food/these/this/and allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
   due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
-  none, may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
+  may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
 `;

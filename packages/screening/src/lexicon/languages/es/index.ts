@@ -14,6 +14,7 @@ export const spanish: Language = {
     oliva patatas garbanzos pimiento ácido extracto conservador conservante emulgente colorante
     sabor saborizante concentrado ecológico ecológica origen rape choco`,
   head: 'first',
+  falseFriends: ['rape', 'choco', 'chocos', 'masa', 'oca', 'chicle'],
   endings: [
     ['s', ''],
     ['es', ''],

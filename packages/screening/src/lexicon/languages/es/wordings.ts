@@ -59,8 +59,9 @@ export const wordings: Wordings = {
   and: 'y, e, así como, además de',
   or: 'o, u, y o',
   of: 'de, del, a partir de/del, procedente/proveniente/derivado/obtenido de/del',
-  with: `con, a, al, en, para, por, como, sobre, entre, incluido, incluyendo, incluye, conteniendo
+  with: `con, a, al, en, para, por, como, sobre, entre, conteniendo
     a/en base de/a, que contiene/contienen/contengan, de los/las cuales, del cual, de la cual`,
+  including: 'incluido, incluyendo, incluye, entre ellos/ellas, por ejemplo',
   article: 'el, la, los, las, lo, un, una, unos, su, sus',
   unit: 'g, gr, grs, gramo, mg, mcg, ug, kg, ml, cl, cc, litro, ui, ufc, ppm, por ciento',
 };

@@ -103,7 +103,7 @@ const amounts = `
   an, approximativement, après, avant, calculé, cinq, correspondant, depuis, deux, dix, douze, égal
   ensemble, environ, équivalent, essentiellement, et son groupe, exprimé, fois, genre, groupe, heure
   hors, huit, indiqué, inférieur, jour, lors, majoritairement, marché, max, maximum, min, minimal
-  minimum, moins, mois, net, notamment, partie, plus, poids, pourcentage, principalement, proportion
+  minimum, moins, mois, net, partie, plus, poids, pourcentage, principalement, proportion
   puis, quantité, quatre, rapport, rapporté, résiduel, selon, semaine, sept, si nécessaire, six
   soit, sorte, suivant, taux, teneur, total, totalité, trois, uniquement, variable, vol, volume
 `;

@@ -55,8 +55,9 @@ export const wordings: Wordings = {
   and: 'et, ainsi que/qu',
   or: 'ou, et ou',
   of: 'de, d, du, des, issu/provenant/provient/proviennent/dérivé de/d/du/des, à partir de/d/du, issu',
-  with: `avec, à, au, aux, en, dans, pour, par, sur, sous, comme, dont, y compris, incluant
-    contenant, à base de/d, qui contient/contiennent, comprenant, tel que/qu, en tant que/qu`,
+  with: `avec, à, au, aux, en, dans, pour, par, sur, sous, comme
+    contenant, à base de/d, qui contient/contiennent, comprenant, en tant que/qu`,
+  including: 'dont, y compris, incluant, tel que/qu, notamment, par exemple',
   article: 'le, la, les, l, un, une, sa, ses',
   unit: 'g, gr, gramme, mg, mcg, ug, m g, kg, kilo, mm, ml, cl, dl, litre, ui, ppm, pour cent',
 };

@@ -13,6 +13,7 @@ export const italian: Language = {
     soia girasole oliva patate fagioli ceci piselli caffè cioccolato acido estratto aromi naturale
     conservante emulsionante colorante concentrato biologico biologica origine`,
   head: 'first',
+  falseFriends: ['oca', 'cremini', 'confetti'],
   // A word's own gender comes first, so that "polpe" are pulps and "polpi" octopuses.
   endings: [
     ['che', 'ca'],

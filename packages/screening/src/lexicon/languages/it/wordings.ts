@@ -55,7 +55,8 @@ export const wordings: Wordings = {
   or: 'o, od, oppure, e o',
   of: `${listOf(OF)}, ${listOf(FROM)}, proveniente/derivato/ottenuto/ricavato ${FROM}, a partire da`,
   with: `con, col, coi, ${listOf(TO)}, in, nel, nell, nella, nello, nei, negli, nelle, per, come, tra, fra
-    su, sul, sull, sulla, sui, sulle, incluso, compreso, contenente, a base di/d, che contiene/contengono, di/tra cui`,
+    su, sul, sull, sulla, sui, sulle, contenente, a base di/d, che contiene/contengono, di cui`,
+  including: 'incluso, compreso, tra cui, ad/per esempio',
   article: 'il, lo, la, i, gli, le, l, un, uno, una, suo, sua, suoi, sue, loro',
   unit: 'g, gr, grammo, mg, mcg, ug, kg, ml, cl, dl, litro, ui, ufc, ppm, per cento',
 };

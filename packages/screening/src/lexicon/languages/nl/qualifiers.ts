@@ -9,7 +9,7 @@ const AMOUNTS = `
   totaal, gehalte, vetgehalte, gewicht, aandeel, wisselend, variabel, verhouding, gemiddeld
   eindproduct, dubbel, enkel, half, halve, twee, drie, vier, meer, sterk, hoog, toegevoegd
   toevoeging, basis, bron, deel, percentage, uitgedrukt, berekend, soort, type, variëteit, klasse
-  portie, onder, houdend, bevattend, a, o a, nr`;
+  portie, onder, houdend, bevattend, a, nr`;
 
 const QUALITIES = `
   tafel, bak, kook, grill, wok, roerbak, frituur, bakkers, multi, baby, reuze, oud, lang, kort

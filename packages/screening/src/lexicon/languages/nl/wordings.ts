@@ -7,7 +7,7 @@ export const wordings: Wordings = {
   heading: 'ingrediënt, ingrediëntenlijst, samenstelling',
   minor: 'minder dan, of minder',
   placeholder:
-    'enz, enzovoort, etc, en ander ingrediënt, onbekend, niet beschikbaar/vermeld',
+    'enz, enzovoort, etc, e a, en ander ingrediënt, onbekend, niet beschikbaar/vermeld',
 
   contains: `bevat, allergenen, allergie/allergenen informatie, allergeneninformatie, allergieinformatie`,
   mayContain: `kan/kunnen ook/mogelijk? bevatten?, bevat mogelijk/eventueel, mogelijk aanwezig`,
@@ -41,7 +41,9 @@ export const wordings: Wordings = {
   and: 'en, alsook, plus',
   or: 'of, en of',
   of: 'van, uit, afkomstig/gemaakt/bereid van/uit, op basis van',
-  with: `met, in, voor, als, op, aan, bij, per, door, tot, te, ten, ter, waaronder, inclusief, incl`,
+  with: `met, in, voor, als, op, aan, bij, per, door, tot, te, ten, ter`,
+  including:
+    'waaronder, inclusief, incl, onder andere/meer, o a, bijvoorbeeld, zoals',
   article: 'de, het, een',
   unit: 'g, gr, gram, mg, ug, kg, ml, cl, liter, procent, ppm',
 };

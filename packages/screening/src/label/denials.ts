@@ -1,0 +1,114 @@
+import { rolesOf } from '../lexicon/entry';
+import { isAmong } from '../lexicon/names';
+import { hasRole, type Clause } from './clause';
+import { deny } from './negation';
+import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
+import { interruptsList, setZone } from './statements';
+import { isConjunction, isFiller } from './terms';
+
+const TURNS = rolesOf('but', 'with', 'prose', 'minor');
+
+/** "Free from a, b and c" covers its sentence. Inside a list, it ends at the comma. */
+export function zoneDenial(passage: Passage): void {
+  const { first, clauses } = passage;
+  const isClosedSeries = clauses.slice(-1).some(hasConjunction);
+  const runsIntoList =
+    !isClosedSeries &&
+    clauses.slice(1).some((clause) => hasRole(clause, 'pantry'));
+  const isClaim =
+    !runsIntoList &&
+    (first.parent?.children[0] === first || !interruptsList(passage));
+
+  for (const clause of isClaim ? clauses : [first]) {
+    const runsOn =
+      clause.foods > 1 &&
+      (isClaim
+        ? !hasConjunction(clause) &&
+          clause.terms.some(({ gap }, at) => at > 0 && gap === 'wrap')
+        : !hasRole(clause, 'or'));
+    if (
+      runsOn ||
+      clause.roles & TURNS ||
+      turnsAtFiller(clause, clause === first)
+    ) {
+      // Where the sentence turns, only the food before the turn is denied.
+      if (clause.terms[0]) deny(clause, clause.terms[0]);
+      return;
+    }
+    clause.zone = 'denial';
+    if (clause.endedBy === 'break') return;
+  }
+}
+
+/** The "handling" of "free from nuts, handling milk", and the "only" of "no nuts only milk". */
+function turnsAtFiller({ terms }: Clause, opensClaim: boolean): boolean {
+  let followsFood = !opensClaim;
+  let hasTurned = false;
+  for (const term of terms) {
+    const { isFood } = term.entry;
+    if (isFood && hasTurned) return true;
+    if (isConjunction(term)) followsFood = hasTurned = false;
+    else
+      hasTurned ||=
+        followsFood &&
+        (isFiller(term) || isAmong(term.entry, '@unknown, only, just'));
+    followsFood ||= isFood;
+  }
+  return false;
+}
+
+function hasConjunction(clause: Clause): boolean {
+  return hasRole(clause, 'and') || hasRole(clause, 'or');
+}
+
+/** "Flavors or preservatives": the words of a claim, more often than of a list. */
+export function namesOnlyClasses({ children, terms }: Clause): boolean {
+  return (
+    children.length === 0 &&
+    terms.every(
+      ({ entry }) =>
+        entry.role === 'class' || entry.traits.imitates || !entry.isFood,
+    )
+  );
+}
+
+const LONGEST_DENIED_SERIES = 6;
+
+/** "No colors, flavors or preservatives" denies all three; "no added sugar, pork" denies one. */
+export function zoneDeniedSeries(
+  clauses: readonly Clause[],
+  followsList: boolean,
+): void {
+  clauses.forEach((clause, at) => {
+    if (clause.terms[0]?.entry.role !== 'no' || clause.foods > 0) return;
+    const rest = clauses.slice(at + 1, at + LONGEST_DENIED_SERIES);
+    const series = rest.slice(
+      0,
+      rest.findIndex((next) => hasRole(next, 'or')) + 1,
+    );
+    const isWholeSentence =
+      followsList && clause.startsSentence && series.at(-1) === clauses.at(-1);
+    if (
+      isWholeSentence ||
+      series.every((next) => readsAsIngredient(next) && namesOnlyClasses(next))
+    )
+      setZone(series, 'denial');
+  });
+}
+
+/** After the list, a whole sentence such as "Gluten, dairy and soy free" is one claim. */
+export function zoneSharedFree({ opener, first, clauses }: Passage): void {
+  const last = clauses.at(-1);
+  const isClaim =
+    !opener &&
+    first.startsSentence &&
+    last?.terms.length === 4 &&
+    last.terms[1]?.entry.role === 'and' &&
+    last.terms[3]?.entry.role === 'free' &&
+    clauses.every(
+      (clause) =>
+        clause === last ||
+        (clause.terms.length === 1 && namesAnAllergen(clause)),
+    );
+  if (isClaim) setZone(clauses, 'denial');
+}
