@@ -119,7 +119,7 @@ test('a member is added with every kind of need, once however often Save is tapp
     save.click();
   });
 
-  await expect(choice(page, 'Check for عبد الرحمن')).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'عبد الرحمن' })).toBeChecked();
   expect(await storedMembers(page)).toMatchObject([
     {
       name: 'عبد الرحمن',
