@@ -64,7 +64,7 @@ export interface Clause {
 }
 
 export function hasRole({ roles }: Clause, role: NotedRole): boolean {
-  return roles !== 0 && (roles & (ROLE_BITS.get(role) ?? 0)) !== 0;
+  return roles !== 0 && (roles & (ROLE_BITS[role] ?? 0)) !== 0;
 }
 
 /** Whether it holds any of a list of English names and `@type`s. */
@@ -81,7 +81,8 @@ export function isOpenEnded(clauses: readonly Clause[]): boolean {
   if (clauses.at(-1)?.terms.at(-1)?.entry === INCLUDING) return true;
   for (const { terms } of clauses) {
     for (const { entry } of terms)
-      if (entry.isFood || entry === INCLUDING) return !entry.isFood;
+      if (entry.isFood || entry.role === 'origin' || entry === INCLUDING)
+        return entry === INCLUDING;
   }
   return false;
 }

@@ -1,12 +1,14 @@
 import { rolesOf } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';
-import { hasRole, type Clause } from './clause';
+import { hasRole, names, type Clause } from './clause';
 import { deny } from './negation';
 import { namesAnAllergen, readsAsIngredient, type Passage } from './passages';
 import { interruptsList, setZone } from './statements';
 import { isConjunction, isFiller } from './terms';
 
 const TURNS = rolesOf('but', 'with', 'prose', 'minor');
+/** These are said of what a food has, and never of what it lacks. */
+const BOASTS = '@number, only, just, real, fresh, pure, free range';
 
 /** "Free from a, b and c" covers its sentence. Inside a list, it ends at the comma. */
 export function zoneDenial(passage: Passage): void {
@@ -29,6 +31,7 @@ export function zoneDenial(passage: Passage): void {
     if (
       runsOn ||
       clause.roles & TURNS ||
+      (clause !== first && isDish(clause)) ||
       turnsAtFiller(clause, clause === first)
     ) {
       // Where the sentence turns, only the food before the turn is denied.
@@ -40,21 +43,29 @@ export function zoneDenial(passage: Passage): void {
   }
 }
 
-/** The "handling" of "free from nuts, handling milk", and the "only" of "no nuts only milk". */
+/** "Free from nuts, handling milk", "no nuts only milk", "no preservatives and real egg". */
 function turnsAtFiller({ terms }: Clause, opensClaim: boolean): boolean {
   let followsFood = !opensClaim;
   let hasTurned = false;
-  for (const term of terms) {
-    const { isFood } = term.entry;
+  return terms.some((term, at) => {
+    const { isFood, role } = term.entry;
     if (isFood && hasTurned) return true;
-    if (isConjunction(term)) followsFood = hasTurned = false;
-    else
-      hasTurned ||=
-        followsFood &&
-        (isFiller(term) || isAmong(term.entry, '@unknown, only, just'));
+    if (isConjunction(term)) hasTurned = false;
+    // The "any other" of "milk or any other animal product" goes on with the claim.
+    const isStray =
+      (isFiller(term) || role === 'unknown') &&
+      (at === 0 || terms[at - 1]?.entry.isFood === true);
+    hasTurned ||= followsFood && (isStray || isAmong(term.entry, BOASTS));
     followsFood ||= isFood;
-  }
-  return false;
+    return false;
+  });
+}
+
+/** No claim denies a "milk chocolate coating". */
+function isDish(clause: Clause): boolean {
+  return (
+    clause.foods > 1 && !hasConjunction(clause) && names(clause, '@compound')
+  );
 }
 
 function hasConjunction(clause: Clause): boolean {

@@ -8,10 +8,9 @@ import {
   hasItsNoun,
   hasSubList,
   namesItsAdditive,
-  subListHasBody,
   namesVarieties,
+  subListHasBody,
 } from './recipes';
-
 import type { Term } from './terms';
 
 /** How sure it is that the food holds a kind. Anything but `named` is a doubt at most. */
@@ -32,13 +31,12 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
   const { role, traits } = term.entry;
   const meanings: Meaning[] = [];
   if (isHarmlessHomonym(clause, at, term)) return meanings;
-  const named = isImitated(clause, at, term) ? 'imitated' : 'named';
   for (const own of traits.is) {
     const kind = term.form ? turn(own, clause, term.form) : own;
     if (kind)
       meanings.push({
         kind,
-        certainty: isDisclaimed(kind, clause, at) ? 'recipe' : named,
+        certainty: certaintyOf(kind, clause, at, term),
         isGuess: false,
       });
   }
@@ -46,6 +44,8 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
   if (role === 'qualifier' && hasItsNoun(clause)) return meanings;
 
   const isListed = role === 'compound' && hasSubList(clause, at);
+  // A bracket after a comma may belong to a word that was lost.
+  const isStrayList = isListed && clause.endedBy === 'comma';
   const suits = origin?.entry.traits.suits;
   const settled = suits ? bitOf(suits) : 0;
   // Weak evidence clears a doubt, but only lowers a conflict to one.
@@ -57,26 +57,37 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
     if (!source && !isListed)
       meanings.push({
         kind,
-        certainty: isDisclaimed(kind, clause, at) ? 'recipe' : named,
+        certainty: certaintyOf(kind, clause, at, term),
         isGuess: true,
       });
-    else if (isWeak && EFFECTS[kind].fails)
+    else if (isStrayList || (isWeak && EFFECTS[kind].fails))
       meanings.push({
         kind,
-        certainty: source ? 'ambiguous' : 'recipe',
+        certainty: isListed ? 'recipe' : 'ambiguous',
         isGuess: true,
       });
   }
-  // A bracket after a comma may belong to a word that was lost.
-  const isOwnList = isListed && clause.endedBy !== 'comma';
-  if (clause.zone === 'print' || (isOwnList && !namesVarieties(clause)))
-    return meanings;
+  if (clause.zone === 'print') return meanings;
   for (const kind of traits.may) {
     const { fails, touches } = EFFECTS[kind];
-    if (!(touches & settled) && (!isOwnList || fails & MILK_OR_EGG))
+    const isOpen =
+      !isListed ||
+      isStrayList ||
+      (fails & MILK_OR_EGG && namesVarieties(clause));
+    if (isOpen && !(touches & settled))
       meanings.push({ kind, certainty: 'recipe', isGuess: true });
   }
   return meanings;
+}
+
+function certaintyOf(
+  kind: Kind,
+  clause: Clause,
+  at: number,
+  term: Term,
+): Certainty {
+  if (isImitated(clause, at, term)) return 'imitated';
+  return isDisclaimed(kind, clause, at) ? 'recipe' : 'named';
 }
 
 /** "Soy-free tamari" is not made to the usual recipe. The claim clears nothing, but leaves a doubt. */

@@ -51,7 +51,7 @@ export function readLabel(text: string): LabelReading {
   if (brackets.depth > MAX_BRACKET_DEPTH) return refusal(text, 'too_deep');
 
   const clauses = clausesOf(terms, brackets.unclosed);
-  clauses.forEach(markDenied);
+  for (const clause of clauses) markDenied(clause);
   markHedgedClaims(clauses);
   assignZones(clauses);
 

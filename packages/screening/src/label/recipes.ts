@@ -80,12 +80,9 @@ export function hasSubList(clause: Clause, at: number): boolean {
   );
 }
 
-/**
- * "Pasta (spinach, tomato)" names varieties, and nothing that could be the pasta itself. And the
- * bracket of "chorizo, (rice, salt)" may belong to a word that was lost.
- */
-export function subListHasBody({ children, endedBy }: Clause): boolean {
-  return endedBy !== 'comma' && children.some((child) => names(child, BODIES));
+/** "Pasta (spinach, tomato)" names nothing that could be the pasta itself. */
+export function subListHasBody({ children }: Clause): boolean {
+  return children.some((child) => names(child, BODIES));
 }
 
 /** "Chocolate (orange, mint)" names flavors, which say nothing of its milk or egg. */

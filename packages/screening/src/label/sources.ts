@@ -26,7 +26,7 @@ export function linkSources(clause: Clause): void {
   if (
     terms.length === 1 &&
     children.length === 0 &&
-    !(parent && (hasRole(parent, 'origin') || parent.children.length === 1))
+    !(parent && (hasRole(parent, 'origin') || isCode(terms[0])))
   )
     return;
   terms.forEach((term, at) => {
@@ -59,6 +59,10 @@ export function linkSeries(clauses: readonly Clause[]): void {
   });
 }
 
+function isCode(term: Term | undefined): boolean {
+  return term?.entry.traits.from !== '' && /\d/.test(term?.token.text ?? '');
+}
+
 /** The name that a code only repeats: the lecithin of "soy lecithin (E322)". */
 function restatedBy(
   { terms, parent, depth }: Clause,
@@ -70,9 +74,7 @@ function restatedBy(
   const name = isNote
     ? parent.terms.find(({ entry }) => entry === code.entry)
     : terms[at - 1];
-  return name?.entry === code.entry && /\d/.test(code.token.text)
-    ? name
-    : undefined;
+  return name?.entry === code.entry && isCode(code) ? name : undefined;
 }
 
 function findSourcing(clause: Clause, at: number, form: Term): Sourcing {

@@ -139,8 +139,10 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
 
 function nameAt(tokens: readonly Token[], at: number): Match | null {
   const word = tokens[at]?.word;
-  if (!word?.startsName || (word.sense && tokens[at + 1]?.sign === 'comma'))
-    return null;
+  const next = tokens[at + 1];
+  if (!word?.startsName || !next) return null;
+  const mayGoOn = next.sign ? next.sign === 'stop' : next.word?.continuesName;
+  if (!mayGoOn) return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
     if (inner < match.end && !maySpan(match, tokens[inner], tokens[inner - 1]))

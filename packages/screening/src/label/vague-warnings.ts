@@ -1,5 +1,6 @@
 import type { Span } from '../screening';
 import { hasRole, names, type Clause } from './clause';
+import { namesAnAllergen } from './passages';
 
 /** The word starts so in every language that is read. */
 const ALLERGEN = /^all?ergen/;
@@ -10,34 +11,40 @@ export function vagueWarningsOf(
   text: string,
 ): Span[] {
   const spans: Span[] = [];
+  let hasWarned = false;
   for (let at = 0; at < clauses.length; at++) {
     const first = clauses[at];
     if (first?.zone !== 'traces' && first?.opener !== 'contains') continue;
     let end = at + 1;
     while (clauses[end]?.startsSentence === false) end++;
-    const next = clauses[end];
-    if (isVague(clauses.slice(at, end), clauses[at - 1])) {
-      const { length } = text.slice(first.start, next?.start).trimEnd();
+    const sentence = clauses.slice(at, end);
+    const warns = sentence.some(
+      ({ zone, parent }) => zone === 'traces' && !parent,
+    );
+    // After "May contain milk", a "Made on shared equipment" only gives the reason.
+    const isEmpty =
+      warns &&
+      !hasWarned &&
+      !sentence.some(namesSomething) &&
+      !isOnlyAPlace(first, clauses[at - 1]);
+    if (isEmpty || sentence.some(endsWithUnnamedAllergens)) {
+      const { length } = text.slice(first.start, clauses[end]?.start).trimEnd();
       spans.push({ start: first.start, end: first.start + length });
     }
+    hasWarned ||= warns && sentence.some(namesAnAllergen);
     at = end - 1;
   }
   return spans;
 }
 
-function isVague(
-  warning: readonly Clause[],
-  before: Clause | undefined,
-): boolean {
-  if (warning.some(endsWithUnnamedAllergens)) return true;
-  // "A nut-free facility" and "milk may be present" have their food before the opening wording.
-  const followsItsFood =
-    before?.zone === 'traces' ||
-    (before?.endedBy === 'opener' && hasRole(before, 'free'));
+/** "A nut-free facility", "a cool, dry environment", "made by the Snack Factory". */
+function isOnlyAPlace(place: Clause, before: Clause | undefined): boolean {
   return (
-    !followsItsFood &&
-    !warning.some(namesSomething) &&
-    warning.some(({ zone, parent }) => zone === 'traces' && !parent)
+    before?.endedBy === 'opener' &&
+    place.opener === 'traces' &&
+    (hasRole(before, 'free') ||
+      before.opener === 'maker' ||
+      [before, place].some((clause) => names(clause, 'cool, cold, dry, fresh')))
   );
 }
 

@@ -57,12 +57,12 @@ const NOTED_ROLES = [
   'preparation',
 ] as const;
 export type NotedRole = (typeof NOTED_ROLES)[number];
-export const ROLE_BITS = new Map<Role, number>(
+export const ROLE_BITS: Partial<Record<Role, number>> = Object.fromEntries(
   NOTED_ROLES.map((role, at) => [role, 1 << at]),
 );
 
 export function rolesOf(...roles: NotedRole[]): number {
-  return roles.reduce((set, role) => set | (ROLE_BITS.get(role) ?? 0), 0);
+  return roles.reduce((set, role) => set | (ROLE_BITS[role] ?? 0), 0);
 }
 
 const FOOD_ROLES = new Set<Role>([
@@ -102,7 +102,7 @@ export function createEntry(
   return {
     id,
     role,
-    roleBit: ROLE_BITS.get(role) ?? 0,
+    roleBit: ROLE_BITS[role] ?? 0,
     madeOf,
     isFood: FOOD_ROLES.has(role) || (hasKinds && role !== 'qualifier'),
     hasKinds,

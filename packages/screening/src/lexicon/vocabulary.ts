@@ -9,6 +9,8 @@ import { namesOf } from './notation';
 export interface Phrase {
   sense: Sense | null;
   next: Map<Phrase, Phrase> | null;
+  /** For a word: some name has it after its first. */
+  follows: boolean;
 }
 
 /** A listed word that a spelling stands for, and a chain of any others: "pâtes", then "pâte". */
@@ -26,6 +28,7 @@ export interface Word extends Form {
   /** The entry of that sense, where it has just the one. */
   entry: Entry | null;
   startsName: boolean;
+  continuesName: boolean;
 }
 
 const SEVERAL_WORDS = /[ /?&'’-]/;
@@ -86,6 +89,7 @@ export class Vocabulary {
       sense,
       entry: sense?.entries?.length === 1 ? (sense.entries[0] ?? null) : null,
       startsName: forms.some((form) => form.next),
+      continuesName: forms.some((form) => form.follows),
     };
     this.words.set(text, word);
     return word;
@@ -121,7 +125,11 @@ export class Vocabulary {
     const text = this.language.keepsAccents?.includes(spelling)
       ? spelling
       : this.respell(fold(spelling));
-    const word = this.listed.get(text) ?? { sense: null, next: null };
+    const word = this.listed.get(text) ?? {
+      sense: null,
+      next: null,
+      follows: false,
+    };
     this.listed.set(text, word);
     return word;
   }
@@ -148,10 +156,11 @@ export class Vocabulary {
 
 function extend(phrase: Phrase | null, word: Phrase): Phrase {
   if (!phrase) return word;
+  word.follows = true;
   phrase.next ??= new Map();
   let longer = phrase.next.get(word);
   if (!longer) {
-    longer = { sense: null, next: null };
+    longer = { sense: null, next: null, follows: false };
     phrase.next.set(word, longer);
   }
   return longer;

@@ -16,7 +16,7 @@ export const wordings: Wordings = {
   mayContain: `may/might/can/could also/occasionally/still? contain/include/have allergen?, may also? be present
     may also? be found, possibly contain, maycontain`,
   traces: `trace, facility, factory, equipment, premises, machinery, environment
-    in a/the/our same/shared? plant/bakery/kitchen, our bakery/kitchen, in an area, on/at a site/line, on lines
+    in a/the/our same/shared? plant/bakery/kitchen, in an area, on/at a site/line, on lines
     same/shared/production/processing line, cross contact/contamination/contaminated
     in/into contact with, workshop, alongside, handles, also handle/process/manufacture
     that/which also? handle/process/use/manufacture/produce/pack allergen?, suitable for people/those with`,
@@ -56,7 +56,8 @@ export const wordings: Wordings = {
     suitable for, dietary advice/information, additional information, warning, caution, safety
     for allergens, for allergens including cereals/cereal containing gluten, allergens in bold
     see highlighted/underlined/capitalized? ingredients in? bold/capitals?
-    allergens are highlighted/shown/listed/in, packaged/packed in a? protective/modified atmosphere
+    allergens are highlighted/shown/listed/in, packaged/packed in a? protective/modified atmosphere/environment
+    respect/protect the/our environment
     product/produce of, country of origin, made/packed/produced/manufactured/bottled/packaged in
     these/this statement have/has not been evaluated, although every/extra/great
     excess/excessive consumption, may have a laxative, may have an adverse effect, may cause
@@ -88,7 +89,7 @@ export const qualifiers = `
   that, which, where, who, those, also, some, any, all, other, each, both, either, following, such, if
   made, produced, produce, manufactured, manufacture, manufacturing, processed, process, processing
   packed, pack, packaged, package, packing, packaging, prepared, handle, handled, handling, use, used, using
-  shared, share, same, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
+  shared, share, same, different, separate, dedicated, exposed, come, present, presence, possible, occasional, occasionally, odd
   other/following/some/any/major/food/these/this/and allergen, allergenic, allergy, allergic, intolerance, sensitivity, sufferer, people, person, customer, consumer
   due, because, method, way, amount, quantity, residue, fragment, derivative, product, item, line, site
   may, area, nutshell, actual, every, rare, case, vestige, quot, unintentional, unavoidable, listed, declared
