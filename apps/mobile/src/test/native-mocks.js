@@ -9,6 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  ReducedMotionConfig: () => null,
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
