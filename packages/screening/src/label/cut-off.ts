@@ -21,6 +21,9 @@ const SMALL_WORDS: readonly Role[] = [
 ];
 /** "Sodium" may have been sodium caseinate. */
 const STARTS_OF_SALTS = 'sodium, disodium, potassium, ammonium';
+const STARTS_OF_ALLERGENS =
+  /(?:^|\b(?:and|or) )(?:pea|tree|shell|pine|brazil)$/;
+const START_OF_A_WARNING = /^may(?: also)?(?: c\w*)?$/;
 
 function isRead({ zone }: Clause): boolean {
   return (
@@ -57,7 +60,12 @@ function lacksStart(clauses: readonly Clause[]): boolean {
 
 /** Whether the text shows that it holds only part of the list. */
 export function isCutOff(clauses: readonly Clause[]): boolean {
-  if (lacksStart(clauses) || lacksLastLine(clauses)) return true;
+  if (
+    lacksStart(clauses) ||
+    lacksLastLine(clauses) ||
+    endsInsideWarning(clauses.at(-1))
+  )
+    return true;
   return clauses.some((clause, at) => {
     if (!isRead(clause)) return false;
     if (clause.endedBy === 'ellipsis') return true;
@@ -71,6 +79,13 @@ export function isCutOff(clauses: readonly Clause[]): boolean {
       endsListEarly(clause)
     );
   });
+}
+
+/** "Keep cool. May con", "May contain milk, pea". */
+function endsInsideWarning(last: Clause | undefined): boolean {
+  if (last?.endedBy !== 'end' || last.zone === 'list') return false;
+  const words = last.terms.map(({ token }) => token.text).join(' ');
+  return (isRead(last) ? STARTS_OF_ALLERGENS : START_OF_A_WARNING).test(words);
 }
 
 /** The list stops at "and" or at "2% or less of:", and something else follows. */

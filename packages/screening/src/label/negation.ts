@@ -87,6 +87,7 @@ function denyBefore(clause: Clause, at: number): void {
   const term = terms[at - 1];
   const gap = terms[at]?.gap;
   if (!term || gap === 'footnote' || hidesAnotherFood(term)) return;
+  if (isOnlyMostlyFree(clause, at)) return;
   // "Peanuts free phone" is an ingredient that ran into other print.
   if (
     gap !== 'hyphen' &&
@@ -110,6 +111,16 @@ function denyBefore(clause: Clause, at: number): void {
     (link.gap === 'hyphen' || (isWholeClause && clause.startsSentence))
   )
     deny(clause, partner);
+}
+
+/** "99% dairy free" admits to some dairy, but "99% gluten free oats" counts the oats. */
+function isOnlyMostlyFree({ terms, foods }: Clause, at: number): boolean {
+  return (
+    foods === 1 &&
+    (terms[at - 1]?.entry.traits.is.length ?? 0) > 0 &&
+    terms[at - 2]?.token.sign === 'unit' &&
+    parseFloat(terms[at - 3]?.token.text ?? '') < 100
+  );
 }
 
 /** "Milk fat free" may be fat-free milk. */

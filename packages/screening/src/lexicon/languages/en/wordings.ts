@@ -23,6 +23,7 @@ export const wordings: Wordings = {
   warning: `not/unsuitable suitable/safe/recommended for, unsuitable for, may not be suitable
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
     no guarantee, not allergen free
+    not suitable/recommended for small/young? children/infants/babies or/and
     not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
 
   freeFrom: `free from/of, does/do not contain/use/process/handle/include
@@ -62,6 +63,7 @@ export const wordings: Wordings = {
     these/this statement have/has not been evaluated, although every/extra/great
     excess/excessive consumption, may have a laxative, may have an adverse effect, may cause
     not suitable/recommended for small/young/home? children/infants/babies/pregnant/freezing/microwave
+    not suitable/recommended for small/young? children/infants/babies or/and pregnant/children/young
     small/young children, choking hazard, numbers in brackets, please recycle, recycle, recyclable
     phenylketonurics, traded in compliance, numbers referred, international numbering system
     not tested on animals, not kosher for passover, may contain small/some? fish? bones
