@@ -1,8 +1,8 @@
 import type { Role } from '../lexicon/entry';
 import { entriesOf } from '../lexicon/names';
 import type { Span } from '../screening';
-import type { Clause } from './clause';
-import type { Term } from './terms';
+import type { Clause } from './structure/clause';
+import type { Term } from './words/terms';
 
 function isNamePart({ entry }: Term): boolean {
   return (

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { termsOf } from '../label/terms';
-import { tokenize } from '../label/tokens';
+import { termsOf } from '../label/words/terms';
+import { tokenize } from '../label/words/tokens';
 import { ownDefinitions } from './definitions';
 import { UNKNOWN } from './entry';
 import { FAMILIES } from './families';

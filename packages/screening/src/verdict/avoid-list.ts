@@ -1,9 +1,9 @@
-import { isListed, type Clause } from '../label/clause';
-import { languagesOf } from '../label/languages';
-import { termsInLanguages } from '../label/mixed-languages';
+import { languagesOf } from '../label/language/languages';
+import { termsInLanguages } from '../label/language/mixed-languages';
 import type { LabelReading } from '../label/read-label';
-import type { Term } from '../label/terms';
-import { tokenize } from '../label/tokens';
+import { isListed, type Clause } from '../label/structure/clause';
+import type { Term } from '../label/words/terms';
+import { tokenize } from '../label/words/tokens';
 import type { Sense } from '../lexicon/definitions';
 import type { Role } from '../lexicon/entry';
 import { isAmong } from '../lexicon/names';

@@ -1,7 +1,7 @@
-import type { Clause } from '../label/clause';
-import { meaningsOf } from '../label/meanings';
-import type { Term } from '../label/terms';
-import { startsWithDigit, tokenize, type Token } from '../label/tokens';
+import { meaningsOf } from '../label/meaning/meanings';
+import type { Clause } from '../label/structure/clause';
+import type { Term } from '../label/words/terms';
+import { startsWithDigit, tokenize, type Token } from '../label/words/tokens';
 import type { Sense } from '../lexicon/definitions';
 import { kindsOf, type Entry } from '../lexicon/entry';
 import type { Kind } from '../lexicon/kinds';

@@ -1,5 +1,5 @@
 import type { Requirement } from '@meercart/shared';
-import type { Mention } from '../label/mentions';
+import type { Mention } from '../label/meaning/mentions';
 import type { LabelReading } from '../label/read-label';
 import { setOf } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';

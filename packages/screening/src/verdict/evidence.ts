@@ -1,5 +1,5 @@
 import type { Confidence, Product } from '@meercart/shared';
-import { quote } from '../label/markup';
+import { quote } from '../label/words/markup';
 
 import { hasUnreadWords, type LabelReading } from '../label/read-label';
 import { unreadSpansOf } from '../label/wording';

@@ -1,8 +1,8 @@
-import type { Clause } from '../label/clause';
-import { quote } from '../label/markup';
-import type { Mention } from '../label/mentions';
-import type { Term } from '../label/terms';
+import type { Mention } from '../label/meaning/mentions';
+import type { Clause } from '../label/structure/clause';
 import { inEnglish, spanOf } from '../label/wording';
+import { quote } from '../label/words/markup';
+import type { Term } from '../label/words/terms';
 import { ALERTS, type Effects, type RequirementSet } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { ExplanationKey, Finding, FindingCause, Span } from '../screening';

@@ -1,6 +1,6 @@
 import { isAlertCode, type AlertCode, type Product } from '@meercart/shared';
-import { hasRole } from '../label/clause';
 import { readLabel } from '../label/read-label';
+import { hasRole } from '../label/structure/clause';
 import { ALERTS, EFFECTS } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { Clue } from './findings';

@@ -1,0 +1,162 @@
+import type { Role } from '../../lexicon/entry';
+import { startsLongerNoun } from '../../lexicon/slips';
+import { vocabularyOf } from '../../lexicon/vocabulary';
+import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
+import { isConjunction, type Term } from '../words/terms';
+
+const EXPECTS_MORE: readonly Role[] = [
+  'and',
+  'or',
+  'of',
+  'with',
+  'but',
+  'minor',
+];
+const SMALL_WORDS: readonly Role[] = [
+  'qualifier',
+  'article',
+  'prose',
+  'unit',
+  'origin',
+];
+/** "Sodium" may have been sodium caseinate. */
+const STARTS_OF_SALTS = 'sodium, disodium, potassium, ammonium';
+const STARTS_OF_ALLERGENS =
+  /(?:^|\b(?:and|or) )(?:pea|tree|shell|pine|brazil)$/;
+const START_OF_A_WARNING = /^may(?: also)?(?: c\w*)?$/;
+
+function isRead({ zone }: Clause): boolean {
+  return (
+    zone === 'list' ||
+    zone === 'optional' ||
+    zone === 'statement' ||
+    zone === 'traces'
+  );
+}
+
+/** The list's last line ends in a comma, so its next line was lost. */
+function lacksLastLine(clauses: readonly Clause[]): boolean {
+  let at = clauses.length - 1;
+  while (at > 0 && !(clauses[at]?.zone === 'list' && clauses[at]?.foods)) at--;
+  const next = clauses[at + 1];
+  return (
+    clauses[at]?.endedBy === 'comma' &&
+    next !== undefined &&
+    next.startsLine &&
+    next.zone !== 'list'
+  );
+}
+
+/** "And salt", "including rice and sugar". */
+function lacksStart(clauses: readonly Clause[]): boolean {
+  const [first] = clauses;
+  if (first?.zone !== 'list') return false;
+  const [term] = first.terms;
+  return (
+    (term && isConjunction(term) && /^\w/.test(term.token.text)) ||
+    isOpenEnded(clauses)
+  );
+}
+
+/** Whether the text shows that it holds only part of the list. */
+export function isCutOff(clauses: readonly Clause[]): boolean {
+  if (
+    lacksStart(clauses) ||
+    lacksLastLine(clauses) ||
+    endsInsideWarning(clauses.at(-1))
+  )
+    return true;
+  return clauses.some((clause, at) => {
+    if (!isRead(clause)) return false;
+    if (clause.endedBy === 'ellipsis') return true;
+    if (clause.zone === 'list' && clause.isUnbalanced) return true;
+    if (clause.zone !== 'traces' && hasRole(clause, 'placeholder')) return true;
+    const next = clauses[at + 1];
+    if (!next) return endsTextEarly(clause, clauses);
+    return (
+      clause.zone === 'list' &&
+      (next.zone !== 'list' || clause.endedBy === 'stop') &&
+      endsListEarly(clause)
+    );
+  });
+}
+
+/** "Keep cool. May con", "May contain milk, pea". */
+function endsInsideWarning(last: Clause | undefined): boolean {
+  if (last?.endedBy !== 'end' || last.zone === 'list') return false;
+  const words = last.terms.map(({ token }) => token.text).join(' ');
+  return (isRead(last) ? STARTS_OF_ALLERGENS : START_OF_A_WARNING).test(words);
+}
+
+/** The list stops at "and" or at "2% or less of:", and something else follows. */
+function endsListEarly(clause: Clause): boolean {
+  if (clause.endedBy === 'colon') return hasRole(clause, 'minor');
+  const last = clause.terms.at(-1);
+  const isConjunction =
+    last?.entry.role === 'and' ||
+    (last?.entry.role === 'or' && !last.token.sign);
+  return clause.foods > 0 && isConjunction;
+}
+
+function endsTextEarly(clause: Clause, clauses: readonly Clause[]): boolean {
+  const { endedBy, terms, opener, zone } = clause;
+  const previous = clauses.at(-2);
+  const last = terms.at(-1);
+  if (endedBy === 'comma' || endedBy === 'colon') return true;
+  if (!last) {
+    const isStatement = opener === 'contains' || opener === 'mayContain';
+    return (
+      endedBy === 'end' &&
+      (opener === 'heading' || (isStatement && previous?.zone !== 'traces'))
+    );
+  }
+  if (EXPECTS_MORE.includes(last.entry.role)) return endedBy !== 'close';
+  if (endedBy !== 'end') return false;
+  // "Cinnamon ground" is a food's name, and no list.
+  if (previous && isHalfAWord(last, terms.at(-2)))
+    return last.token.text.length > 1 || !clauses.some(namesVitamin);
+  if (zone !== 'list' || previous?.endedBy !== 'comma') return false;
+  return (
+    (clause.foods === 0 && hasRole(clause, 'minor')) ||
+    (terms.length === 1 && names(clause, STARTS_OF_SALTS)) ||
+    (previous.foods > 0 && lacksNoun(terms))
+  );
+}
+
+/** A word that was cut can leave a shorter one: "vegetable short", "corn s". */
+function isHalfAWord(
+  { entry, token, rest, gap, language }: Term,
+  before: Term | undefined,
+): boolean {
+  if (
+    !SMALL_WORDS.includes(entry.role) ||
+    rest.length > 0 ||
+    gap === 'footnote' ||
+    before?.entry.role === 'number' ||
+    before?.entry.role === 'unit'
+  )
+    return false;
+  // In other languages, an adjective can come last.
+  const mayEndList = language.code !== 'en' && token.text.length > 2;
+  return !mayEndList && startsLongerNoun(token.text, vocabularyOf(language));
+}
+
+function namesVitamin({ terms }: Clause): boolean {
+  return terms.some(({ token }) => token.text.startsWith('vit'));
+}
+
+/** "Salt, natural" lacks its noun, but "salt, *organic" is a footnote. */
+function lacksNoun(terms: readonly Term[]): boolean {
+  return terms.every(
+    (term) =>
+      term.entry.role === 'qualifier' &&
+      term.gap !== 'footnote' &&
+      precedesNoun(term),
+  );
+}
+
+/** German and Dutch inflect an adjective before its noun, and not in "Äpfel, getrocknet". */
+function precedesNoun({ language, token, sense }: Term): boolean {
+  if (!language.compounding) return language.head === 'last';
+  return !sense?.english || /e[rs]?$/.test(token.text);
+}

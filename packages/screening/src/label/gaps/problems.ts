@@ -1,0 +1,39 @@
+import { NOT_LATIN } from '../../lexicon/languages/other';
+import type { LabelProblem } from '../../screening';
+import { isCue, isNeighbourLanguage } from '../language/neighbour-languages';
+import type { Clause } from '../structure/clause';
+import { isPanel } from '../structure/other-print';
+import type { Term } from '../words/terms';
+import { isCutOff } from './cut-off';
+
+/** Below this share of unknown words, a foreign word or two is just an unread ingredient. */
+const FOREIGN_SHARE = 0.3;
+/** Camera noise can look foreign here and there, but not as often as this. */
+const CUED_SHARE = 0.025;
+
+export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
+  let foods = 0;
+  let unknowns = 0;
+  for (const clause of clauses) {
+    if (clause.zone !== 'list') continue;
+    foods += clause.foods;
+    unknowns += clause.unknowns;
+  }
+  if (foods + unknowns === 0 || isPanel(clauses)) return 'no_list';
+  if (unknowns > (unknowns + foods) * FOREIGN_SHARE) {
+    const foreign = clauses.reduce(
+      (count, { terms }) => count + terms.filter(isForeign).length,
+      0,
+    );
+    if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
+  }
+  if (isNeighbourLanguage(clauses)) return 'unsupported_language';
+  return isCutOff(clauses) ? 'cut_off' : null;
+}
+
+function isForeign(term: Term): boolean {
+  return (
+    isCue(term) ||
+    (term.entry.role === 'unknown' && NOT_LATIN.test(term.token.text))
+  );
+}

@@ -1,0 +1,162 @@
+import { findAdditive } from '../../lexicon/additive-codes';
+import { splitCompound } from '../../lexicon/compounds';
+import { wordHasRole } from '../../lexicon/names';
+import type { Vocabulary, Word } from '../../lexicon/vocabulary';
+import { isNeighbourWord } from '../language/neighbour-languages';
+import { guess } from './guesses';
+import { guessRomance, withoutStraySigns } from './romance-slips';
+import { createToken, startsWithDigit, type Token } from './tokens';
+
+const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
+const AMOUNT = /^[\d.,]+([a-z]*)$/;
+const FEW_UNREAD = 6;
+const FOREIGN_SHARE = 0.3;
+
+/** Gives each token the vocabulary's word for it, or none. */
+export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
+  const { language } = vocabulary;
+  for (const token of tokens) {
+    if (token.sign || token.language === language) continue;
+    token.language = language;
+    token.word = vocabulary.find(
+      language.keepsAccents?.includes(token.accented)
+        ? token.accented
+        : token.text,
+    );
+  }
+}
+
+/** Looks the tokens up, and mends what print and cameras break. */
+export function spell(
+  printed: readonly Token[],
+  vocabulary: Vocabulary,
+): Token[] {
+  lookUp(printed, vocabulary);
+  const tokens = withoutStraySigns(printed, vocabulary);
+  const spelt: Token[] = [];
+  let unread = 0;
+  let lastUnread = 0;
+  for (let at = 0; at < tokens.length; at++) {
+    const next = tokens[at];
+    if (!next) continue;
+    const whole = next.sign ? null : rejoin(next, tokens, at, vocabulary);
+    if (whole) at++;
+    const token = whole ?? next;
+    if (token.sign || isSettled(token, vocabulary)) {
+      spelt.push(token);
+    } else {
+      // Among so many unknown words, a near miss is chance and no slip.
+      const mayGuess =
+        unread < FEW_UNREAD ||
+        (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
+      const words =
+        partsOf(token, vocabulary) ??
+        (mayGuess && !whole && !isNeighbourWord(token, vocabulary.language)
+          ? (guess(token, vocabulary, at === tokens.length - 1) ??
+            guessRomance(tokens, at, vocabulary))
+          : null);
+      if (!words) {
+        unread++;
+        lastUnread = at;
+        spelt.push(token);
+      }
+      let { gap } = token;
+      for (const word of words ?? []) {
+        const part = createToken(null, token.text, token.start, token.end, gap);
+        part.word = word;
+        spelt.push(part);
+        gap = 'joined';
+      }
+    }
+  }
+  return spelt;
+}
+
+/** A word that is listed only inside a longer name may still be a compound. */
+function isSettled(token: Token, vocabulary: Vocabulary): boolean {
+  if (!token.word) return isAmount(token.text, vocabulary);
+  return (
+    token.word.sense !== null ||
+    token.word.startsName ||
+    !vocabulary.language.compounding
+  );
+}
+
+/** "12", "7,4" or "30g". */
+export function isAmount(text: string, vocabulary: Vocabulary): boolean {
+  const unit = startsWithDigit(text) ? AMOUNT.exec(text)?.[1] : undefined;
+  return (
+    unit === '' ||
+    (unit !== undefined && wordHasRole(vocabulary.find(unit), 'unit'))
+  );
+}
+
+/** Makes one word of two tokens: "E 471", "pea-nuts", "malto dextrin". */
+function rejoin(
+  first: Token,
+  tokens: readonly Token[],
+  at: number,
+  vocabulary: Vocabulary,
+): Token | null {
+  const second = tokens[at + 1];
+  if (!second || second.sign) return null;
+  const isCode = first.text.length <= 3 && startsWithDigit(second.text);
+  if (isCode ? !isSpacedCode(tokens, at) : !mayBeOneWord(first, second))
+    return null;
+
+  const whole = createToken(
+    null,
+    first.text + second.text,
+    first.start,
+    second.end,
+    first.gap,
+  );
+  whole.word = isCode
+    ? findAdditive(whole.text, vocabulary)
+    : vocabulary.find(whole.text);
+  if (whole.word?.sense) return whole;
+  // "E 999" must stay whole even though no such additive exists, or it would pass as a number.
+  if (isCode) return /^\d{3,4}$/.test(second.text) ? whole : null;
+  return isBrokenCompound(first, second, vocabulary) ? whole : null;
+}
+
+/** "Sonnenblu-menöl": a line's end can fall inside one of a compound's words. */
+function isBrokenCompound(
+  first: Token,
+  second: Token,
+  vocabulary: Vocabulary,
+): boolean {
+  return (
+    vocabulary.language.compounding !== undefined &&
+    [first, second].some(
+      ({ word, text }) => !word && !splitCompound(text, vocabulary),
+    ) &&
+    splitCompound(first.text + second.text, vocabulary) !== null
+  );
+}
+
+function mayBeOneWord(first: Token, second: Token): boolean {
+  // The "en" of Dutch "kokos- en melkpoeder" is no ending.
+  if (second.gap === 'hyphen' && !wordHasRole(second.word, 'and')) return true;
+  return (
+    (!first.word || !second.word) &&
+    !startsWithDigit(first.text) &&
+    !startsWithDigit(second.text)
+  );
+}
+
+/** "Vitamin E 120 mg" holds no E number. */
+function isSpacedCode(tokens: readonly Token[], at: number): boolean {
+  if (!CODE_PREFIXES.has(tokens[at]?.text ?? '')) return false;
+  const after = tokens[at + 2];
+  return (
+    after?.sign !== 'unit' &&
+    !wordHasRole(after?.word, 'unit') &&
+    !tokens[at - 1]?.text.startsWith('vit')
+  );
+}
+
+function partsOf({ text }: Token, vocabulary: Vocabulary): Word[] | null {
+  const additive = findAdditive(text, vocabulary);
+  return additive ? [additive] : splitCompound(text, vocabulary);
+}
