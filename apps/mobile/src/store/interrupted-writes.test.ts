@@ -1,5 +1,5 @@
+import { profile } from '@meercart/shared/testing';
 import { expect, test, vi } from 'vitest';
-import { profile } from '../../../../packages/shared/src/test/profiles';
 import { disk } from '../test/memory-storage';
 import { capturedLabel } from '../test/product-fixtures';
 import {
@@ -31,6 +31,7 @@ vi.mock(
   () => import('../test/memory-storage'),
 );
 vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('../services/picked-photos', () => ({ removePickedPhotos() {} }));
 
 const NOW = '2027-03-10T12:00:00.000Z';
 const [FIRST, SECOND, THIRD] = [0, 1, 2].map(barcodeNumber);
