@@ -3,7 +3,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { syncNow, useSyncStore } from '../../store/sync-store';
-import { AppButton } from '../ui/app-button';
 import { Notice } from '../ui/notice';
 
 export function SyncFailureNotice() {
@@ -17,13 +16,7 @@ export function SyncFailureNotice() {
       icon={CloudOff}
       title={t('account.sync.failed')}
       body={t(`account.sync.failures.${sync.failure}`, { most: MAX_MEMBERS })}
-    >
-      <AppButton
-        size="small"
-        variant="raised"
-        label={t('common.retry')}
-        onPress={() => syncNow(services)}
-      />
-    </Notice>
+      onRetry={() => syncNow(services)}
+    />
   );
 }

@@ -45,14 +45,12 @@ export function HistoryScreen() {
     </Notice>
   );
   const failureNotice = hasReadFailed ? (
-    <Notice isError icon={HardDrive} body={t('history.olderFailed')}>
-      <AppButton
-        size="small"
-        variant="raised"
-        label={t('common.retry')}
-        onPress={readOlder}
-      />
-    </Notice>
+    <Notice
+      isError
+      icon={HardDrive}
+      body={t('history.olderFailed')}
+      onRetry={readOlder}
+    />
   ) : null;
 
   return (

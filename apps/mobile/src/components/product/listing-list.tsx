@@ -94,13 +94,7 @@ function PartlyFailedNotice({ onRetry }: { onRetry: () => void }) {
       icon={CloudOff}
       title={t('products.partlyFailed.title')}
       body={t('products.partlyFailed.body')}
-    >
-      <AppButton
-        size="small"
-        variant="raised"
-        label={t('common.retry')}
-        onPress={onRetry}
-      />
-    </Notice>
+      onRetry={onRetry}
+    />
   );
 }

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { refreshTally, useRoadmapStore } from '../../store/roadmap-store';
-import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
 import { Notice } from '../ui/notice';
 import { PageTitle } from '../ui/page-title';
@@ -25,14 +24,8 @@ export function RoadmapScreen() {
       icon={CloudOff}
       title={t('roadmap.failedTitle')}
       body={t('roadmap.failedBody')}
-    >
-      <AppButton
-        size="small"
-        variant="raised"
-        label={t('common.retry')}
-        onPress={() => refreshTally(functions)}
-      />
-    </Notice>
+      onRetry={() => refreshTally(functions)}
+    />
   );
 
   return (

@@ -48,14 +48,8 @@ function UnsavedNotice() {
       icon={HardDrive}
       title={t('shell.storage.unsavedTitle')}
       body={t('shell.storage.unsavedBody')}
-    >
-      <AppButton
-        size="small"
-        variant="raised"
-        label={t('common.retry')}
-        onPress={saveChanges}
-      />
-    </Notice>
+      onRetry={saveChanges}
+    />
   );
 }
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppButton } from './app-button';
 import { AppIcon, type Icon } from './app-icon';
 import { AppText } from './app-text';
 import { LIVE_REGION, useAnnouncement } from './use-announcement';
+import type { Action } from './use-single-flight';
 
 interface NoticeProps {
   icon: Icon;
@@ -11,6 +14,7 @@ interface NoticeProps {
   isError?: boolean;
   /** It comes while its screen is open, as an error does, so a screen reader says it. */
   isNews?: boolean;
+  onRetry?: Action;
   /** Small `raised` buttons. */
   children?: ReactNode;
 }
@@ -22,8 +26,10 @@ export function Notice({
   body,
   isError = false,
   isNews = isError,
+  onRetry,
   children,
 }: NoticeProps) {
+  const { t } = useTranslation();
   useAnnouncement(isNews ? [title, body].filter(Boolean).join('. ') : '');
   return (
     <View
@@ -35,8 +41,18 @@ export function Notice({
       <View className="flex-1 gap-0.5">
         {title !== undefined && <AppText variant="label">{title}</AppText>}
         <AppText variant="detail">{body}</AppText>
-        {children && (
-          <View className="mt-2 flex-row flex-wrap gap-2">{children}</View>
+        {(children ?? onRetry) && (
+          <View className="mt-2 flex-row flex-wrap gap-2">
+            {children}
+            {onRetry && (
+              <AppButton
+                size="small"
+                variant="raised"
+                label={t('common.retry')}
+                onPress={onRetry}
+              />
+            )}
+          </View>
         )}
       </View>
     </View>
