@@ -10,7 +10,7 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   { outcome: 'purchased'; entitlement: Entitlement } | { outcome: 'cancelled' };
 
 /** The app store's own billing. Every call rejects when the store fails or cannot be reached. */

@@ -16,7 +16,7 @@ const REFUSALS = [
 ] as const satisfies ReplyErrorCode[];
 type Refusal = (typeof REFUSALS)[number];
 
-export type CallResult<Data> =
+type CallResult<Data> =
   | { outcome: 'answered'; data: Data }
   | { outcome: 'refused'; code: Refusal }
   | { outcome: 'failed' }

@@ -1,4 +1,4 @@
-export type LanguageCode = 'en' | 'fr' | 'de' | 'es' | 'it' | 'nl';
+type LanguageCode = 'en' | 'fr' | 'de' | 'es' | 'it' | 'nl';
 
 /**
  * The words that give a label its structure, parted by commas or line ends. Here and in every

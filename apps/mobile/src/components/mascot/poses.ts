@@ -7,7 +7,7 @@ export interface Arm {
   paw: { cx: number; cy: number };
 }
 
-export interface OpenEyes {
+interface OpenEyes {
   radius: number;
   pupilRadius: number;
   glance: { x: number; y: number };

@@ -15,7 +15,7 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function findingsOf(needs: CheckedNeed[]): Finding[] {
+function findingsOf(needs: CheckedNeed[]): Finding[] {
   return needs.flatMap((need) => need.findings);
 }
 
