@@ -33,6 +33,7 @@ test.each([
     'Ingredientes: açúcar, farinha de trigo, leite, sal',
     'unsupported_language',
   ],
+  ['Peanøtter 51%, daddler, honning, salt', 'unsupported_language'],
   ['砂糖、水あめ、ゼラチン', 'unsupported_language'],
 ])('the problem with "%s" is %s', (text, problem) => {
   expect(readLabel(text).problem).toBe(problem);

@@ -1,4 +1,7 @@
-import { NOT_LATIN } from '../../lexicon/languages/other';
+import {
+  NOT_LATIN,
+  OTHER_LANGUAGE_LETTERS,
+} from '../../lexicon/languages/other';
 import type { LabelProblem } from '../../screening';
 import { isCue, isNeighbourLanguage } from '../language/neighbour-languages';
 import type { Clause } from '../structure/clause';
@@ -34,6 +37,8 @@ export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
 function isForeign(term: Term): boolean {
   return (
     isCue(term) ||
-    (term.entry.role === 'unknown' && NOT_LATIN.test(term.token.text))
+    (term.entry.role === 'unknown' &&
+      (NOT_LATIN.test(term.token.text) ||
+        OTHER_LANGUAGE_LETTERS.test(term.token.accented)))
   );
 }

@@ -6,6 +6,7 @@ export const OTHER_LANGUAGE_CUES: ReadonlySet<string> = new Set(
   extrato polpa sementes vegetais especiarias levedura cenoura limao semola polme marinho
   slozeni zlozenie cukr cukor sul voda mouka muka mlieko
   ingredienser socker sukker vatten vann vand mjolk maelk vetemjol hvetemel hvedemel
+  och ekologisk økologisk koncentrat konsentrat majs solrosolja rapsolje rapsolie kasza sok suc
   zahar sare apa faina lapte ulei grau oua porumb drojdie pudra soarelui
   osszetevok viz liszt tej olaj etkezesi
   sastojci sestavine secer sladkor brasno moka mlijeko ulje olje
@@ -26,3 +27,7 @@ export const OTHER_LANGUAGE_WARNINGS: ReadonlySet<string> = new Set(
 );
 
 export const NOT_LATIN = /[\u0370-\u1dff\u2e80-\ud7ff]/;
+
+/** Letters that none of the languages that can be read has. */
+export const OTHER_LANGUAGE_LETTERS =
+  /[åøðþõąćęłńśźżčďěňřšťůžőűășşțţğđāēīūėįųļņķ]/;
