@@ -23,3 +23,10 @@ export function formatDetails(details: (string | null | undefined)[]): string {
     .flatMap((detail) => (detail ? isolateDirection(detail) : []))
     .join(' · ');
 }
+
+const NAMES_SHOWN = 3;
+
+/** Members' names, short enough for a sentence however large the household. */
+export function formatNames(t: TFunction, names: readonly string[]): string {
+  return formatList(t, names, NAMES_SHOWN);
+}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isDuplicate, newcomersTo } from '../../lib/account-join';
-import { formatList } from '../../locales/format-list';
+import { formatNames } from '../../locales/format-list';
 import { useServices } from '../../services/services';
 import { signOut } from '../../store/account-store';
 import { useMemberStore } from '../../store/member-store';
@@ -126,7 +126,7 @@ function LeaveOutDialog({ members, ...actions }: LeaveOutDialogProps) {
   );
   return (
     <ConfirmDialog
-      title={t('account.join.confirmTitle', { names: formatList(t, names, 3) })}
+      title={t('account.join.confirmTitle', { names: formatNames(t, names) })}
       body={t('account.join.confirmBody', { members: lines.join('\n') })}
       confirmLabel={t('account.join.confirm')}
       {...actions}

@@ -5,15 +5,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Household } from '../../lib/household';
 import { statusOf } from '../../lib/member-status';
-import { formatList } from '../../locales/format-list';
+import { formatNames } from '../../locales/format-list';
 import { useDeferredHousehold } from '../../store/household-store';
 import { needLabels } from '../household/need-labels';
 import { AppButton } from '../ui/app-button';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
-
-const NAMES_SHOWN = 3;
 
 /** What the next verdict will cover, and whose allergens only raise alerts. */
 export function ActiveStack() {
@@ -63,7 +61,7 @@ function NeedChips({ heading, members }: NeedChipsProps) {
   const { t } = useTranslation();
   const names = members.map(({ name }) => name);
   return (
-    <Section title={t(heading, { names: formatList(t, names, NAMES_SHOWN) })}>
+    <Section title={t(heading, { names: formatNames(t, names) })}>
       <ChipGroup>
         {needLabels(t, members).map((need) => (
           <Chip key={need.label} {...need} />

@@ -1,6 +1,5 @@
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '../ui/app-button';
 import { Choices } from '../ui/choices';
 import { Notice } from '../ui/notice';
 import { Bone, Skeleton } from '../ui/skeleton';
@@ -23,16 +22,8 @@ export function PlanPicker({ plans, chosen, choose, retry }: PlanOffer) {
         icon={Store}
         title={t('paywall.unavailable.title')}
         body={t('paywall.unavailable.body')}
-      >
-        {retry && (
-          <AppButton
-            size="small"
-            variant="raised"
-            label={t('common.retry')}
-            onPress={retry}
-          />
-        )}
-      </Notice>
+        onRetry={retry}
+      />
     );
   }
   return (

@@ -2,7 +2,7 @@ import type { Finding, FindingCause } from '@meercart/screening';
 import { isAlertCode, type Requirement } from '@meercart/shared';
 import type { TFunction } from 'i18next';
 import type { CheckedNeed } from '../../lib/household-check';
-import { formatList } from '../../locales/format-list';
+import { formatList, formatNames } from '../../locales/format-list';
 
 /** The Result names this many; the Why sheet has the rest. */
 export const MOST_NAMED = 3;
@@ -46,7 +46,7 @@ export function listRequirements(t: TFunction, needs: CheckedNeed[]): string {
 
 export function listNames(t: TFunction, members: { name: string }[]): string {
   const names = distinct(members.map(({ name }) => name));
-  return formatList(t, names, MOST_NAMED);
+  return formatNames(t, names);
 }
 
 export function listMembers(t: TFunction, needs: CheckedNeed[]): string {

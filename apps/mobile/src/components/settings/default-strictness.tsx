@@ -1,14 +1,12 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { formatList } from '../../locales/format-list';
+import { formatNames } from '../../locales/format-list';
 import { saveMember, useMemberStore } from '../../store/member-store';
 import { changeSettings, useSettingsStore } from '../../store/settings-store';
 import { StrictnessChoices } from '../household/strictness-choices';
 import { AppButton } from '../ui/app-button';
 import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
-
-const NAMES_SHOWN = 3;
 
 export function DefaultStrictness() {
   const { t } = useTranslation();
@@ -27,7 +25,7 @@ export function DefaultStrictness() {
         <Notice
           icon={Users}
           body={t('settings.strictness.differs', {
-            names: formatList(t, names, NAMES_SHOWN),
+            names: formatNames(t, names),
           })}
         >
           <AppButton

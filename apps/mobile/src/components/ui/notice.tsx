@@ -14,7 +14,7 @@ interface NoticeProps {
   isError?: boolean;
   /** It comes while its screen is open, as an error does, so a screen reader says it. */
   isNews?: boolean;
-  onRetry?: Action;
+  onRetry?: Action | undefined;
   /** Small `raised` buttons. */
   children?: ReactNode;
 }
