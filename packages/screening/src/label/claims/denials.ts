@@ -13,6 +13,8 @@ import { interruptsList, setZone } from './statements';
 const TURNS = rolesOf('but', 'with', 'prose', 'minor');
 /** These are said of what a food has, and never of what it lacks. */
 const BOASTS = '@number, only, just, real, fresh, pure, free range';
+/** Only a panel's "not a significant source of" denies these, and it speaks of nutrients alone. */
+const NEVER_BOASTED = 'fiber, calcium, iron, potassium';
 
 /** "Free from a, b and c" covers its sentence. Inside a list, it ends at the comma. */
 export function zoneDenial(passage: Passage): void {
@@ -25,7 +27,13 @@ export function zoneDenial(passage: Passage): void {
     !runsIntoList &&
     (first.parent?.children[0] === first || !interruptsList(passage));
 
+  const isNutritionNote = clauses.some((clause) =>
+    names(clause, NEVER_BOASTED),
+  );
+  const hasCommas = clauses.some(({ endedBy }) => endedBy === 'comma');
+
   for (const clause of isClaim ? clauses : [first]) {
+    if (isNutritionNote && namesAnAllergen(clause)) return;
     const runsOn =
       clause.foods > 1 &&
       (isClaim
@@ -43,7 +51,12 @@ export function zoneDenial(passage: Passage): void {
       return;
     }
     clause.zone = 'denial';
-    if (clause.endedBy === 'break') return;
+    // "Free from gluten; milk, egg": beside commas, a semicolon is the stronger sign.
+    if (
+      clause.endedBy === 'break' ||
+      (clause.endedBy === 'semicolon' && hasCommas)
+    )
+      return;
   }
 }
 

@@ -15,14 +15,20 @@ export function markDenied(clause: Clause): void {
     if (role === 'free' && !isReversed) denyBefore(clause, at);
     if (role !== 'no' && role !== 'not') continue;
     isReversed = reversesClaim(terms, at);
-    if (!isReversed) denyAfter(clause, at);
+    // "Not without milk".
+    if (!isReversed && terms[at - 1]?.entry.role !== 'not')
+      denyAfter(clause, at);
   }
 }
 
-/** "Not nut free" and "not gluten or dairy free" deny nothing. */
+/** "Not nut free", "not gluten or dairy free" and "kein nussfreies Produkt" deny nothing. */
 export function reversesClaim(terms: readonly Term[], at: number): boolean {
-  if (terms[at]?.entry.role !== 'not' || terms[at + 1]?.gap === 'hyphen')
-    return false;
+  const role = terms[at]?.entry.role;
+  if (role === 'no')
+    return (
+      terms[at + 2]?.entry.role === 'free' && terms[at + 2]?.gap === 'joined'
+    );
+  if (role !== 'not' || terms[at + 1]?.gap === 'hyphen') return false;
   let after = afterAmount(terms, at + 1) + 1;
   if (isConjunction(terms[after]) && terms[after - 1]?.entry.isFood) after += 2;
   return terms[after]?.entry.role === 'free';

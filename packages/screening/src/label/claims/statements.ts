@@ -1,3 +1,4 @@
+import { namesAllergen } from '../../lexicon/effects';
 import { rolesOf, type Role } from '../../lexicon/entry';
 import { hasRole, names, type Clause, type Zone } from '../structure/clause';
 
@@ -18,6 +19,7 @@ export function setZone(clauses: readonly Clause[], zone: Zone): void {
 
 /** Warnings name these beside the allergens proper. */
 const WARNED_OF = 'coconut, seed, cereal, corn, fruit, shell';
+const MADE_OF_MILK = 'butter, cream, cheese, yogurt, whey';
 
 function isPlainFood(clause: Clause): boolean {
   return (
@@ -27,10 +29,11 @@ function isPlainFood(clause: Clause): boolean {
   );
 }
 
-/** A warning names "milk", and a list "milk powder" or "milk 10%". */
+/** A warning names "milk", and a list "butter", "milk powder" or "milk 10%". */
 function resumesList(clause: Clause): boolean {
   return (
     isPlainFood(clause) ||
+    (clause.foods === 1 && names(clause, MADE_OF_MILK)) ||
     (!clause.opener &&
       readsAsIngredient(clause) &&
       (clause.roles & DETAILS) !== 0)
@@ -42,6 +45,19 @@ function headsSubList(clause: Clause): boolean {
   return (
     clause.children.length > 1 && clause.terms.at(-1)?.entry.role === 'compound'
   );
+}
+
+/** A line ends between two foods with no sign, so the next may be the list again. */
+function runsIntoNextLine({ terms }: Clause): boolean {
+  return terms.some(({ gap, entry }, at) => {
+    const before = gap === 'wrap' && terms[at - 1]?.entry;
+    return (
+      before &&
+      entry.role !== 'form' &&
+      namesAllergen(entry) &&
+      namesAllergen(before)
+    );
+  });
 }
 
 /** An ingredient stands before it in the same sentence. */
@@ -82,7 +98,7 @@ export function zoneWarning(passage: Passage): void {
   const isList = clauses.some(
     (clause) =>
       clause.depth === first.depth &&
-      (showsList(clause) || headsSubList(clause)),
+      (showsList(clause) || headsSubList(clause) || runsIntoNextLine(clause)),
   );
   for (const clause of clauses) {
     // "May contain carmine" is about the recipe: no one warns of its traces.

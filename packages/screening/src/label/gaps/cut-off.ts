@@ -2,7 +2,7 @@ import type { Role } from '../../lexicon/entry';
 import { startsLongerNoun } from '../../lexicon/slips';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
-import { isConjunction, type Term } from '../words/terms';
+import { isConjunction, isFiller, type Term } from '../words/terms';
 
 const EXPECTS_MORE: readonly Role[] = [
   'and',
@@ -19,7 +19,6 @@ const SMALL_WORDS: readonly Role[] = [
   'unit',
   'origin',
 ];
-/** "Sodium" may have been sodium caseinate. */
 const STARTS_OF_SALTS = 'sodium, disodium, potassium, ammonium';
 const STARTS_OF_ALLERGENS =
   /(?:^|\b(?:and|or) )(?:pea|tree|shell|pine|brazil)$/;
@@ -47,13 +46,14 @@ function lacksLastLine(clauses: readonly Clause[]): boolean {
   );
 }
 
-/** "And salt", "including rice and sugar". */
+/** "And salt", "including rice and sugar", or a lone boast: "Made with whole grain oats". */
 function lacksStart(clauses: readonly Clause[]): boolean {
   const [first] = clauses;
   if (first?.zone !== 'list') return false;
   const [term] = first.terms;
   return (
     (term && isConjunction(term) && /^\w/.test(term.token.text)) ||
+    (clauses.length === 1 && term?.token.text === 'made') ||
     isOpenEnded(clauses)
   );
 }
@@ -63,7 +63,8 @@ export function isCutOff(clauses: readonly Clause[]): boolean {
   if (
     lacksStart(clauses) ||
     lacksLastLine(clauses) ||
-    endsInsideWarning(clauses.at(-1))
+    endsInsideWarning(clauses.at(-1)) ||
+    endsAsSentenceStarts(clauses.at(-1))
   )
     return true;
   return clauses.some((clause, at) => {
@@ -71,6 +72,7 @@ export function isCutOff(clauses: readonly Clause[]): boolean {
     if (clause.endedBy === 'ellipsis') return true;
     if (clause.zone === 'list' && clause.isUnbalanced) return true;
     if (clause.zone !== 'traces' && hasRole(clause, 'placeholder')) return true;
+    if (isHalfASalt(clause)) return true;
     const next = clauses[at + 1];
     if (!next) return endsTextEarly(clause, clauses);
     return (
@@ -81,11 +83,38 @@ export function isCutOff(clauses: readonly Clause[]): boolean {
   });
 }
 
+/** "Sodium" may have been sodium caseinate, except among a bracket's minerals. */
+function isHalfASalt(clause: Clause): boolean {
+  const { terms, zone, parent, children } = clause;
+  return (
+    terms.length === 1 &&
+    terms[0]?.entry.role === 'additive' &&
+    zone === 'list' &&
+    !parent &&
+    children.length === 0 &&
+    names(clause, STARTS_OF_SALTS)
+  );
+}
+
 /** "Keep cool. May con", "May contain milk, pea". */
 function endsInsideWarning(last: Clause | undefined): boolean {
   if (last?.endedBy !== 'end' || last.zone === 'list') return false;
   const words = last.terms.map(({ token }) => token.text).join(' ');
   return (isRead(last) ? STARTS_OF_ALLERGENS : START_OF_A_WARNING).test(words);
+}
+
+/** "Made in a" and "This product" may have gone on to a warning. */
+function endsAsSentenceStarts(last: Clause | undefined): boolean {
+  if (last?.endedBy !== 'end' || last.foods + last.unknowns > 0) return false;
+  const { terms, opener, zone, startsSentence } = last;
+  if (terms.length === 0 || !startsSentence) return false;
+  const endsWithArticle = terms.at(-1)?.entry.role === 'article';
+  if (opener) return endsWithArticle && terms.length === 1;
+  return endsWithArticle
+    ? terms.at(-2)?.entry.role === 'with'
+    : zone === 'list' &&
+        hasRole(last, 'prose') &&
+        terms.every((term) => term.entry.role === 'prose' || isFiller(term));
 }
 
 /** The list stops at "and" or at "2% or less of:", and something else follows. */
@@ -118,7 +147,6 @@ function endsTextEarly(clause: Clause, clauses: readonly Clause[]): boolean {
   if (zone !== 'list' || previous?.endedBy !== 'comma') return false;
   return (
     (clause.foods === 0 && hasRole(clause, 'minor')) ||
-    (terms.length === 1 && names(clause, STARTS_OF_SALTS)) ||
     (previous.foods > 0 && lacksNoun(terms))
   );
 }

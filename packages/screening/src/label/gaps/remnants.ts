@@ -1,5 +1,19 @@
 import { UNKNOWN } from '../../lexicon/entry';
-import { hasRole, type Clause } from '../structure/clause';
+import { isAmong } from '../../lexicon/names';
+import { hasRole, names, type Clause } from '../structure/clause';
+
+const DAIRY = '@dairy, milk, cream, butter, cheese, yogurt';
+/** Words that are mostly said of animal foods, with all the foods that they are said of. */
+const TREATMENTS = [
+  {
+    words: 'pasteurized, unpasteurized, cultured, churned',
+    foods: `${DAIRY}, @egg, @fruit, @nut, @microbe, juice, honey`,
+  },
+  {
+    words: 'unsalted, salted, cured, uncured, smoked',
+    foods: `${DAIRY}, @meat, @seafood, @nut, @seed, nut, peanut, paprika, tofu`,
+  },
+];
 
 /** Known words can add up to no ingredient: "proprietary blend", "E G G", "other". Those count as unread. */
 export function markRemnant(
@@ -9,13 +23,51 @@ export function markRemnant(
 ): void {
   const { terms, parent, children, opener, endedBy } = clause;
   if (
-    parent ||
     (opener && opener !== 'heading') ||
     children.length > 0 ||
     endedBy === 'colon' ||
     endedBy === 'opener'
   )
     return;
+  if (
+    lacksAnimalFood(clause, previous, next) ||
+    (!parent && isRemnant(clause, previous, next))
+  ) {
+    for (const term of terms) term.entry = UNKNOWN;
+    clause.unknowns = terms.length;
+  }
+}
+
+/** "Rice, unsalted, salt" has lost its butter. "Milk, pasteurized" and "cured, sliced ham" have lost nothing. */
+function lacksAnimalFood(
+  clause: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): boolean {
+  const { terms, parent, endedBy } = clause;
+  if (previous?.endedBy !== 'comma' || previous.foods === 0) return false;
+  // In other languages it can be a noun: "fumée" is smoke.
+  const isAdjective = terms.every(
+    ({ entry, language }) =>
+      language.code === 'en' && isAmong(entry, '@qualifier, @article'),
+  );
+  if (!isAdjective) return false;
+  const sharesNoun =
+    endedBy === 'comma' && next?.terms[0]?.entry.role === 'qualifier';
+  const food = previous.depth > clause.depth ? previous.parent : previous;
+  const neighbours = [food, parent, sharesNoun ? next : null];
+  return TREATMENTS.some(
+    ({ words, foods }) =>
+      names(clause, words) && !neighbours.some((one) => names(one, foods)),
+  );
+}
+
+function isRemnant(
+  clause: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): boolean {
+  const { terms, endedBy } = clause;
   const lacksFood =
     hasRole(clause, 'preparation') &&
     // A stray comma: "purée, de fraises".
@@ -32,15 +84,18 @@ export function markRemnant(
     endedBy === 'comma' &&
     terms[0]?.sense?.english === '' &&
     terms[0].language.code === 'en';
-  if (
-    !lacksFood &&
-    !isSpacedOut &&
-    !isStrayWord &&
-    !isLoneAdjective(clause, previous, next)
-  )
-    return;
-  for (const term of terms) term.entry = UNKNOWN;
-  clause.unknowns = terms.length;
+  // "E 471 g" is an additive or an amount of vitamin E.
+  const isCodeOrAmount =
+    terms[0]?.token.text === 'e' &&
+    terms[1]?.token.text.length === 3 &&
+    terms[2]?.token.text === 'g';
+  return (
+    lacksFood ||
+    isSpacedOut ||
+    isStrayWord ||
+    isCodeOrAmount ||
+    isLoneAdjective(clause, previous, next)
+  );
 }
 
 /**

@@ -57,7 +57,13 @@ export function lookInBracket(
 
   sourcing.isShaky = endedBy === 'comma';
   for (const child of children) {
-    if (child.foods === 0 && !hasRole(child, 'origin')) continue;
+    if (child.foods === 0 && !hasRole(child, 'origin')) {
+      // The white of "flour (rice, white)" may be a flour of its own.
+      sourcing.isShaky ||= child.terms.some(
+        ({ entry }) => entry.traits.needsNoun,
+      );
+      continue;
+    }
     const sources = soleSource(child, form);
     if (sources.length === 0) {
       // "Flour (malted barley, niacin)" lists what was added to a wheat flour.

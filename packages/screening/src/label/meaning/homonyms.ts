@@ -3,6 +3,8 @@ import { hasRole, names, type Clause } from '../structure/clause';
 import type { Term } from '../words/terms';
 
 const CROPS = '@fruit, @vegetable, @nut, @pulse, @herb, @seed';
+const KEEPING_COLOR =
+  'protect, preserve, maintain, retain, promote, stabilize, prevent, vary';
 
 /** Whether the words round a term show that it has its other, harmless meaning. */
 export function isHarmlessHomonym(
@@ -11,6 +13,8 @@ export function isHarmlessHomonym(
   { entry }: Term,
 ): boolean {
   if (entry.id === 'caramel') return isColor(clause);
+  if (entry.id === 'color')
+    return clause.terms.length > 1 && isNoCarmine(clause);
   if (entry.id === 'fat') return isFatContent(clause, at);
   if (entry.id === 'turkey') return isCountry(clause, at);
   return entry.role === 'meat' && namesDairyAnimals(clause);
@@ -24,6 +28,14 @@ function isColor(clause: Clause): boolean {
     (parent.depth < depth || parent.children[0] === clause) &&
     foods === 1 &&
     names(parent, 'color, natural color')
+  );
+}
+
+/** "To protect color" adds none, and an "artificial color" comes from no animal. */
+function isNoCarmine(clause: Clause): boolean {
+  return (
+    names(clause, KEEPING_COLOR) ||
+    (names(clause, 'artificial') && !names(clause, 'natural'))
   );
 }
 

@@ -4,11 +4,11 @@ import type { Kind } from '../../lexicon/kinds';
 import { isAmong } from '../../lexicon/names';
 import { names, type Clause } from '../structure/clause';
 import type { Term } from '../words/terms';
+import { namesItsAdditive } from './additive-classes';
 import { isHarmlessHomonym } from './homonyms';
 import {
   hasItsNoun,
   hasSubList,
-  namesItsAdditive,
   namesVarieties,
   subListHasBody,
 } from './recipes';
@@ -40,7 +40,7 @@ export function meaningsOf(clause: Clause, at: number, term: Term): Meaning[] {
         isGuess: false,
       });
   }
-  if (role === 'class' && namesItsAdditive(clause, at)) return meanings;
+  if (role === 'class' && namesItsAdditive(clause, at, term)) return meanings;
   if (role === 'qualifier' && hasItsNoun(clause)) return meanings;
 
   const isListed = role === 'compound' && hasSubList(clause, at);

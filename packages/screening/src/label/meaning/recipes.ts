@@ -90,37 +90,6 @@ export function namesVarieties({ children }: Clause): boolean {
   return children.length <= 2 && !children.some((child) => names(child, BASES));
 }
 
-function isSubstance(term: Term): boolean {
-  return isFood(term) && term.entry.role !== 'class';
-}
-
-/** Whether the additive behind the class name at `at` is given: beside it, in its bracket, or as its parent. */
-export function namesItsAdditive(
-  { terms, children, parent, bracket }: Clause,
-  at: number,
-): boolean {
-  // "Salt and emulsifier", "emulsifier and salt".
-  const isListedApart =
-    at === 0
-      ? terms[1]?.entry.role === 'and' && terms[2]?.entry.role !== 'class'
-      : at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
-  return (
-    (!isListedApart && terms.some(isSubstance)) ||
-    // "Lecithin, an emulsifier".
-    (terms[0]?.entry.role === 'article' && terms[0].language.code === 'en') ||
-    (!isOpenEnded(children) &&
-      children.some(
-        (child) => child.foods + child.unknowns > 0 && !child.opener,
-      )) ||
-    (parent !== null &&
-      parent.foods > 0 &&
-      parent.children.length <= 3 &&
-      parent.children.every(
-        (child) => child.bracket !== bracket || !child.terms.some(isSubstance),
-      ))
-  );
-}
-
 /** "Sweetened condensed" hides something only where it has lost its noun. */
 export function hasItsNoun({ foods, children, parent }: Clause): boolean {
   const isNote =

@@ -144,7 +144,10 @@ function lookBefore(
       const mayBeTwo = form.language.compounding
         ? terms[index + 1]?.gap !== 'hyphen'
         : isPlural(term);
-      sourcing.isShaky = isApart || (!isJoined && mayBeTwo);
+      sourcing.isShaky =
+        isApart ||
+        (!isJoined && mayBeTwo) ||
+        isPairedWithSort(terms, index, -1);
       linkAlternatives(terms, index, form);
       return;
     } else if (isConjunction(term) && isTwin(form, terms[index - 1])) {
@@ -159,6 +162,21 @@ function lookBefore(
       isApart = true;
     }
   }
+}
+
+/** "White and rice flour" and "farine de riz et complète" each hold a second flour, of no stated source. */
+function isPairedWithSort(
+  terms: readonly Term[],
+  sourceAt: number,
+  step: 1 | -1,
+): boolean {
+  if (!isConjunction(terms[sourceAt + step])) return false;
+  const rest =
+    step > 0 ? terms.slice(sourceAt + 2) : terms.slice(0, sourceAt - 1);
+  return (
+    rest.some(({ entry }) => entry.role === 'qualifier') &&
+    rest.every(({ entry }) => isAmong(entry, '@qualifier, @of'))
+  );
 }
 
 /** A source is named in the singular: "almonds milk" is two ingredients. */
@@ -207,7 +225,7 @@ function lookAfter(
     ) {
       if (!isLinked && (isLookalike || !isHeadFirst)) return;
       sourcing.source = term;
-      sourcing.isShaky = !isLinked;
+      sourcing.isShaky = !isLinked || isPairedWithSort(terms, index, 1);
       return;
     } else if (isConjunction(term) && isTwin(form, terms[index + 1])) {
       index++;

@@ -73,8 +73,11 @@ export function isPanel(clauses: readonly Clause[]): boolean {
   );
 }
 
-/** A panel's column "with 1/2 cup skim milk". */
-function isPanelColumn({ terms }: Clause): boolean {
+/** A panel's column "with 1/2 cup skim milk", but not the boast "made with milk". */
+function isPanelColumn(clause: Clause): boolean {
+  const { terms } = clause;
+  if (terms[0]?.token.text === 'made' && !hasRole(clause, 'number'))
+    return false;
   const added = terms.findIndex(({ entry }) => entry.role === 'with');
   return (
     added >= 0 &&
@@ -85,10 +88,14 @@ function isPanelColumn({ terms }: Clause): boolean {
   );
 }
 
-/** A place is "Walnut Creek", so a food at the very end is an ingredient that ran into the address. */
-function endsWithFood({ terms }: Clause): boolean {
-  const last = terms.at(-1)?.entry;
-  return last !== undefined && (last.isFood || last.role === 'preparation');
+/** A place is "Walnut Creek", so a food that no name follows is an ingredient that ran into the address. */
+function namesBareFood({ terms }: Clause): boolean {
+  return terms.some((term, at) => {
+    const next = terms[at + 1]?.entry.role;
+    return next
+      ? (next === 'of' || next === 'with') && isDefinite(term)
+      : term.entry.isFood || term.entry.role === 'preparation';
+  });
 }
 
 /** The "CA 92866" that shows the "Orange" before it to be a town. */
@@ -148,7 +155,7 @@ function isAside(
     clause.terms.some(isFiller)
   )
     return false;
-  if (kind === 'maker') return !endsWithFood(clause) || isRegion(next);
+  if (kind === 'maker') return !namesBareFood(clause) || isRegion(next);
   if (kind === 'nutrition') return isPanelColumn(clause);
   // A title's "with real butter" is no brand.
   return kind === 'serving' || (kind === 'title' && !hasRole(clause, 'with'));

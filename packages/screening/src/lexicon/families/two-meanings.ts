@@ -30,7 +30,7 @@ export const twoMeanings: Family = [
     may: ['alcohol'],
     entries: 'either aniseed or anisette; either juniper or genever',
   },
-  // French adjectives that name a food when they stand alone: "croustillant", "haché", "brassé".
+  // French and Italian adjectives that name a food when they stand alone: "croustillant", "haché", "brassé".
   {
     type: 'qualifier',
     is: [],
@@ -49,6 +49,7 @@ export const twoMeanings: Family = [
     type: 'qualifier',
     is: [],
     may: ['milk'],
-    entries: 'stirred or a yogurt; lightly salted or a butter',
+    entries: `stirred or a yogurt; lightly salted or a butter; grated or a cheese
+      melted or a cheese; matured or a cheese`,
   },
 ];

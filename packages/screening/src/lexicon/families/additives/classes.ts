@@ -58,7 +58,6 @@ export const classes: Family = [
       acidity regulator, acid/ph? regulator, acidity? corrector, acidity regulating/control agent, \
         ph adjuster, ph control agent?
       buffer, buffering agent; neutralizer, neutralizing agent
-      color, coloring, colorant, coloring agent/matter, dye, pigment
       color retention agent, color fixative/stabilizer
       sweetener, sweetening agent?
       raising agent, leavening, leavening/rising agent, leavener, gasifier, gasifying agent
@@ -70,11 +69,13 @@ export const classes: Family = [
       electrolyte; enrichment, fortification, fortificant; yeast nutrient, yeast food
       prebiotic; ins, ins no, e no/number`,
   },
-  // Carmine is a natural color.
+  // An unnamed color may be carmine.
   {
     type: 'class',
     is: [],
-    may: ['insect'],
-    entries: 'natural color, natural food? color/coloring',
+    usually: ['maybe_animal'],
+    entries: `
+      color, coloring, colorant, coloring agent/matter, dye, pigment
+      natural color, natural food? color/coloring`,
   },
 ];

@@ -13,7 +13,7 @@ const AMOUNTS = `
   enderzeugnis, fettgehalt, fettanteil, fettstufe, rahmstufe, doppelrahmstufe, magerstufe
   halbfettstufe, vollfettstufe, dreiviertelfettstufe, durchschnittlich, zusammen, jeweils, neben
   prozentangabe, beziehen, ausschließlich, sehr, ggf, fett i tr, fett in der? trockenmasse, i tr
-  vol, einfach, zweifach, dreifach, mehrfach, fach, doppelt, doppel, halb, zwei, drei, vier, mehr
+  einfach, zweifach, dreifach, mehrfach, fach, doppelt, doppel, halb, zwei, drei, vier, mehr
   viel, wenig, stark, schwach, leicht, hoch, überwiegend, teils, z t, zugesetzt, zusatz, zugabe
   basis, grundlage, quelle, sorte, typ, portion, unter, über, davor, haltig, a, nr`;
 

@@ -17,7 +17,8 @@ export const wordings: Wordings = {
   traces: `spur, spurenhinweis, betrieb, produktionsstätte, produktionsanlage, produktionslinie
     anlage, fabrik, kreuzkontamination, kreuzkontakt, der/die/dem/verarbeiten auch`,
   warning: `nicht geeignet für, ungeeignet für, nicht für, nicht frei von, nicht garantiert
-    nicht völlig/komplett, nicht ausgeschlossen/auszuschließen/ausschließen`,
+    nicht völlig/komplett, nicht ausgeschlossen/auszuschließen/ausschließen
+    für allergiker nicht geeignet, für allergiker ungeeignet, garantieren kein`,
 
   freeFrom: 'frei von, enthält kein/weder',
   no: `ohne/kein zugesetzt/künstlich/gehärtet?, ohne zusatz/zugabe/verwendung von`,

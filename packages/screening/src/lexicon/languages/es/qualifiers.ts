@@ -15,7 +15,7 @@ const statementWords = `
 const amountsAndPurposes = `
   mínimo, mín, máximo, máx, aprox, aproximadamente, total, final, terminado, acabado, contenido
   porcentaje, proporción, variable, equivalente, equivale, expresado, referido, calculado, equivalen
-  respecto, peso, volumen, vol, más, menos, al menos, solo, únicamente, exclusivamente, principalmente
+  respecto, peso, volumen, más, menos, al menos, solo, únicamente, exclusivamente, principalmente
   uno, dos, tres, cuatro, cinco, seis, siete, ocho, primera, unidad, ración, porción, mes, día, año
   según, temporada, variedad, categoría, clase, calidad, calibre, grado, fuente, función
   acidez, textura, frescura, humedad, consistencia, superficie, exterior, interior, conservar

@@ -105,7 +105,7 @@ const amounts = `
   hors, huit, indiqué, inférieur, jour, lors, majoritairement, marché, max, maximum, min, minimal
   minimum, moins, mois, net, partie, plus, poids, pourcentage, principalement, proportion
   puis, quantité, quatre, rapport, rapporté, résiduel, selon, semaine, sept, si nécessaire, six
-  soit, sorte, suivant, taux, teneur, total, totalité, trois, uniquement, variable, vol, volume
+  soit, sorte, suivant, taux, teneur, total, totalité, trois, uniquement, variable, volume
 `;
 
 const statementWords = `

@@ -18,11 +18,11 @@ export const wordings: Wordings = {
     contamination croisée?, en contact avec`,
   warning: `ne convient/conviennent pas aux/à/pour, déconseillé aux/à/pour
     non adapté/recommandé/destiné aux, ne pouvons/peut pas? garantir/exclure, non garanti
-    allergique à/au/aux`,
+    allergique à/au/aux, mais pas sans`,
 
   freeFrom: `ne contient/contiennent pas/aucun/ni, exempt de/d, ${MADE} sans`,
   no: 'sans, sans aucun, sans ajout/adjonction/addition de/d, aucun, ni, pas de/d',
-  not: 'non',
+  not: 'non, pas',
   free: '',
   // Without its diaeresis, "maïs" is spelt like "mais".
   but: 'mais du/des/avec, mais de l/la, sauf, excepté, hormis, cependant, toutefois',
@@ -50,7 +50,7 @@ export const wordings: Wordings = {
     pensez au tri, à recycler, photo non contractuelle, pourcentage/taux de matière grasse
     rapport collagène, voir les? ingrédients en gras/majuscule/capitale`,
   prose:
-    'est, sont, ont, être, était, sera, peut, peuvent, ne, pas, il, elle, on, nous, vous, notre, nos, votre, vos, se, n',
+    'est, sont, ont, être, était, sera, peut, peuvent, ne, il, elle, on, nous, vous, notre, nos, votre, vos, se, n',
 
   and: 'et, ainsi que/qu',
   or: 'ou, et ou',

@@ -13,7 +13,7 @@ const statementWords = `
 const amountsAndPurposes = `
   minimo, min, massimo, max, circa, ca, totale, finale, finito, contenuto, tenore, percentuale
   proporzione, variabile, equivalente, pari, corrispondente, espresso in/sul, riferito, calcolato
-  rispetto, peso, volume, vol, più, meno, almeno, solo, soltanto, unicamente, esclusivamente
+  rispetto, peso, volume, più, meno, almeno, solo, soltanto, unicamente, esclusivamente
   prevalentemente, due, tre, quattro, cinque, sei, sette, otto, primo, porzione, mese, giorno, anno
   secondo, stagione, varietà, categoria, classe, qualità, calibro, grandezza, grado, fonte
   funzione, acidità, consistenza, umidità, superficie, superficiale, esterno, interno, conservazione

@@ -36,7 +36,7 @@ export const descriptions = `
   puffed: gepufft, gepoppt; caramelized: karamellisiert, karamelisiert; candied: kandiert
   melted: geschmolzen; clarified: geklärt, eingesotten; pickled: eingelegt
   marinated: mariniert, gebeizt; stuffed: gefüllt; glazed: glasiert, dragiert
-  coated: überzogen, umhüllt, ummantelt; with oil: geölt, eingeölt
+  coated: überzogen, umhüllt, ummantelt; vol; with oil: geölt, eingeölt
 
   salted: gesalzen; unsalted: ungesalzen; sweetened: gesüßt, gezuckert
   unsweetened: ungesüßt, ungezuckert; soured: gesäuert; fermented: fermentiert, vergoren

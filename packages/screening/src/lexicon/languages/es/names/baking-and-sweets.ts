@@ -46,6 +46,7 @@ const sweets = `
   chocolatey: chocolateado, achocolatado; chocolate chips: pepita/chispa de chocolate
   milk chocolate chips: pepita/chispa de chocolate con leche
   white chocolate chips: pepita/chispa de chocolate blanco; cocoa spread: crema de/al cacao
+  cocoa mix: bebida de/al cacao
   couverture: cobertura de chocolate, chocolate de? cobertura
   white couverture: cobertura de chocolate blanco
   milk chocolate couverture: cobertura de chocolate con/de leche; caramel: caramelo

@@ -71,7 +71,7 @@ const processes = `
   enriched: enriquecido; fortified: fortificado, vitaminado; iodized: yodado, iodado, yodatado
   fluoridated: fluorado, fluorurado; nixtamalized: nixtamalizado; treated: tratado
   processed: procesado, transformado; encapsulated: encapsulado, microencapsulado
-  coated: recubierto, cubierto, bañado; decorated: decorado; dusted: espolvoreado
+  coated: recubierto, cubierto, bañado; vol; decorated: decorado; dusted: espolvoreado
   added: añadido, agregado, adicionado; unhydrogenated: no hidrogenado, sin hidrogenar
   unbleached: sin blanquear, no blanqueado; unpasteurized: sin pasteurizar; unroasted: sin tostar
   unfiltered: sin filtrar; unsweetened: sin endulzar/azucarar/edulcorar

@@ -70,6 +70,7 @@ const sweets = `
   chewing gum: chewing gum, gomme à mâcher; chocolate: chocolat, chocolaté
   chocolate chips: grain de chocolat; chocolate sprinkle: vermicelle au/de/en? chocolat
   cream dessert: liégeois, café/chocolat viennois; custard: crème aux œufs, crème dessert/renversée
+  cocoa mix: boisson cacaotée, boisson au cacao
   dark chocolate: chocolat noir; eggnog: lait de poule; floating island: île flottante
   fondant: fondant pâtissier/blanc, sucre fondant; fruit jelly: pâte de fruit
   glace cherry: cerise/bigarreau confite; gum base: gomme de? base; ice cream: glace, crème glacée

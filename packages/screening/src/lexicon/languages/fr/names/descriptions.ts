@@ -41,13 +41,14 @@ const processes = `
   flaked: effilé, floconné; flattened: aplati; fluoridated: fluoré; formed: formée, reformé
   fractionated: fractionné; freeze dried: lyophilisé; fried: frit, friture
   fried in: frit/préfrit dans/à; frozen: surgelé, congelé; glazed: glacé, glacés, glacée, laqué
-  grated: râpé; ground: moulu, remoulu; gutted: éviscéré, vidé; headless: étêté
+  grated or a cheese: râpé; ground: moulu, remoulu; gutted: éviscéré, vidé; headless: étêté
   heat treated: thermotraité; heated: chauffé; homogenized: homogénéisé; hydrated: hydraté
   hydrogenated: hydrogéné, durci; hydrolyzed: hydrolysé; infused: infusé
   interesterified: interestérifié; invert: inverti, interverti; iodized: iodé, iodés, iodée
   irradiated: irradié, ionisé; lightly salted or a butter: demi sel
   marinated: mariné, macéré, imbibé; matured: affiné, maturé, vieilli; mechanically: mécaniquement
-  melted: fondu; melting or a cake: fondant; micronized: micronisé; mixed: mélangée, mixé, mixte
+  melted or a cheese: fondu; vol
+  melting or a cake: fondant; micronized: micronisé; mixed: mélangée, mixé, mixte
   modified: modifié, transformé; moistened: humidifié; molded: moulé, moulés, moulée
   nixtamalized: nixtamalisé; parboiled: étuvé, parboiled; pasteurized: pasteurisé
   pearled: perlé, perlés, perlée; peeled: pelé, épluché, mondé, émondé, dépelliculé

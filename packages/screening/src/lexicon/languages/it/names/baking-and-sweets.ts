@@ -1,6 +1,7 @@
 const breads = `
   bread: pane, pan, pagnotta, pancarré, pan carré, frisella, michetta, filoncino, panfocaccia, tigella
   bread: crescia, focaccina, pan bauletto; bun: panino
+  cocoa mix: bevanda al/di cacao
   breadcrumbs: pangrattato, pane/pan grattugiato/grattato, mollica, pane raffermo grattugiato
   crumb: briciola; breaded: impanato, panato; breading: panatura, impanatura; batter: pastella
   battered: pastellato; rusk: fetta biscottata; crouton: crostino; breadstick: grissino

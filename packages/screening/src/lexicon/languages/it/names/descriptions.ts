@@ -32,7 +32,7 @@ const parts = `
 
 const processes = `
   chopped: tritato, trito, sminuzzato, spezzettato; cut: tagliato; sliced: affettato; diced: cubettato
-  grated: grattugiato; ground: macinato, molito, rimacinato
+  grated or a cheese: grattugiato; ground: macinato, molito, rimacinato
   crushed: frantumato, triturato, pestato, schiacciato; split: spezzato; powdered: polverizzato
   granulated: granulato, granulare, semolato; rolled: fioccato, laminato; pearled: perlato
   polished: brillato; sieved: setacciato; strained: colato; pressed: pressato; squeezed: spremuto
@@ -57,7 +57,8 @@ const processes = `
   clarified: chiarificato; demineralized: demineralizzato; carbonated: gassato, frizzante
   fermented: fermentato; fermentation: fermentazione; leavened: lievitato, lievitazione
   acidified: acidificato
-  matured: stagionato, invecchiato, affinato, maturato, semistagionato, semi stagionato
+  matured: invecchiato, affinato, maturato; vol
+  matured or a cheese: stagionato, semistagionato, semi stagionato
   ripening: stagionatura, maturazione; pickled: sott'aceto; salted: salato; unsalted: dissalato
   sweetened: zuccherato, dolcificato, edulcorato; candied: candito; in syrup: sciroppato
   in oil: sott'olio, sottolio; in salt: sotto sale; crystallized: cristallizzato, cristallino

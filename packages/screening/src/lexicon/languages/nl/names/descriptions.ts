@@ -31,7 +31,7 @@ export const descriptions = `
   glazed: geglaceerd, geglazuurd; coated: omhuld, bedekt
 
   salted: gezouten; unsalted: ongezouten; sweetened: gezoet, gesuikerd; unsweetened: ongezoet
-  soured: aangezuurd, gezuurd; fermented: gefermenteerd, gegist; matured: gerijpt, belegen
+  soured: aangezuurd, gezuurd; fermented: gefermenteerd, gegist; matured: gerijpt; matured cheese: belegen kaas?
   sprouted: gekiemd, ontkiemd; iodized: gejodeerd; enriched: verrijkt; refined: geraffineerd
   unrefined: ongeraffineerd; virgin: vierge, virgin, vergine, eerste persing
   cold pressed: koudgeperst, koud geperst/persing; hydrogenated: gehard, gehydrogeneerd
@@ -44,7 +44,7 @@ export const descriptions = `
   red: rood, rode; green: groen; yellow: geel, gele; blue: blauw; black: zwart; white: wit, witte
   brown: bruin; pink: roze; purple: paars; dark: donker; light: licht; blond; sweet: zoet
   sour: zure; bitter, mild, extra, mini; spicy: pittig, pikant, heet, scherp; fine: fijn
-  coarse: grof, grove; small: klein; large: groot, grote; soft: zacht; hard
+  coarse: grof, grove; small: klein; large: groot, grote; medium: middelgroot, middelgrote; soft: zacht; hard
   crunchy: krokante, knapperig; partly: gedeeltelijk, deels; fully: geheel, volledig
   carbonated: koolzuurhoudend, bruisend, sprankelend; microcrystalline: microkristallijn
   long grain: langkorrelig; semi; not suitable for vegans: niet vegan/veganistisch
