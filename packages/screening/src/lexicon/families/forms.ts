@@ -74,7 +74,7 @@ export const forms: Family = [
     is: [],
     from: '@grain, @root',
     turns: { wheat: 'wheat_sugar' },
-    entries: 'glucose; dextrose; maltodextrin, maltodextrine',
+    entries: 'glucose; dextrose, cerelose; maltodextrin, maltodextrine',
   },
   {
     type: 'form',

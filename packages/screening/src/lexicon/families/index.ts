@@ -1,6 +1,7 @@
 import type { Family } from '../family';
 import { additives } from './additives';
 import { animals } from './animals';
+import { brands } from './brands';
 import { descriptions } from './descriptions';
 import { forms } from './forms';
 import { pantry } from './pantry';
@@ -9,6 +10,7 @@ import { recipes } from './recipes';
 import { twoMeanings } from './two-meanings';
 
 export const FAMILIES: readonly Family[] = [
+  brands,
   forms,
   twoMeanings,
   ...additives,

@@ -12,10 +12,11 @@ export const chemicalWords: Family = [
       gallate; gluconate; glycerophosphate; glycinate, bisglycinate; glycol; glycoside
       hydrochloride, hcl; monohydrochloride; hydroxide; iodate; iodide; lactate; lactone; malate
       molybdate; mononitrate; monophosphate; nitrate; nitrite; orthophosphate; oxide; peroxide
-      phosphate; picolinate; polynicotinate, nicotinate; propionate; selenate; selenite
+      phosphate; picolinate; polynicotinate, nicotinate; propionate, propanoate; selenate; selenite
       sesquicarbonate; silicate; sorbate; succinate; sulfate; tartrate; ammonia; hemicellulose
       polyvinyl acetate; isobutyrate; caprylic acid; capric acid; lauric acid; butyric acid
-      linoleic acid; linolenic acid; ricinoleic acid`,
+      linoleic acid; linolenic acid; ricinoleic acid
+      triacetate; dichloride; edetate; saccharate; hexameta; tripoly; pteroyl; zeolite`,
   },
   // An acid's name is often shared with its neighbour's: "citric and malic acids".
   {
@@ -23,7 +24,8 @@ export const chemicalWords: Family = [
     is: [],
     entries: `
       acetic; adipic; ascorbic; benzoic; citric; folic; fumaric; lactic; malic; pantothenic
-      phosphoric; propionic; sorbic; succinic; tartaric; diacetyltartaric; monoacetyltartaric
+      phosphoric; propionic, propanoic; sorbic; succinic; tartaric; diacetyltartaric
+      monoacetyltartaric
       caprylic; capric; butyric`,
   },
   {
@@ -42,7 +44,7 @@ export const chemicalWords: Family = [
       carboxy; carboxymethyl; hydroxypropyl; polyoxyethylene; microcrystalline; colloidal; amorphous
       acetylated; amidated; ammoniated; brominated; butylated; esterified; ethoxylated; hydroxylated
       oxidized; phosphated; glacial; acidic; alkaline; ionic; buffered; crosslinked, cross linked
-      ph; usp`,
+      ph; usp; potassic; sodic; calcic; ethylic; cuprous; hydroxyethyl; glucosyl; aqueous; tert`,
   },
   {
     type: 'qualifier',

@@ -15,13 +15,14 @@ export const emulsifiers: Family = [
       mono and diglycerides, mono/monoglyceride and/or? diglyceride, mono and? di glyceride, \
         mono and? diglyceride of fatty acid, mono and? di glyceride of fatty acid, \
         monodiglyceride, e471
-      monoglyceride, mono glyceride, monoglyceride of fatty acid
+      monoglyceride, mono glyceride, dimodan, monoglyceride of fatty acid
       diglyceride, diglyceride of fatty acid
       glyceryl monostearate, glycerol/glycerin monostearate, gms; e472
       acetylated monoglyceride, acetem, acetic acid ${OF_GLYCERIDES}, e472a
       lactem, lactic acid ${OF_GLYCERIDES}, e472b; citrem, citric acid ${OF_GLYCERIDES}, e472c
       e472d
-      datem, diacetyl tartaric acid ${OF_GLYCERIDES}, diacetyltartaric acid ${OF_GLYCERIDES}, e472e
+      datem, panodan, diacetyl tartaric acid ${OF_GLYCERIDES}, \
+        diacetyltartaric acid ${OF_GLYCERIDES}, e472e
       e472f; succinylated monoglyceride, e472g; sucrose ester, sucrose ester of fatty acid, e473
       sucroglyceride, e474; polyglycerol ester, polyglycerol, polyglycerol ester of fatty acid, e475
       pgpr, polyglycerol? polyricinoleate, polyglycerol polyricinoleic acid, e476
@@ -47,6 +48,7 @@ export const emulsifiers: Family = [
       ascorbyl palmitate, e304; ascorbyl stearate, e305; oxystearin, e387; ester; monoester; diester
       monoacetin, e1516; diacetin, glyceryl diacetate, e1517
       triacetin, glyceryl/glycerol triacetate, e1518
+      myristic; palmitic; laurate; ricinoleate; sesquioleate
       cetyl alcohol; cetearyl alcohol; diacylglycerol; esterified propoxylated glycerol, epg`,
   },
   {

@@ -17,15 +17,15 @@ export const enzymes: Family = [
     usually: ['unsourced_enzyme'],
     from: '@origin, aspergillus, bacillus, mucor',
     entries: `
-      lipase, e1104; protease, proteinase, e1101; peptidase; phospholipase; esterase; catalase
-      transglutaminase; lipolyzed`,
+      lipase, e1104; protease, proteinase, proteolytic, e1101; peptidase; phospholipase; esterase
+      catalase; transglutaminase; lipolyzed; digezyme`,
   },
   {
     type: 'additive',
     is: ['cheese'],
     usually: ['unsourced_rennet'],
     from: '@origin, mucor, thistle',
-    entries: 'rennet, rennin; chymosin',
+    entries: 'rennet, rennin; chymosin, chymax',
   },
   {
     type: 'class',
@@ -38,9 +38,9 @@ export const enzymes: Family = [
     type: 'additive',
     is: [],
     entries: `
-      amylase, diastase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase
+      amylase, amylolytic, diastase, e1100; glucoamylase, amyloglucosidase; lactase; galactosidase
       invertase, e1103; xylanase; cellulase; hemicellulase; glucanase; pectinase; phytase; maltase
-      asparaginase; glucose oxidase, oxidase, e1102; papain < papaya
+      aspergillopepsin; asparaginase; glucose oxidase, oxidase, e1102; papain < papaya
       bromelain, bromelin < pineapple; ficin < fig`,
   },
 ];

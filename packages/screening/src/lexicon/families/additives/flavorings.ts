@@ -20,7 +20,7 @@ export const flavorings: Family = [
     is: ['natural_flavor'],
     entries: `
       natural and artificial flavor, natural and/or? artificial flavor/flavoring substance?; essence
-      wonf; fragrance; grill flavor, grill flavoring`,
+      wonf; fragrance, perfume, parfum; grill flavor, grill flavoring; masking agent, masker`,
   },
   {
     type: 'additive',
@@ -29,8 +29,9 @@ export const flavorings: Family = [
       vanillin, vanilline; ethyl vanillin, ethylvanillin; maltol, e636; ethyl maltol, e637; menthol
       eucalyptol; thymol; anethole; eugenol; limonene, d limonene; citral; linalool; geraniol
       benzaldehyde; cinnamaldehyde, cinnamic aldehyde; terpene; gingerol; diacetyl; acetoin
-      acetaldehyde; methyl salicylate; capsaicin; piperine
-      caffeine; theobromine; quinine; naringin`,
+      acetaldehyde; methyl salicylate; capsaicin; piperine, bioperine
+      caffeine; theobromine; quinine; naringin
+      menthone; carvone; cineol, cineole; cuminaldehyde; dihydrocoumarin`,
   },
   {
     type: 'additive',

@@ -10,7 +10,7 @@ export const mineralSalts: Family = [
       polyphosphate, hexametaphosphate, metaphosphate, e452
       potassium polyaspartate, e456; sodium carbonate, soda ash, e500
       baking soda, sodium bicarbonate, sodium hydrogen carbonate, bicarbonate of soda, bicarb
-      soda; baking powder; potassium carbonate, potash, e501; kansui; papad khar, saji, sajji
+      soda; baking powder; potassium carbonate, potash, e501; kansui; papad khar, saji, sajji, saaji
       ammonium carbonate, ammonium bicarbonate, ammonium hydrogen carbonate, e503
       magnesium carbonate, e504; ferrous carbonate, e505; calcium carbonate, chalk, limestone, e170
       hydrochloric acid, e507; potassium chloride, e508; calcium chloride, e509

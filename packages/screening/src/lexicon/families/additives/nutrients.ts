@@ -7,7 +7,7 @@ export const nutrients: Family = [
     entries: `
       vitamin a, vit a, retinol, retinyl; palmitate; vitamin b, b vitamin
       thiamin, thiamine, vitamin b1; riboflavin, riboflavine, lactoflavin, vitamin b2, e101; e106
-      niacin, nicotinic acid, vitamin b3/pp, e375; niacinamide, nicotinamide
+      niacin, niacine, nicotinic acid, vitamin b3/pp, e375; niacinamide, nicotinamide
       pantothenic acid, pantothenate, d calcium? pantothenate, vitamin b5; panthenol, d panthenol
       pyridoxine, pyridoxin, pyridoxal, vitamin b6; biotin, d biotin, vitamin b7/h
       folic acid, folate, folacin, vitamin b9; methylfolate, methyltetrahydrofolate
@@ -59,7 +59,7 @@ export const nutrients: Family = [
       theanine; taurine; carnitine; creatine; gaba; glutathione
       glucuronolactone, d glucuronolactone; coenzyme q10, coq10, ubiquinone; lipoic acid; melatonin
       msm, methylsulfonylmethane; polyphenol; flavonoid, bioflavonoid; flavanol; catechin, egcg
-      quercetin; rutin; hesperidin; resveratrol`,
+      quercetin; rutin; hesperidin; resveratrol; betalain`,
   },
   // These can be extracted from feathers, hair or hides.
   {

@@ -24,7 +24,7 @@ export const preservatives: Family = [
       benzoic acid, e210; sodium benzoate, benzoate of soda, e211; potassium benzoate, e212
       calcium benzoate, e213; paraben, hydroxybenzoate, parahydroxybenzoate; heptylparaben, e209
       ethylparaben, e214; e215; propylparaben, e216; e217; methylparaben, e218; e219; biphenyl, e230
-      orthophenyl phenol, e231; e232; thiabendazole, e233; imazalil; nisin, e234
+      orthophenyl phenol, e231; e232; thiabendazole, e233; imazalil; pyrimethanil; nisin, e234
       natamycin, pimaricin, e235; formic acid, e236
       sodium formate, e237; calcium formate, e238; hexamine, hexamethylene tetramine, e239
       dimethyl dicarbonate, e242; ethyl lauroyl arginate, lauric arginate, e243; glycolipid, e246

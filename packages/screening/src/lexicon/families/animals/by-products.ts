@@ -52,7 +52,8 @@ export const byProducts: Family = [
     from: '@origin, olive',
     entries: `
       hyaluronic acid, hyaluronate; squalene, squalane; arachidonic acid, ara
-      nucleotide; adenosine; cytidine; guanosine; inosine; uridine`,
+      nucleotide; adenosine; cytidine; guanosine; inosine; uridine
+      hydroxyapatite`,
   },
   {
     type: 'additive',

@@ -124,4 +124,13 @@ export const charcuterie: Family = [
       meat substitute, meat alternative/analog/analogue, mock meat/chicken, \
         vegetarian/veggie/meatless meat/bacon/ham/mince, meat free bacon/ham/mince/steak/fillet`,
   },
+  // A ham, or a chili.
+  { type: 'compound', is: [], may: ['pork'], entries: 'serrano' },
+  // A spelling for imitations, which some use for the bird too.
+  {
+    type: 'compound',
+    is: [],
+    may: ['meat', 'soy', 'wheat', 'egg', 'unnamed_spice'],
+    entries: 'chick n, chik n, chickn, chikn',
+  },
 ];

@@ -7,7 +7,7 @@ export const cheeses: Family = [
     may: ['unsourced_rennet'],
     entries: `
       cheese; goat cheese, chevre; sheep cheese, ewe cheese; buffalo cheese; cottage cheese
-      ricotta, ricotta salata; mozzarella, mozarella, mozzerella, fior di latte
+      ricotta, ricotta salata, impastata; mozzarella, mozarella, mozzerella, fior di latte
       buffalo mozzarella, mozzarella di bufala campana?; bocconcini; ciliegine; burrata; stracchino
       crescenza; robiola; scamorza; taleggio; dolcelatte; bel paese; caciotta
       brie; camembert; neufchatel; reblochon; epoisses; chaource; vacherin; port salut; boursin

@@ -19,7 +19,7 @@ export const dairy: Family = [
       solids not fat; clabber; kishk; qurut; airag; mishti doi; hung curd; milk serum
       kefir; skyr; labneh, labne, labna; laban, leben; ayran; doogh; kumis, koumiss; amasi
       filmjolk; viili; ymer; ryazhenka; matsoni; kashk; jameed; tvorog, twarog
-      dahi; lassi; chaas; malai; khoa, khoya, mawa, khova; chhena, chhana, chenna; doodh
+      dahi; lassi; chaas; malai; khoa, khoya, mawa, khova; chhena, chhana, chenna, chena; doodh
       rabri, rabdi; basundi; shrikhand; dulce de leche, dulche de leche, cajeta, arequipe, manjar`,
   },
   {

@@ -8,7 +8,7 @@ export const meats: Family = [
       pork, pig, porcine, swine, hog, pigmeat; piglet < pork; sow < pork; boar < pork
       lard < pork; lardo < pork; fatback, fat back, backfat, back fat < pork
       gammon < pork; hock < pork; picnic ham, picnic shoulder < pork; side pork < pork; jowl < pork
-      trotter < pork; pigskin < pork; spare rib, sparerib, baby back rib < pork
+      trotter < pork; pigskin < pork; spare rib, sparerib, baby/pork back rib < pork
       chitterling, chitlin < pork; crackling, cracklin, scratching, chicharron, chicharrones < pork
       iberico < pork; kurobuta < pork; duroc < pork`,
   },
@@ -65,4 +65,5 @@ export const meats: Family = [
     from: '@origin, @meat',
     entries: 'suet',
   },
+  { type: 'pantry', is: ['not_halal'], entries: 'haram' },
 ];

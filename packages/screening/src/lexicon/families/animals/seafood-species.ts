@@ -48,7 +48,7 @@ export const seafoodSpecies: Family = [
     international: true,
     entries: `
       penaeus, litopenaeus, penaeus/litopenaeus? vannamei, penaeus? monodon, \
-        penaeus indicus < shrimp
+        penaeus indicus/merguiensis < shrimp
       metapenaeus, metapenaeus monoceros/dobsoni/affinis < shrimp; solenocera < shrimp
       parapenaeopsis, parapenaeopsis stylifera < shrimp
       pandalus, pandalus borealis/jordani < shrimp

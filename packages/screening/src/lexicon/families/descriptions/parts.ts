@@ -8,7 +8,8 @@ export const parts: Family = [
       leaf, leaves; root; rhizome; tuber; bulb; stem; stalk; shoot; sprout; sprig; spear; tip; top
       floret; flower; blossom; bud; petal; stigma; bark; sap; needle; pod; husk; hull; nib
       peel; zest; pith; pulp; pomace; pit, stone; pip; aril; segment; cell; sac; cob; endosperm
-      fiber; grass; greens; vine; aerial part; cell wall; tendril; grapeskin < grape`,
+      fiber; grass; greens; vine; aerial part; cell wall; tendril; grapeskin < grape
+      corn silk < corn; flavedo; mesocarp; cladode; seedling`,
   },
   {
     type: 'part',

@@ -25,7 +25,11 @@ export const places: Family = [
       serbia; spain, spanish; sri lanka, sri lankan, ceylon; sweden, swedish; switzerland
       tahiti, tahitian; taiwan; tanzania; thailand, thai; tunisia, tunisian
       turkish, origin turkey, grown in turkey; uganda, ugandan; ukraine; venezuela, venezuelan
-      vietnam, vietnamese; wales, welsh; oriental; tropical; exotic; nordic; alpine; andean; celtic`,
+      vietnam, vietnamese; wales, welsh; oriental; tropical; exotic; nordic; alpine; andean; celtic
+      cambodia, cambodian; uzbekistan; romania, romanian; croatia, croatian; lithuania; estonia
+      latvia; slovenia; slovakia; czech; russia; uruguay; panama; cameroon; senegal; zambia
+      zimbabwe; malawi; rwanda; mozambique; mauritius; bangladesh; nepal; myanmar; singapore; fiji
+      papua new guinea; haiti; turkiye; hellenic; texan; roman; viennese; northeastern`,
   },
   {
     type: 'qualifier',
@@ -45,7 +49,12 @@ export const places: Family = [
       sumatra, sumatran; java; kona; tasmania, tasmanian
       carolina; kentucky; minnesota; tennessee; southwestern; yucatan; puglia; campania; camargue
       goa, goan; bali, balinese; kalahari; cotswold; nova scotia; santo domingo; sao tome; piemonte
-      ratnagiri; siberian; arabian; cypriot; genovese`,
+      ratnagiri; siberian; arabian; cypriot; genovese
+      ohio; illinois; pennsylvania; arizona; colorado; montana; dakota; utah; iowa; kansas; nebraska
+      massachusetts; ontario; quebec; queensland; sussex; hampshire; herefordshire; essex
+      evesham, vale of evesham; droitwich; orkney; shetland; hebridean; giffoni; sorrento; amalfi
+      huelva; andalusian; mediterranean/baltic/irish/bering/barents/norwegian sea; volcanic; nilgiri
+      coorg; warwickshire; tipperary; maui; baja; nashville; sichuanese; lahori; aragon`,
   },
   {
     type: 'qualifier',
@@ -57,6 +66,8 @@ export const places: Family = [
       calimyrna; cavendish; vidalia; walla walla; tellicherry; byadgi; guntur; koroneiki; arbequina
       picual; queen; king; royal; chantenay; senga sengana; hom mali; koshihikari
       gravenstein; smyrna; vostizza; arriba; criollo; trinitario; sharbati; nendran; hispi; jonagold
-      zahidi`,
+      zahidi
+      balaton; opal; weber; pippin; elstar; packham; comice; tommy atkins; ataulfo; barhi; sukkari
+      sayer; korintji; clingstone; bansi`,
   },
 ];

@@ -21,6 +21,7 @@ export const preparations: Family = [
       sheet; disc; drop; morsel; button; pearl; bead; ball; bar; block; square; layer; fleck, specks
       particle; fines; kibble; tidbit; section; straw; matchstick; shape; star; twist; spiral; cup
       tablet; dash, pinch, splash, hint, touch
-      combination; admixture; dilution; concasse; pop`,
+      combination; admixture; dilution; concasse; pop
+      selection; kit; stix; slab; oval; snowflake; skewer`,
   },
 ];

@@ -66,6 +66,10 @@ export const processes: Family = [
       garnished; encased; injected; sprayed; decorating, decorative; isolated; fractioned; rbd
       degreased; minimally; spent, exhausted; formulated; composite
       individually; heavily; purely; wholly; vapor; pressure; micron; topical; crafted; marked
-      sunblush; powderized`,
+      sunblush; powderized
+      alkalizing; ultrahydrolyzed; high dh; heating; reducing; grind; rolling; caramelizing; soaking
+      softening; maturing; neutralizing; rehydrating; dissolving; grating; crimped; ozonized
+      redistilled; unblended; flamebroiled; chargrill; inshell; cross flow; conjugated
+      set in, set on; caffeinated; hydration; stabilization; modification`,
   },
 ];

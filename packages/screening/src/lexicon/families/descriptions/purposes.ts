@@ -35,6 +35,12 @@ export const purposes: Family = [
       through; day; month; year; million; billion; fold
       strength; purity; potency; formation; production; certification; prior; together; make; stop
       colony forming unit; booster; protectant; uniform; dipping; acidify; resultant; middle
-      included; supplementary`,
+      included; supplementary
+      oxygen absorber; correspond; entire; popping effect; mouthfeel
+      nothing else, absolutely nothing else; serving, per serve; probiotic count; residual; equiv
+      comprised; yielding; impart; prolong; aftertaste; variability; exterior; interior
+      additionally; greatest first; rda; nrv; dv; tilde; asterisk; dagger
+      in bold, indicated/highlighted/underlined? in bold type?; important; love; represents; object
+      remain; cough suppressant; oral anesthetic`,
   },
 ];

@@ -18,7 +18,9 @@ export const qualities: Family = [
       plain; neutral; unflavored; cold; cool; warm; fresh, freshly; ripe; unripe; young; mature
       vintage; new; old fashioned; pastel; shade; speckled; semisoft; intense; very; mildly; hearty
       rustic; fizzy; picante, piccante; umami; loose; striped; marbled; piquant; delicate; robust
-      sugary; grainless; paleo`,
+      sugary; grainless; paleo
+      punchy; plump; earthy; nano; bitesize; floral; grainy; odorless
+      pearlized; bodied`,
   },
   {
     type: 'qualifier',
@@ -44,7 +46,10 @@ export const qualities: Family = [
       drinking, potable; inedible; caloric; nonnutritive; chemical
       trans; higher, hi; erucic; mother; digestion resistant; beneficial; ancient; ceremonial
       breakfast; christmas; carefully; supersweet; supreme; custom; direct; linolenic
-      polyfloral, multifloral; statutory; seasonally; genetic; engineering`,
+      polyfloral, multifloral; statutory; seasonally; genetic; engineering
+      simply; primary; monosaturated; clasico; deluxe; luxury; signature; pub; basic; ordinary
+      premier; advanced; improved; viable; totally; commercially; multiflower
+      double acting`,
   },
   {
     type: 'qualifier',
@@ -54,13 +59,16 @@ export const qualities: Family = [
       permitted; fair trade, fairtrade, fair/fairly traded; rainforest alliance; utz; rspo; msc; asc
       rspca, rspca assured; mass balance; segregated; identity preserved; sustainable, sustainably
       responsibly; ethically; gmo; genetically; engineered; bioengineered; pdo, dop, aop; pgi, igp
-      kosher; halal; pareve, parve; wild; farmed, farm; cultivated; grown; raised, reared; bred
+      kosher; halal, halaal; pareve, parve; wild; farmed, farm; cultivated; grown; raised, reared
+      bred
       harvested; picked; hand; sourced; barn; outdoor; pasture, pastured
       fed; hormone; antibiotic; rbst, rbgh; local, locally; imported; domestic
       seasonal; heirloom; heritage; garden; field; orchard; mountain; forest; spring; summer; winter
       artesian; solar; homemade, homestyle; handmade, handcrafted; handpicked; nonorganic; nongmo
       regenerative; upcycled; humane, humanely; passover
       controlled; cultivation; crop; plantation; aquaculture; fao area?; purse seine; pole and line
-      woodland`,
+      woodland
+      roundtable; rspo mb/sg, mb/sg rspo; fsc; society; small batch; lab tested; fishing
+      trawled; tm, certifiedtm; usda; haccp; cocoalife; ocean of catch`,
   },
 ];

@@ -42,14 +42,15 @@ export const cultures: Family = [
       aspergillus, aspergillus niger; oryzae; sojae; enterococcus; faecium; rhizopus; oligosporus
       mucor, rhizomucor; miehei; monascus, monascus purpureus; fusarium venenatum
       mortierella, mortierella? alpina; schizochytrium; crypthecodinium, crypthecodinium? cohnii
-      blakeslea trispora`,
+      blakeslea trispora; zygosaccharomyces, zygosaccharomyces rouxii; actiregularis`,
   },
   {
     type: 'qualifier',
     is: [],
     international: true,
-    entries:
-      'subsp, ssp; spp, sp; var; biovar; atcc; cncm; dsm; mtcc; gbi; lgg; bb 12, bb12',
+    entries: `
+      subsp, ssp; spp, sp; var; biovar; atcc; cncm; dsm; mtcc; gbi; lgg; bb 12, bb12
+      ganeden, ganedenbc30; bc30; snz; de111; 299v; is2; lactospore`,
   },
   {
     type: 'compound',

@@ -30,7 +30,7 @@ export const drinks: Family = [
     is: ['alcohol'],
     entries: `
       spirit; liquor; liqueur; rum, rhum; whisky, whiskey; bourbon < whisky; scotch < whisky
-      jack daniel < whisky
+      jack daniel < whisky; jim beam < whisky; johnnie walker < whisky; smirnoff < vodka
       vodka; gin; genever; tequila; mezcal, mescal; cachaca; aguardiente; arrack; moonshine; poitin
       aquavit, akvavit; schnapps; kirsch, kirschwasser; calvados; applejack; slivovitz; eau de vie
       absinthe; pastis, pernod; sambuca; anisette; cointreau; triple sec; curacao; limoncello
@@ -40,14 +40,15 @@ export const drinks: Family = [
       soju; baijiu; awamori; makgeolli; umeshu; sake kasu, kasu, lees; toddy; pulque; hard seltzer
       hard lemonade; sour mash; firewater; grog; aperitif; highball; ratafia; kummel; galliano
       jagermeister; single malt < whisky; malibu < rum; bacardi < rum; pimm; midori; tuak; feni
-      palinka; rakia`,
+      palinka; rakia; reposado < tequila`,
   },
   {
     type: 'pantry',
     is: ['alcohol', 'barley_or_rye'],
     entries: `
       beer; ale < beer; lager < beer; stout < beer; porter < beer; pilsner, pilsener < beer
-      bock < beer; ipa < beer; guinness < beer; shandy < beer; kvass; lambic < beer`,
+      bock < beer; ipa < beer; guinness < beer; budweiser < beer; shandy < beer; kvass
+      lambic < beer`,
   },
   {
     type: 'pantry',
@@ -87,7 +88,7 @@ export const drinks: Family = [
     may: ['alcohol'],
     entries: `
       margarita; mojito; daiquiri; martini; pina colada; bellini; mimosa; bloody mary; punch
-      cordial`,
+      cordial; mulled; dealcoholized, alcoholized`,
   },
   {
     type: 'pantry',

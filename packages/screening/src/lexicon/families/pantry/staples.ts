@@ -5,9 +5,11 @@ export const staples: Family = [
     type: 'pantry',
     is: [],
     entries: `
-      water, aqua; seawater, sea water; ice; steam; seltzer; soda water, club soda; brine; air
-      salt, sodium chloride, namak; sea salt, seasalt, marine salt, fleur de sel < salt
-      rock salt < salt; kala namak < salt; sendha namak < salt; smoke; woodsmoke; ash; charcoal
+      water, aqua, well water, h2o; seawater, sea water; ice; steam; seltzer; soda water, club soda
+      brine; air; salt, sodium chloride, nacl, namak
+      sea salt, seasalt, marine salt, fleur de sel, sel gris/marin, sel de guerande < salt
+      rock salt, desert salt < salt; kala namak < salt; sendha namak < salt; alaea < salt; smoke
+      woodsmoke; ash; charcoal
       clay; cider vinegar < apple; acetum; grain vinegar`,
   },
   {

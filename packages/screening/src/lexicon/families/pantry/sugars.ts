@@ -23,10 +23,10 @@ export const sugars: Family = [
     type: 'additive',
     is: [],
     entries: `
-      inulin; oligofructose, fructo oligosaccharide, fructooligosaccharide, fos; fructan
+      inulin; oligofructose, fructo oligosaccharide, fructooligosaccharide, fos, scfos; fructan
       oligosaccharide, oligo saccharide
       isomalto oligosaccharide, isomaltooligosaccharide, isomalto, imo
       xylo oligosaccharide, xylooligosaccharide; beta glucan, glucan, betaglucan
-      arabinogalactan, e409`,
+      arabinogalactan, e409; sucromalt`,
   },
 ];

@@ -35,7 +35,8 @@ export const botanicals: Family = [
       ashwagandha; astragalus; rhodiola; bacopa, brahmi; gotu kola; shatavari; giloy, guduchi; neem
       haritaki, harad; bibhitaki; triphala; gymnema; boswellia, frankincense; myrrh
       tribulus, gokshura; garcinia; dandelion; nettle; thistle
-      milk thistle; valerian; hop; lupulin; gentian; wormwood; mugwort; horehound; horsetail
+      milk thistle; valerian; hop; lupulin; gentian; wormwood; mugwort; horehound
+      horsetail, shave grass
       mullein; st john wort; skullcap; damiana; kava; feverfew; goldenseal; eyebright; catnip
       burnet; cowslip; speedwell; lady mantle; sarsaparilla; sassafras; cinchona; quassia
       quillaia, quillaja, saponaria, e999; yucca; saw palmetto; slippery elm; cat claw; devil claw
@@ -43,7 +44,8 @@ export const botanicals: Family = [
       motherwort; cohosh; vitex, chasteberry; uva ursi
       andrographis; mucuna; safed musli; arjuna; guggul; manjistha; shankhpushpi; punarnava; vasaka
       pau d arco; eucalyptus; camphor; sandalwood; mastic; chicle; betel
-      areca, areca/betel nut, supari; stevia`,
+      areca, areca/betel nut, supari; stevia
+      boldo; balsam oil, balsam fir; senna; chun mee < tea; milkvetch; sesbania; jestmadh`,
   },
   {
     type: 'herb',

@@ -28,7 +28,8 @@ export const fruits: Family = [
       fig, anjeer; date, khajur, khajoor; medjool < date; deglet noor, deglet nour < date; olive
       kalamata < olive; manzanilla olive; castelvetrano < olive; hojiblanca < olive
       halkidiki < olive; nocellara < olive; picholine < olive; leccino < olive; kalamon < olive
-      nicoise olive`,
+      nicoise olive
+      amfissa < olive`,
   },
   {
     type: 'fruit',
@@ -48,7 +49,7 @@ export const fruits: Family = [
     is: [],
     entries: `
       citrus; orange; blood orange < orange; mandarin, mandarine < orange; tangerine < orange
-      clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu; lime; grapefruit
+      clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu, limon; lime; grapefruit
       pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi
       chinotto; kinnow; dalandan; melon; cantaloupe, rockmelon < melon
       muskmelon, musk melon < melon; galia < melon
@@ -71,7 +72,8 @@ export const fruits: Family = [
       jaboticaba; canistel; sweetsop; buriti; santol; karonda; phalsa; ambarella
       finger lime; davidson plum; blood plum; blood peach; hog plum; brown turkey fig
       coconut, coco, cocoanut, copra, nariyal; nata de coco < coconut; macaroon coconut
-      cream of coconut, creamed coconut < coconut; palm; palmyra`,
+      cream of coconut, creamed coconut < coconut; palm; palmyra
+      kachri, kachari; multifruit`,
   },
   {
     type: 'fruit',

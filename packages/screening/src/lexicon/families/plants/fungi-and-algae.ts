@@ -11,7 +11,7 @@ export const fungiAndAlgae: Family = [
       chanterelle, girolle < mushroom; enoki < mushroom; shimeji < mushroom; nameko < mushroom
       matsutake < mushroom; maitake, hen of the wood < mushroom; chicken of the wood < mushroom
       oyster mushroom; trumpet < mushroom; chestnut mushroom; lobster mushroom; abalone mushroom
-      straw mushroom; wood ear, cloud ear < mushroom; lion mane < mushroom; reishi < mushroom
+      straw mushroom; wood ear, cloud/judas ear < mushroom; lion mane < mushroom; reishi < mushroom
       turkey tail mushroom; chaga; cordyceps; huitlacoche; slippery jack < mushroom
       black truffle, summer/winter truffle; truffle oil; truffle salt; truffle juice`,
   },

@@ -19,22 +19,23 @@ export const grains: Family = [
       mock duck < wheat; enriched flour, fortified flour < wheat; bleached flour < wheat
       unbleached flour < wheat; bread flour, strong flour, baker flour < wheat
       cake flour, pastry/biscuit flour < wheat
-      pizza flour, pasta flour < wheat; chapati flour < wheat; patent flour < wheat`,
+      pizza flour, pasta flour < wheat; chapati flour < wheat; patent flour < wheat
+      ultragrain < wheat; semolato < wheat`,
   },
   {
     type: 'grain',
     is: ['barley_or_rye'],
     entries: `
       barley, jau; barleycorn < barley; bere < barley; tsampa < barley; mugi, mugicha < barley
-      rye; ryemeal < rye; granary; malt flavor, malt flavoring < barley
+      rye; ryemeal < rye; ryecorn < rye; granary; malt flavor, malt flavoring < barley
       spent grain, brewer spent? grain < barley; wort < barley; diastatic
       pot barley; hordein < barley; secalin < rye`,
   },
   {
     type: 'grain',
     is: ['oats'],
-    entries:
-      'oat, scotch oat; oatmeal, scotch oatmeal < oat; oaty < oat; porridge < oat; avenin < oat',
+    entries: `oat, scotch/pinhead oat; oatmeal, scotch/pinhead oatmeal < oat; oaty < oat
+      porridge < oat; avenin < oat`,
   },
   {
     type: 'grain',
@@ -44,11 +45,12 @@ export const grains: Family = [
       sushi rice; japonica < rice; riceberry < rice; risotto rice; paella rice; pudding rice
       brewer rice; cream of rice; wild rice; poha, aval < rice; murmura, kurmura < rice
       sona masoori < rice; idli rava, rice rava/sooji/suji < rice
-      corn, maize, makai; sweetcorn < corn; popcorn < corn; cornmeal < corn
+      corn, maize, makai; sweetcorn < corn; popcorn, butterfly popcorn < corn; cornmeal < corn
       corn gluten meal < corn; polenta < corn
       hominy < corn; masa, masa harina < corn; nixtamal < corn; samp < corn; mealie, mielie < corn
       millet; finger millet, ragi, nachni < millet; pearl millet, bajra < millet; foxtail < millet
-      kodo < millet; proso < millet; barnyard < millet; little millet, samai; browntop < millet
+      kodo < millet; proso < millet; barnyard < millet; little millet, samai, saamai
+      browntop < millet
       sorghum, jowar, jawar, milo flour/starch; buckwheat, buck wheat, kuttu; kasha < buckwheat
       quinoa; kaniwa, canihua; amaranth, rajgira, kiwicha; teff, tef; fonio
       job tear, adlay, coix, hatomugi`,
@@ -92,7 +94,7 @@ export const grains: Family = [
     usually: ['unnamed_cereal'],
     from: '@grain',
     entries:
-      'multigrain, multi grain; whole grains, wholegrains; ancient grain; koji',
+      'multigrain, multi grain; whole grains, wholegrains; ancient grain; supergrain; koji',
   },
   {
     type: 'compound',

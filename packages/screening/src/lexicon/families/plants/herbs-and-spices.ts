@@ -30,9 +30,9 @@ export const herbsAndSpices: Family = [
       pippali, pipal; cubeb; sansho; grain of paradise, alligator pepper; pepperberry
       paprika, paprica, pimenton; cayenne < chili; gochugaru < chili
       espelette < chili; aleppo < chili; cumin, cummin, comino, jeera, zeera; caraway
-      anise, aniseed; star anise, badian; ajwain, ajowan, carom, bishop seed/weed
-      nigella, kalonji, black seed; cardamom, cardamon, elaichi; clove, laung
-      cinnamon, dalchini; cassia; nutmeg, jaiphal; mace, javitri; allspice, all spice; juniper
+      anise, aniseed; star anise, badian; ajwain, ajowan, carom, carrom, bishop seed/weed
+      nigella, kalonji, black seed; cardamom, cardamon, elaichi, elachi; clove, laung
+      cinnamon, dalchini; cassia, taj; nutmeg, jaiphal; mace, javitri; allspice, all spice; juniper
       ginger, adrak, sonth; galangal, galanga; fingerroot, krachai; zedoary; kencur
       turmeric, tumeric, haldi, curcuma; saffron, kesar; sumac, sumach; horseradish, horse radish
       stone flower, dagad phool; nagkesar

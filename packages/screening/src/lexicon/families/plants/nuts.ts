@@ -19,7 +19,7 @@ export const nuts: Family = [
     entries: `
       peanut, groundnut, arachis, ground/monkey/earth/pea nut, earthnut, goober, goober pea, \
         moongphali, mungfali, shengdana
-      beer nut < peanut; mandelona < peanut; kuli kuli < peanut`,
+      beer nut < peanut; mandelona < peanut; kuli kuli < peanut; redskin peanut < peanut`,
   },
   {
     type: 'nut',
@@ -29,7 +29,8 @@ export const nuts: Family = [
       ginkgo nut; candlenut, candle nut, kukui, kemiri; baru; mongongo; bunya; paradise nut
       chironji, charoli; argan; apricot kernel; peach kernel; butter nut; lychee nut
       apricot seed, apricot stone/pit; pine; beech mast; sapucaia; breadnut; horse chestnut
-      pignut, pig nut`,
+      pignut, pig nut
+      castanea, castanea sativa < chestnut; dipteryx alata < baru`,
   },
   {
     type: 'nut',

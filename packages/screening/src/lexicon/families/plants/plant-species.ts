@@ -104,7 +104,9 @@ export const plantSpecies: Family = [
       vaccinium, vaccinium myrtillus/macrocarpon; sambucus, sambucus nigra; euterpe oleracea
       lycium barbarum; malpighia, malpighia glabra; rosa canina; phoenix dactylifera
       tamarindus indica; emblica, emblica officinalis, phyllanthus emblica; siraitia grosvenorii
-      garcinia cambogia, garcinia indica`,
+      garcinia cambogia, garcinia indica
+      hippophae rhamnoides; sorbus aucuparia; momordica charantia; ziziphus
+      musa paradisiaca, musa acuminata < banana; ananas comosus < pineapple`,
   },
   {
     type: 'fruit',
@@ -129,7 +131,7 @@ export const plantSpecies: Family = [
       ocimum, ocimum sanctum/basilicum/tenuiflorum < basil
       rosmarinus, rosmarinus officinalis; salvia officinalis; thymus vulgaris
       origanum, origanum vulgare; melissa officinalis; lavandula, lavandula angustifolia
-      matricaria, matricaria recutita/chamomilla < chamomile
+      matricaria, matricaria recutita/chamomilla, chamomilla recutita < chamomile
       echinacea purpurea < echinacea; glycyrrhiza, glycyrrhiza glabra; vanilla planifolia < vanilla
       camellia, camellia sinensis < tea; coffea, coffea arabica/canephora < coffee; paullinia cupana
       ilex paraguariensis; aspalathus linearis; humulus lupulus; hibiscus sabdariffa
@@ -139,7 +141,9 @@ export const plantSpecies: Family = [
       azadirachta indica; moringa oleifera; aloe barbadensis; lepidium meyenii; silybum marianum
       taraxacum officinale; urtica dioica; cichorium intybus; acacia senegal, acacia seyal
       bixa orellana; daucus carota < carrot; beta vulgaris < beet; solanum tuberosum < potato
-      solanum lycopersicum < tomato`,
+      solanum lycopersicum < tomato
+      cymbopogon, cymbopogon/andropogon citratus < lemongrass; equisetum, equisetum arvense
+      murraya koenigii; clitoria ternatea; kaempferia; amomum`,
   },
   {
     type: 'vegetable',
@@ -153,7 +157,8 @@ export const plantSpecies: Family = [
       ganoderma, ganoderma lucidum < mushroom; hericium, hericium erinaceus < mushroom
       pholiota, pholiota nameko/mutabilis < mushroom
       auricularia, auricularia polytricha < mushroom
-      inonotus obliquus; cordyceps militaris
+      inonotus obliquus; cordyceps militaris, cordyceps sinensis
+      aphanizomenon, aphanizomenon flos aquae
       tuber aestivum, tuber melanosporum/magnatum/borchii
       arthrospira, arthrospira/spirulina platensis; chlorella vulgaris
       ascophyllum, ascophyllum nodosum; laminaria, laminaria digitata/japonica

@@ -20,7 +20,8 @@ export const seeds: Family = [
       chia, salba; pumpkin seed, pumpkinseed, pepita < pumpkin
       melon seed, watermelon seed, egusi, magaz
       poppy, poppyseed, khus khus; grapeseed, grape seed; psyllium, ispaghula, isabgol
-      sacha inchi; lotus seed, makhana, fox nut, foxnut; wattleseed; ogbono; sabja; niger seed
+      sacha inchi, saviseed; lotus seed, makhana, fox nut, foxnut; wattleseed; ogbono; sabja
+      niger seed
       shea, shea nut, sheanut, karite; sal, shorea; illipe, illipe nut; kokum, kokum gurgi; mowrah
       mango kernel; cupuacu; babassu; murumuru; jojoba; tara; palm nut`,
   },

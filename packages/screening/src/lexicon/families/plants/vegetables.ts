@@ -42,7 +42,9 @@ export const vegetables: Family = [
       little gem < lettuce; oakleaf < lettuce; multileaf < lettuce; apollo lettuce; tango < lettuce
       lamb lettuce, mache, corn salad; arugula, rocket, roquette; endive; escarole; frisee
       radicchio; chicory, chickory; cress; watercress; sorrel; purslane; mesclun; microgreen
-      molokhia; lamb quarter; salad leaf, salad leaves/green; salad onion`,
+      molokhia; lamb quarter; salad leaf, salad leaves/green; salad onion
+      kalette; coral lettuce; radicchio rosso; salanova < lettuce; knol khol; bhendi < okra
+      kaddoo < squash`,
   },
   {
     type: 'vegetable',
@@ -56,14 +58,18 @@ export const vegetables: Family = [
       scotch bonnet < chili; bird eye, birdseye < chili
       ghost pepper, ghost chili/chilli, bhut? jolokia, naga < chili; carolina reaper < chili
       scorpion pepper < chili; aji, aji amarillo/panca < chili; rocoto < chili; shishito; padron
-      banana pepper; cherry pepper; cubanelle; peppadew; piquante; piquin < chili; panca < chili`,
+      banana pepper; cherry pepper; cubanelle; peppadew; piquante; piquin < chili; panca < chili
+      serrano powder/extract/puree < chili; green bell, red/yellow bell < bell pepper
+      roquito < chili; chilaca < chili; fatalii < chili; kanthari < chili; baklouti < chili
+      deggi < chili`,
   },
   {
     type: 'root',
     is: [],
     entries: `
-      potato, aloo; russet < potato; maris piper < potato; yukon, yukon gold < potato
-      fingerling < potato; sweet potato, sweetpotato, kumara, camote; yam; elephant foot yam; ube
+      potato, aloo, jacket potato; russet < potato; maris piper < potato; yukon, yukon gold < potato
+      fingerling < potato; sweet potato, sweetpotato, kumara, camote, batata; yam; elephant foot yam
+      ube
       taro, dasheen, eddo, arbi; malanga, cocoyam
       tapioca, cassava, manioc, yuca; garri, gari < tapioca; sago, sabudana; arrowroot, arrow root
       konjac, konjak, konnyaku; shirataki; kudzu, kuzu; lotus; maca; yacon; oca; canna

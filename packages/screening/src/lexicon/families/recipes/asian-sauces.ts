@@ -27,7 +27,7 @@ export const asianSauces: Family = [
     may: ['wheat', 'sesame', 'fish', 'unnamed_recipe'],
     entries: `
       teriyaki; hoisin, hoi sin; ponzu; tsuyu, mentsuyu; yakitori; yakiniku; sukiyaki; bulgogi
-      kalbi, galbi; eel sauce, unagi sauce; general tso; tonkatsu sauce`,
+      kalbi, galbi; eel sauce, unagi sauce, kabayaki; general tso; tonkatsu sauce`,
   },
   {
     type: 'compound',
@@ -64,5 +64,12 @@ export const asianSauces: Family = [
     is: [],
     may: ['soy', 'sesame', 'peanut', 'unnamed_recipe'],
     entries: 'chili crisp, chili/chilli crisp/crunch; rayu; mala',
+  },
+  // A black vinegar, brewed with wheat bran.
+  {
+    type: 'compound',
+    is: [],
+    usually: ['wheat'],
+    entries: 'chinkiang, zhenjiang',
   },
 ];

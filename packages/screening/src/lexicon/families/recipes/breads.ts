@@ -12,12 +12,14 @@ export const breads: Family = [
       khubz; markook; manakish; barbari; sangak; simit; pide; naan, nan; kulcha; bhatura; roti
       chapati, chapatti, phulka; paratha, parotta; poori, puri; thepla; khakhra; mathri; pav
       bolillo; telera; mantou; bao; bannock; damper; farl; crumpet; pikelet; english muffin
-      wrap, wrapper skin; hoagie; sub roll; kaiser roll
+      wrap, wrapper, wrapper skin; hoagie; sub roll; kaiser roll; tiger roll, tiger bread/loaf
+      pocket bread; schiacciata; crackerbread
       hamburger bun, burger bun; hot dog bun, hot dog roll
       breadcrumb; breading; breaded; breader; crumbed; panko; crouton; crostini; bruschetta
       breadstick, grissini; taralli; pretzel; saltine; crispbread; zwieback
       crackermeal, cracker meal; dough; batter; battered; tempura; crust; piecrust; pastry
-      shortcrust; phyllo, filo, fillo; kataifi, kadaif; wonton wrapper; stuffing; baking mix
+      shortcrust; phyllo, filo, fillo; kataifi, kadaif, kadayif; wonton wrapper; stuffing
+      baking mix
       frying mix, fry mix, frying powder; french stick; animal cracker; oyster cracker; panade`,
   },
   {
@@ -50,7 +52,7 @@ export const breads: Family = [
     usually: ['wheat', 'egg'],
     may: ['milk', 'soy', 'sesame', 'unsourced_fat'],
     from: 'vegan',
-    entries: 'challah; french toast; egg roll',
+    entries: 'challah; french toast; egg roll, eggroll',
   },
   {
     type: 'compound',

@@ -7,7 +7,8 @@ export const components: Family = [
     type: 'compound',
     is: [],
     may: ['unnamed_recipe'],
-    entries: 'sauce; marinade; base; garnish; cure',
+    entries: `
+      sauce; marinade; base; garnish; cure; tack blend; tex mex`,
   },
   {
     type: 'compound',
@@ -16,7 +17,7 @@ export const components: Family = [
     entries: `
       dip; spread; filling; topping; coating; decoration, decor, decorette, deco
       inclusion; variegate, variegation; covering; enrobing; core; topper; ripple; swirl; ribbon
-      drizzle; center, centre; compound; whip`,
+      drizzle; revel; center, centre; compound; whip`,
   },
   {
     type: 'compound',
@@ -34,7 +35,7 @@ export const components: Family = [
     type: 'compound',
     is: [],
     may: ['wheat', 'milk', 'soy', 'unnamed_recipe'],
-    entries: 'gravy; jus; soup; predust; filler; extender',
+    entries: 'gravy; jus; soup; predust, predusted; filler; extender',
   },
   {
     type: 'compound',
@@ -65,12 +66,12 @@ export const components: Family = [
     is: [],
     may: ['unnamed_recipe'],
     entries:
-      'stuffed; marinated; basted; dressed; glazed; frosted; loaded; deviled, devilled',
+      'stuffed; marinated, marinating; basted; dressed; glazed; frosted; loaded; deviled, devilled',
   },
   {
     type: 'compound',
     is: [],
     may: ['unsourced_fat'],
-    entries: 'fried; prefried',
+    entries: 'fried; prefried, parfried',
   },
 ];

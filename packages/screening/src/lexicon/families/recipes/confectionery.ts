@@ -89,10 +89,12 @@ export const confectionery: Family = [
     from: 'vegan',
     entries: `
       candy; sweets; confection, confectionery, confectionary, confectioner; bonbon; lollipop, lolly
-      gummy, gummi; gumdrop; wine gum; jelly bean, jellybean; pastille; lozenge; taffy; chew
+      gummy, gummi, gummy/gummi bear/worm; gumdrop; wine gum; jelly bean, jellybean; pastille
+      lozenge; taffy; chew
       sprinkle, jimmies, hundreds and thousands; nonpareil, non pareil; confetti, quin, sequin
       fondant, sugarpaste; icing; frosting; turkish delight, lokum
-      bubble gum, bubblegum, chewing gum; glitter`,
+      bubble gum, bubblegum, chewing gum; glitter
+      gems`,
   },
   {
     type: 'compound',

@@ -56,7 +56,7 @@ export const desserts: Family = [
     may: ['tree_nut', 'wheat'],
     entries: `
       kulfi; kheer, payasam; phirni; barfi, burfi; peda; kalakand; sandesh; rasgulla; rasmalai
-      mysore pak; falooda; muhallebi, mahalabia`,
+      mysore pak; thandai; falooda; muhallebi, mahalabia`,
   },
   {
     type: 'compound',

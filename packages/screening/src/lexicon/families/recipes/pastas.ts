@@ -17,7 +17,8 @@ export const pastas: Family = [
       trofie; strozzapreti; farfalle, bow tie, bowtie; conchiglie; conchiglioni; orecchiette
       campanelle; radiatori; rotelle; elbow; orzo, risoni; pastina; stelline; acini di pepe
       anellini; fregola; mafalda; gigli; fideo; tubetti
-      noodle; ramen; udon; somen; soba; yakisoba; lo mein; mee; sevai, seviyan, semiya`,
+      noodle; ramen; udon; somen; soba; yakisoba; lo mein; mee; sevai, seviyan, semiya
+      mezze penne, mezze maniche`,
   },
   {
     type: 'compound',
@@ -48,6 +49,6 @@ export const pastas: Family = [
     type: 'compound',
     is: [],
     entries:
-      'glass noodle, cellophane noodle, bean thread noodle?; rice paper < rice; wafer paper',
+      'glass noodle, cellophane noodle, bean thread noodle?; rice paper < rice; wafer paper, oblate',
   },
 ];

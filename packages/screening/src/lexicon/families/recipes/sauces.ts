@@ -32,7 +32,8 @@ export const sauces: Family = [
     usually: ['milk'],
     may: ['wheat', 'egg', 'unnamed_recipe'],
     entries: `
-      bechamel, white sauce; mornay; alfredo; beurre blanc; soubise; fondue; rarebit; ranch
+      bechamel, besciamella, white sauce; mornay; alfredo; beurre blanc; soubise; fondue; rarebit
+      ranch
       vodka sauce; parsley sauce; peppercorn sauce; green goddess`,
   },
   {
@@ -156,5 +157,11 @@ export const sauces: Family = [
       buffalo sauce, buffalo wing sauce; buffalo seasoning, buffalo style; pizza sauce
       pasta sauce, spaghetti sauce; taco sauce; enchilada sauce; ranchero; cocktail sauce
       duck sauce; sweet and sour; escabeche; napoli; schezwan; chamoy; duxelles`,
+  },
+  {
+    type: 'compound',
+    is: ['mustard'],
+    usually: ['egg'],
+    entries: 'dijonnaise < mustard',
   },
 ];

@@ -10,7 +10,8 @@ export const seasonings: Family = [
       masala; garam masala; chaat masala, chat masala; sambar, sambhar; rasam; panch phoron
       five spice; quatre epices; ras el hanout; baharat; advieh; hawaij; berbere; mitmita
       khmeli suneli; cajun; creole; jerk; blackened; old bay; sazon; tajin; recado
-      pumpkin pie spice`,
+      pumpkin pie spice
+      blackening; tabil; tadka`,
   },
   {
     type: 'compound',
@@ -18,7 +19,7 @@ export const seasonings: Family = [
     may: ['unnamed_recipe'],
     entries: `
       seasoning; rub; tastemaker, taste maker; taco seasoning; fajita seasoning
-      poultry seasoning; steak seasoning; pizza seasoning`,
+      poultry seasoning; steak seasoning; grill seasoning; steakhouse; pizza seasoning`,
   },
   {
     type: 'compound',
@@ -26,7 +27,7 @@ export const seasonings: Family = [
     may: ['sesame', 'wheat', 'unnamed_spice'],
     entries: `
       zaatar, za atar, zatar, zahtar; shichimi, togarashi, nanami; podi
-      everything seasoning, everything bagel seasoning`,
+      everything seasoning, everything bagel/type/style seasoning`,
   },
   {
     type: 'compound',
@@ -47,5 +48,11 @@ export const seasonings: Family = [
     usually: ['peanut'],
     may: ['unnamed_recipe'],
     entries: 'suya, yaji < peanut',
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['milk', 'egg', 'unnamed_spice'],
+    entries: 'elote, street corn < corn',
   },
 ];

@@ -45,7 +45,8 @@ export const snacks: Family = [
     is: [],
     may: ['peanut', 'wheat', 'sesame', 'unnamed_spice'],
     entries: `
-      sev; bhujia; boondi; gathiya; murukku, chakli; papdi; pakora, bhaji, bhajji; vada; falafel`,
+      sev; bhujia; boondi; gathiya; murukku, chakli, chakali; papdi; pakora, bhaji, bhajji; vada
+      falafel`,
   },
   {
     type: 'compound',

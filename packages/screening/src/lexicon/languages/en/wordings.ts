@@ -4,7 +4,8 @@ const MADE =
   'made/produced/manufactured/processed/packed/packaged/prepared/baked';
 
 export const wordings: Wordings = {
-  heading: 'ingredient, ingredient list/statement, list of ingredients, ingr',
+  heading: `ingredient, ingredient list/statement/declaration, list of ingredients, ingr
+    what in it/them, what inside, that we are proud of`,
   minor: `less than/then, or less, one/1 or more, some or all, contain? not/no more than, does not contain more than
     other/inactive natural/minor? ingredient`,
   placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
@@ -12,7 +13,8 @@ export const wordings: Wordings = {
     main/key/major ingredient
     see pack/package/packaging/label/back/side/individual for? ingredients?`,
 
-  contains: `contain, allergen, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning`,
+  contains: `contain, allergen, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning
+    advice/information for allergic/allergy persons/people/sufferers`,
   mayContain: `may/might/can/could also/occasionally/still? contain/include/have allergen?, may also? be present
     may also? be found, possibly contain, maycontain`,
   traces: `trace, facility, factory, equipment, premises, machinery, environment
@@ -37,12 +39,19 @@ export const wordings: Wordings = {
   nutrition: `nutrition, nutritional information/info/fact/value/declaration, supplement fact
     typical/average value/quantity/analysis, serving size, serving per, amount per serving
     calories, kcal, kj, daily value/intake, reference intake, of which saturates/sugars
-    total fat/carbohydrate, energy kj/kcal/value, approximate values`,
+    total fat/carbohydrate, energy kj/kcal/value, approximate values
+    energy per, calorific value, total carb, adult ri, tells you how much
+    contributes to a daily diet, a day is used for, general nutrition, average nutritional
+    average adult, serve size, guideline daily, recommended dietary/daily intake
+    health star rating`,
   maker: `distributed/dist/distr/manufactured/mfd/mfg/made/packed/packaged/produced/marketed/mktd/imported/sold/bottled exclusively? by
     manufactured/mfd/packed/packaged/produced/imported/distributed exclusively? for
     dist, made exclusively? for, handmade/baked by, certified organic? by, po box, p o box, freepost, registered office/trademark, trademark, trade mark
     consumer/customer care/service/relations/affairs/helpline, careline, fssai, lic no
-    questions or comments, write to, contact/call/visit/email us, get in touch, all rights reserved`,
+    questions or comments, write to, contact/call/visit/email us, get in touch, all rights reserved
+    questions comments, under license/licence, quality promise/guarantee, if dissatisfied
+    not completely/entirely/fully satisfied, satisfaction guaranteed, money back/refunded
+    twice as nice`,
   serving: `directions, serving suggestion, cooking/heating/preparation/baking instructions/guidelines
     instructions, how to use/cook/prepare/make, to serve, serve/served/enjoy with/over/on
     great/delicious/perfect/ideal/try with/on, you will need, just add`,
@@ -71,7 +80,17 @@ export const wordings: Wordings = {
     sold by weight, this pack contains/serves, portions per pack, contents may settle, settling may occur
     natural/oil? separation may/is/occurs, wash/rinse/stir before, stir well
     cook thoroughly, perishable, protect from heat/light/sunlight/moisture, avoid direct
-    image/picture/photo is? for illustration/illustrative/representation`,
+    image/picture/photo is? for illustration/illustrative/representation
+    scan here? for more food/product, smartlabel, how2recycle, check out our/the website
+    not labeled/labelled for, not for individual/retail? sale/resale, typical number of
+    easy reclose, allergens in this product have changed, bold text indicates, refers to the content
+    whilst/while every care/effort, we are passionate, by choosing/buying this
+    contributes to the production, as part of a varied/balanced/healthy, protective atmosphere
+    under a? protective/modified atmosphere, frito lay inc/north, mondelez international/global/uk
+    conagra brands/foods, hershey company
+    allergens shown/printed/marked/indicated/listed/highlighted in bold, store unopened
+    how to store, in a cool and? dry place, return to store, widely recycled, tear here
+    may have laxative, number in bracket, numbers indicated, good to talk`,
   prose: `is, are, was, were, be, been, has, have, will, can, should, do, does, it, its, this, these, our
     we, us, you, your, they, their, please, when, visit, call, enjoy, ltd, inc, llc, plc, pty, pvt, corp, com`,
 
@@ -83,7 +102,8 @@ export const wordings: Wordings = {
   including:
     'including, include, incl, such as, e g, for example, mainly, mostly',
   article: 'a, an, the',
-  unit: 'g, gm, gr, gram, mg, mcg, ug, kg, ml, cl, oz, lb, iu, ppm, percent, per cent, th, cfu',
+  unit: `g, gm, gr, gram, mg, mcg, microgram, tsp, tbsp, quart, ug, kg, ml, cl, oz, lb, iu
+    ppm, percent, per cent, th, cfu`,
 };
 
 /** The small words of allergen statements. */
