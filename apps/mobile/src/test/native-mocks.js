@@ -11,6 +11,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
   ReducedMotionConfig: () => null,
 }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

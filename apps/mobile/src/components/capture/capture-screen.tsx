@@ -58,6 +58,7 @@ export function CaptureScreen({ target, product }: CaptureScreenProps) {
   }
   return (
     <AppScreen
+      hasMultilineField
       header={
         <ScreenHeader
           title={t(product ? 'capture.correctTitle' : 'capture.title')}

@@ -35,6 +35,7 @@ export function MemberEditor({ member, isNew }: MemberEditorProps) {
 
   return (
     <AppScreen
+      hasMultilineField
       header={
         <ScreenHeader title={t(isNew ? 'editor.newTitle' : 'editor.title')} />
       }

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { usePalette } from '../../theme/use-palette';
 import { useMotion } from '../ui/use-motion';
@@ -12,7 +13,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: canvas }}>
       <StatusBar style="auto" />
       {!hasMotion && <ReducedMotionConfig mode={ReduceMotion.Always} />}
-      {children}
+      {/* Most visits never type, so start-up does not load the keyboard. */}
+      <KeyboardProvider preload={false}>{children}</KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

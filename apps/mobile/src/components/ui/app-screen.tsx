@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TypingPage } from './typing-page';
 import { useIsCramped } from './use-is-cramped';
 
 /** Centres and caps a screen's content; a list takes it as its `contentContainerClassName`. */
 export const CONTENT_COLUMN = 'w-full max-w-content self-center px-5';
+const PAGE = `${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`;
 
 interface AppScreenProps {
   children: ReactNode;
@@ -17,6 +19,8 @@ interface AppScreenProps {
   isList?: boolean;
   /** The tab bar below already clears the home bar. */
   isTab?: boolean;
+  /** iOS scrolls a single-line field clear of the keyboard by itself, but not one of these. */
+  hasMultilineField?: boolean;
 }
 
 export function AppScreen({
@@ -26,40 +30,59 @@ export function AppScreen({
   failure,
   isList = false,
   isTab = false,
+  hasMultilineField = false,
 }: AppScreenProps) {
   const { top, bottom } = useSafeAreaInsets();
   // In very large text a fixed footer would take half the screen.
   const footerScrolls = useIsCramped() && !isList;
+  const fixedHeader = header && (
+    <View className={`${CONTENT_COLUMN} py-3`}>{header}</View>
+  );
+  const fixedFooter = footer && !footerScrolls && (
+    <View className={`${CONTENT_COLUMN} gap-2 pb-4 pt-3`}>{footer}</View>
+  );
+  const page = (
+    <>
+      {!footerScrolls && failure}
+      {children}
+      {footerScrolls && (
+        <View className="mt-auto gap-2">
+          {failure}
+          {footer}
+        </View>
+      )}
+    </>
+  );
   return (
     <View
       className="flex-1 bg-canvas"
       style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {header && <View className={`${CONTENT_COLUMN} py-3`}>{header}</View>}
-        {isList ? (
-          <View className="flex-1">{children}</View>
-        ) : (
-          <ScrollView
-            // So that a keyboard can scroll a page that has no control in it.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`${CONTENT_COLUMN} grow gap-6 pb-6 pt-1`}
-          >
-            {!footerScrolls && failure}
-            {children}
-            {footerScrolls && (
-              <View className="mt-auto gap-2">
-                {failure}
-                {footer}
-              </View>
-            )}
-          </ScrollView>
-        )}
-        {footer && !footerScrolls && (
-          <View className={`${CONTENT_COLUMN} gap-2 pb-4 pt-3`}>{footer}</View>
-        )}
-      </KeyboardAvoidingView>
+      {hasMultilineField ? (
+        <>
+          {fixedHeader}
+          <TypingPage footer={fixedFooter}>
+            <View className={PAGE}>{page}</View>
+          </TypingPage>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {fixedHeader}
+          {isList ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <ScrollView
+              // So that a keyboard can scroll a page that has no control in it.
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={PAGE}
+            >
+              {page}
+            </ScrollView>
+          )}
+          {fixedFooter}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
