@@ -53,10 +53,22 @@ function readingOf(text: string): LabelReading {
   return reading;
 }
 
+/** A new check's History entry, Result and rows all ask for the same one. */
+const recentChecks = new QuickLRU<Product, HouseholdCheck>({ maxSize: 20 });
+
+/** Any change to a product or a household makes a new object, which is judged afresh. */
 export function checkForHousehold(
   product: Product,
   household: Household,
 ): HouseholdCheck {
+  const recent = recentChecks.get(product);
+  if (recent?.household === household) return recent;
+  const check = judge(product, household);
+  recentChecks.set(product, check);
+  return check;
+}
+
+function judge(product: Product, household: Household): HouseholdCheck {
   const reading = readingOf(product.ingredientsText ?? '');
   const judged = judgeReading(reading, product, household.covered);
   const covered = withMembers(judged, household.covered);

@@ -37,8 +37,16 @@ export interface LabelCorrection {
   photoUri?: string | null | undefined;
 }
 
-/** The product to judge and show. */
+const currentProducts = new WeakMap<ProductRecord, Product>();
+
+/** The product to judge and show. A record always gives the same object, so its verdict can be shared. */
 export function currentProduct(record: ProductRecord): Product {
+  const product = currentProducts.get(record) ?? assembleProduct(record);
+  currentProducts.set(record, product);
+  return product;
+}
+
+function assembleProduct(record: ProductRecord): Product {
   const { product, correction, laterWarnings = NO_WARNINGS } = record;
   const ingredientsText = textOf(record);
   const labelConfirmed = record.confirmedText === ingredientsText;

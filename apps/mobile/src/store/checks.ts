@@ -20,10 +20,11 @@ export function checkRecord(record: ProductRecord, scope: CheckScope): Href {
   const { id } = record.product;
   const isFull = !scope.allergensOnly && spendCheck(id);
   if (isFull) {
+    const checked = { ...record, wasChecked: true };
     // The product goes first, so that no row can point at nothing.
-    keepRecord({ ...record, wasChecked: true });
+    keepRecord(checked);
     const household = useHousehold.getState();
-    const { overall } = checkForHousehold(currentProduct(record), household);
+    const { overall } = checkForHousehold(currentProduct(checked), household);
     addToHistory(id, overall);
   } else {
     noteLooseProduct(id);
