@@ -2,9 +2,10 @@ import { BARCODES } from '../../dev/food-databases/barcodes';
 import { breakInitialOf, breakStorage } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { heading, pick, storedMembers, tap } from './support/household-steps';
-import { givenPhone, member } from './support/phone';
+import { checkLabel, labelBox } from './support/labels';
+import { givenPhone, member, storedRecords } from './support/phone';
 import { LOOKUPS, productRows } from './support/products';
-import { checkBarcode } from './support/steps';
+import { checkBarcode, openTab, typeBarcode } from './support/steps';
 
 test.beforeEach(async ({ page }) => {
   await givenPhone(page, { members: [member({ allergens: ['egg'] })] });
@@ -31,6 +32,41 @@ test('on a full phone a new allergy counts at once, and is saved on return from 
   ]);
   await page.reload();
   await expect(heading(page, 'Concerns')).toBeVisible();
+});
+
+test('a lookup that can’t read the phone’s storage says so, and keeps the shopper’s correction', async ({
+  page,
+}) => {
+  await checkBarcode(page, BARCODES.appleJuice);
+  await page.getByRole('button', { name: 'Correct the label' }).click();
+  await labelBox(page).fill('Apple juice, egg white.');
+  await checkLabel(page);
+  await page.goto('/');
+  await expect(productRows(page)).toHaveCount(1);
+  const before = await storedRecords(page);
+
+  const mend = await page.evaluateHandle(breakStorage, 'getItem' as const);
+  await typeBarcode(page, BARCODES.appleJuice);
+  await expect(heading(page, 'Couldn’t open your data')).toBeVisible();
+  await expect(page.getByText('product service')).toBeHidden();
+
+  await mend.evaluate((run) => run());
+  expect(await storedRecords(page)).toEqual(before);
+  await tap(page, 'Retry');
+  await expect(page.getByText('contains egg white')).toBeVisible();
+});
+
+test('a search that can’t read the phone’s storage says so, and Retry recovers', async ({
+  page,
+}) => {
+  await openTab(page, 'Search');
+  const mend = await page.evaluateHandle(breakStorage, 'getItem' as const);
+  await page.getByRole('searchbox').fill('chips');
+  await expect(heading(page, 'Couldn’t open your data')).toBeVisible();
+
+  await mend.evaluate((run) => run());
+  await tap(page, 'Retry');
+  await expect(productRows(page).first()).toBeVisible();
 });
 
 test('a lookup whose reply is lost on the way asks again, and costs one check', async ({

@@ -1,5 +1,7 @@
 /** Runs in the page. Makes one method of its storage throw, and returns a function that mends it. */
-export function breakStorage(method: 'key' | 'setItem' | 'removeItem') {
+export function breakStorage(
+  method: 'key' | 'getItem' | 'setItem' | 'removeItem',
+) {
   const working = { [method]: Storage.prototype[method] };
   Storage.prototype[method] = () => {
     throw new Error('The storage refuses.');

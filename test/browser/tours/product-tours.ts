@@ -16,6 +16,8 @@ export const lookups: Tour = async (page, look) => {
     allergens: ['peanut'],
   });
   await givenPhone(page, { premium: true, members: [shopper] });
+  await page.goto(`/lookup/${BARCODES.appleJuice}`);
+  await look('Check this product?');
   await page.goto('/scan');
   await look('Hold the barcode in the frame');
   await tap(page, 'Type the barcode', 'Look it up');

@@ -25,6 +25,13 @@ import {
   useProductRecords,
 } from './product-records';
 
+/**
+ * A lookup stops when the phone's own records can't be read. They may hold a correction or a
+ * warning, which the databases' record would hide from the verdict and then overwrite.
+ */
+export type ListingLookup<Found> =
+  Lookup<Found> | { outcome: 'storage_failed' };
+
 /** The product whose Result is about to open straight from its lookup, and so needs no refresh. */
 let justLookedUp: string | undefined;
 
@@ -33,8 +40,10 @@ export async function findByBarcode(
   functions: FunctionsClient,
   { digits, candidates }: Barcode,
   controls: LookupControls,
-): Promise<Lookup<{ record: ProductRecord }>> {
-  const [cached] = await openByBarcode(candidates);
+): Promise<ListingLookup<{ record: ProductRecord }>> {
+  const kept = await openByBarcode(candidates).catch(() => null);
+  if (!kept) return { outcome: 'storage_failed' };
+  const [cached] = kept;
   if (cached) return { outcome: 'found', record: cached };
 
   const request = { by: 'barcode', barcode: digits } as const;
@@ -51,14 +60,12 @@ export async function findListings(
   functions: FunctionsClient,
   request: LookupRequest,
   controls: LookupControls,
-): Promise<Lookup<LookupResult>> {
+): Promise<ListingLookup<LookupResult>> {
   const lookup = await lookUpProducts(functions, request, controls);
-  if (lookup.outcome === 'found') {
-    await openByBarcode(
-      lookup.products.flatMap(({ barcode }) => barcode ?? []),
-    );
-  }
-  return lookup;
+  if (lookup.outcome !== 'found') return lookup;
+  const barcodes = lookup.products.flatMap(({ barcode }) => barcode ?? []);
+  const kept = await openByBarcode(barcodes).catch(() => null);
+  return kept ? lookup : { outcome: 'storage_failed' };
 }
 
 /** What keeping a listing would store, with all that the phone already knows of its product. */

@@ -4,5 +4,11 @@ import { checkScopeIn } from '../../lib/check-scope';
 
 export default function LookupRoute() {
   const params = useLocalSearchParams<{ barcode: string }>();
-  return <LookupScreen code={params.barcode} scope={checkScopeIn(params)} />;
+  return (
+    <LookupScreen
+      key={params.barcode}
+      code={params.barcode}
+      scope={checkScopeIn(params)}
+    />
+  );
 }

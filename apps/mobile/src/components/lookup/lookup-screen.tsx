@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Store from 'lucide-react-native/icons/store';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckScope } from '../../lib/check-scope';
 import type { LookupControls } from '../../services/product-lookup';
@@ -12,7 +12,12 @@ import { checkRecord } from '../../store/checks';
 import { findByBarcode } from '../../store/listings';
 import { ServiceFailure } from '../product/service-failure';
 import { useLookup } from '../product/use-lookup';
+import { StorageUnavailable } from '../shell/storage-unavailable';
+import { AppScreen } from '../ui/app-screen';
 import { PageMessage } from '../ui/page-message';
+import { ScreenHeader } from '../ui/screen-header';
+import { LookupOffer } from './lookup-offer';
+import { useWasRequested } from './lookup-request';
 import { NoProduct } from './no-product';
 import { PendingLookup } from './pending-lookup';
 
@@ -24,6 +29,8 @@ interface LookupScreenProps {
 export function LookupScreen({ code, scope }: LookupScreenProps) {
   const { t } = useTranslation();
   const barcode = useMemo(() => parseBarcode(code), [code]);
+  const wasRequested = useWasRequested(code);
+  const [agreedScope, setAgreedScope] = useState(wasRequested ? scope : null);
 
   if (!barcode.valid) {
     return (
@@ -47,7 +54,10 @@ export function LookupScreen({ code, scope }: LookupScreenProps) {
       </NoProduct>
     );
   }
-  return <BarcodeLookup barcode={barcode} scope={scope} />;
+  if (!agreedScope) {
+    return <LookupOffer barcode={barcode} onAccept={setAgreedScope} />;
+  }
+  return <BarcodeLookup barcode={barcode} scope={agreedScope} />;
 }
 
 interface BarcodeLookupProps {
@@ -85,6 +95,12 @@ function BarcodeLookup({ barcode, scope }: BarcodeLookupProps) {
             body={t('lookup.notFound.body', { barcode: barcode.digits })}
           />
         </NoProduct>
+      );
+    case 'storage_failed':
+      return (
+        <AppScreen header={<ScreenHeader />}>
+          <StorageUnavailable onRetry={retry} />
+        </AppScreen>
       );
     case 'failed':
       return (

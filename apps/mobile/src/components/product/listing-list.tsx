@@ -3,6 +3,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { currentProduct, type ProductRecord } from '../../lib/product-record';
+import { StorageUnavailable } from '../shell/storage-unavailable';
 import { AppButton } from '../ui/app-button';
 import { LiveText } from '../ui/live-text';
 import { Notice } from '../ui/notice';
@@ -29,6 +30,7 @@ export function ListingList({
   listings,
   attempt,
   hasFailure,
+  hasStorageFailure,
   retry,
   pendingLabel,
   caption,
@@ -48,6 +50,13 @@ export function ListingList({
             ))}
           </View>
         </Skeleton>
+      </NoRows>
+    );
+  }
+  if (hasStorageFailure) {
+    return (
+      <NoRows>
+        <StorageUnavailable onRetry={retry} />
       </NoRows>
     );
   }

@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
-import { checkParams, type CheckScope } from '../../lib/check-scope';
+import { checkParams } from '../../lib/check-scope';
 import { currentProduct, type ProductRecord } from '../../lib/product-record';
 import { checkRecord } from '../../store/checks';
+import { requestLookup } from '../lookup/lookup-request';
 import { withCheck } from '../paywall/gates';
-
-export function lookupRoute(barcode: string, scope: CheckScope) {
-  const params = { barcode, ...checkParams(scope) };
-  return { pathname: '/lookup/[barcode]', params };
-}
 
 /** Like every way to start a check, this opens the paywall first when none is left. */
 export function startCheckAt(pathname: '/scan' | '/capture'): void {
@@ -18,7 +14,8 @@ export function startCheckAt(pathname: '/scan' | '/capture'): void {
 
 export function startLookup(barcode: string, productId: string): void {
   withCheck(
-    (allergensOnly) => router.navigate(lookupRoute(barcode, { allergensOnly })),
+    (allergensOnly) =>
+      router.navigate(requestLookup(barcode, { allergensOnly })),
     productId,
   );
 }

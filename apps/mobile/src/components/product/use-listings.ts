@@ -24,6 +24,7 @@ export function useListings(request: LookupRequest) {
     attempt: progress.outcome === 'pending' ? progress.attempt : null,
     /** The service or one of its databases gave no answer, so an empty list proves nothing. */
     hasFailure: progress.outcome === 'failed' || failedSources.length > 0,
+    hasStorageFailure: progress.outcome === 'storage_failed',
     retry,
   };
 }

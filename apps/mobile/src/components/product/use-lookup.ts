@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { Lookup, LookupControls } from '../../services/product-lookup';
+import type { LookupControls } from '../../services/product-lookup';
+import type { ListingLookup } from '../../store/listings';
 import { useRetryOnReconnect } from './use-retry-on-reconnect';
 
-type Progress<Found> = Lookup<Found> | { outcome: 'pending'; attempt: number };
+type Progress<Found> =
+  ListingLookup<Found> | { outcome: 'pending'; attempt: number };
 
 const STARTED = { outcome: 'pending', attempt: 1 } as const;
 
@@ -11,7 +13,7 @@ const STARTED = { outcome: 'pending', attempt: 1 } as const;
  * reply is then never shown. A failed lookup runs again when the connection returns.
  */
 export function useLookup<Found>(
-  find: (controls: LookupControls) => Promise<Lookup<Found>>,
+  find: (controls: LookupControls) => Promise<ListingLookup<Found>>,
 ) {
   const [round, setRound] = useState(0);
   const run = useMemo(() => ({ find, round }), [find, round]);

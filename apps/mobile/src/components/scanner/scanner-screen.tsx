@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckScope } from '../../lib/check-scope';
 import { useSettingsStore } from '../../store/settings-store';
-import { lookupRoute } from '../product/start-check';
+import { requestLookup } from '../lookup/lookup-request';
 import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
 import { ScreenHeader } from '../ui/screen-header';
@@ -20,7 +20,7 @@ export function ScannerScreen({ scope }: { scope: CheckScope }) {
   // The tabs, Search among them, open only after onboarding.
   const canSearch = useSettingsStore((settings) => settings.onboarded);
   const lookUp = ({ digits }: Barcode) =>
-    router.replace(lookupRoute(digits, scope));
+    router.replace(requestLookup(digits, scope));
   const form = useBarcodeForm(lookUp);
 
   if (isTyping) {

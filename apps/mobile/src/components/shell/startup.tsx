@@ -4,14 +4,11 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { loadStores } from '../../store/load-stores';
 import { FONTS } from '../../theme/tokens';
-import { AppButton } from '../ui/app-button';
 import { AppScreen } from '../ui/app-screen';
-import { PageMessage } from '../ui/page-message';
+import { StorageUnavailable } from './storage-unavailable';
 
 const FONT_FILES = {
   [FONTS.regular]: Figtree_400Regular,
@@ -22,7 +19,6 @@ const FONT_FILES = {
 
 /** Holds the splash until the household is known, so that no screen judges without it. */
 export function Startup({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [stores, setStores] = useState<'opening' | 'open' | 'failed'>(
     'opening',
@@ -46,13 +42,7 @@ export function Startup({ children }: { children: ReactNode }) {
   if (stores === 'open') return children;
   return (
     <AppScreen>
-      <PageMessage
-        icon={HardDrive}
-        title={t('shell.storage.unavailableTitle')}
-        body={t('shell.storage.unavailableBody')}
-      >
-        <AppButton label={t('common.retry')} onPress={openStores} />
-      </PageMessage>
+      <StorageUnavailable onRetry={openStores} />
     </AppScreen>
   );
 }

@@ -38,6 +38,11 @@ export const lookup = {
   lookingUp: 'Looking up {{barcode}}',
   retrying: 'No answer yet. Trying again ({{attempt}} of {{most}})',
   scanAnother: 'Scan another',
+  offer: {
+    title: 'Check this product?',
+    body: 'Its barcode is {{barcode}}.',
+    cost: 'Uses a free check, unless you’ve already checked it today.',
+  },
   notFound: {
     title: 'Not found',
     body: 'None of our food databases knows {{barcode}}. Photograph the ingredient list and we’ll check that.',

@@ -6,6 +6,7 @@ import { sampleProduct } from '../../../lib/sample-product';
 import { checkRecord } from '../../../store/checks';
 import { newRecord } from '../../../lib/product-record';
 import { changeSettings } from '../../../store/settings-store';
+import { OAT_BAR } from '../../../test/product-fixtures';
 import { renderApp } from '../../../test/render-app';
 
 jest.mock('expo-camera', () => ({
@@ -25,6 +26,7 @@ const LINKS = new Set([
     IDS.map((id) => `${route.replace(/\[\w+\]/, id)}?${ODD_PARAMS}`),
   ),
   ...IDS.map((id) => `/capture?productId=${id}`),
+  `/lookup/${OAT_BAR}`,
 ]);
 
 describe.each([
