@@ -1,5 +1,6 @@
 import type { Finding, FindingCause } from '@meercart/screening';
 import type { CheckedNeed } from './household-check';
+import { meaningOf } from './label-wording';
 
 /** One line of the Why sheet: like findings, with every need that they affected. */
 export interface VerdictReason {
@@ -25,7 +26,7 @@ export function gatherReasons(needs: CheckedNeed[]): VerdictReason[] {
   for (const need of needs) {
     for (const finding of need.findings) {
       const key = PER_REQUIREMENT.includes(finding.cause)
-        ? [need.requirement, finding.effect, finding.ingredient].join()
+        ? [need.requirement, finding.effect, meaningOf(finding)].join()
         : finding.cause;
       const reason = reasons.get(key);
       if (reason) {

@@ -2,6 +2,11 @@ import type { Finding, FindingCause } from '@meercart/screening';
 import { isAlertCode, type Requirement } from '@meercart/shared';
 import type { TFunction } from 'i18next';
 import type { CheckedNeed } from '../../lib/household-check';
+import {
+  englishName,
+  groupByMeaning,
+  type Wording,
+} from '../../lib/label-wording';
 import { formatList, formatNames } from '../../locales/format-list';
 
 /** The Result names this many; the Why sheet has the rest. */
@@ -56,13 +61,24 @@ export function listMembers(t: TFunction, needs: CheckedNeed[]): string {
   );
 }
 
-/** In English, and without a statement or a tag that only repeats what the list says. */
-export function ingredientNames(needs: CheckedNeed[]): string[] {
+/** Each thing once, though a statement, a tag or a second language repeats what the list says. */
+export function thingsFound(needs: CheckedNeed[]) {
   const findings = needs.flatMap((need) => {
     const [listed = need] = needsWith('ingredient', [need]);
     return listed.findings;
   });
-  return distinct(findings.map((one) => one.inEnglish ?? one.ingredient));
+  return groupByMeaning(findings);
+}
+
+export function ingredientNames(needs: CheckedNeed[]): string[] {
+  return thingsFound(needs).map(([finding]) => englishName(finding));
+}
+
+/** "Magermilchpulver: skimmed milk powder", or the English alone. */
+export function explained(t: TFunction, { english, foreign }: Wording): string {
+  return foreign === null
+    ? english
+    : t('result.translated', { foreign, english });
 }
 
 export function listIngredients(t: TFunction, needs: CheckedNeed[]): string {

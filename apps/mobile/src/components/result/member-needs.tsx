@@ -30,7 +30,11 @@ export const MemberNeeds = memo(function MemberNeeds({
   return (
     <View className="gap-4">
       {groups.map((group) => (
-        <NeedGroup key={`${group.member.id} ${group.heading}`} {...group} />
+        <NeedGroup
+          key={`${group.member.id} ${group.heading}`}
+          {...group}
+          labelText={check.reading.text}
+        />
       ))}
       {unchecked.length > 0 && (
         <AppText variant="detail" tone="muted">
@@ -64,7 +68,8 @@ function NeedGroup({
   member,
   needs,
   heading,
-}: ReturnType<typeof byMember>[number]) {
+  labelText,
+}: ReturnType<typeof byMember>[number] & { labelText: string }) {
   const { t } = useTranslation();
   return (
     <View>
@@ -77,7 +82,7 @@ function NeedGroup({
             key={need.requirement}
             icon={<StatusIcon status={need.status} />}
             name={needName(t, need.requirement)}
-            value={needOutcome(t, need)}
+            value={needOutcome(t, need, labelText)}
           />
         ))}
       </Rows>

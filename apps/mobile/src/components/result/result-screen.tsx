@@ -14,6 +14,7 @@ import { AppScreen } from '../ui/app-screen';
 import { Deferred } from '../ui/deferred';
 import { Notice } from '../ui/notice';
 import { AllergenWarning } from './allergen-warning';
+import { LanguageNotice } from './language-notice';
 import { MemberNeeds } from './member-needs';
 import { PackSheet } from './pack-sheet';
 import { PollenNotes } from './pollen-notes';
@@ -80,6 +81,7 @@ export function ResultScreen({ found, scope }: ResultScreenProps) {
         ) : (
           <VerdictBanner check={check} product={product} />
         )}
+        <LanguageNotice check={check} onPhotograph={correct} />
         {refresh.hasFailed && (
           <Notice
             isNews

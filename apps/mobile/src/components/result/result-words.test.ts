@@ -22,7 +22,7 @@ function resultFor(needs, fields) {
       .map(({ title, body }) => `${title}. ${body}`)
       .join(' '),
     remedy: remedyFor(check.alerts, product.source === 'label'),
-    rows: check.needs.map((need) => needOutcome(t, need)),
+    rows: check.needs.map((need) => needOutcome(t, need, check.reading.text)),
   };
 }
 
@@ -78,6 +78,36 @@ describe('the banner and its rows', () => {
     ],
   ])('for %j and %j say: %s', (needs, fields, banner, row) => {
     expect(resultFor(needs, fields)).toMatchObject({ banner, rows: [row] });
+  });
+});
+
+describe('a label in another language', () => {
+  test.each([
+    [
+      'Zutaten: Zucker, _Magermilchpulver_, Honig.',
+      'skimmed milk powder and honey',
+      'Magermilchpulver: skimmed milk powder\nHonig: honey',
+    ],
+    [
+      'Ingrédients : lait, miel, beurre, lactose.',
+      'milk, honey and 2 more',
+      'Lait: milk\nMiel: honey\nand 2 more',
+    ],
+    [
+      'Ingredients: sugar, skim milk. Ingrédients : sucre, lait écrémé.',
+      'skim milk',
+      'Skim milk',
+    ],
+    [
+      'Ingredients: sugar, milk. Ingrédients : sucre, lait, miel.',
+      'milk and honey',
+      'Milk\nMiel: honey',
+    ],
+  ])('“%s” is explained in English', (ingredientsText, things, row) => {
+    expect(resultFor({ diet: 'vegan' }, { ingredientsText })).toMatchObject({
+      banner: `Concerns. Not for Maya: contains ${things}.`,
+      rows: [row],
+    });
   });
 });
 

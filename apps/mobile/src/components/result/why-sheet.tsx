@@ -4,6 +4,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HouseholdCheck } from '../../lib/household-check';
+import { groupByMeaning, wordingOf } from '../../lib/label-wording';
 import { gatherReasons, type VerdictReason } from '../../lib/verdict-reasons';
 import { formatList } from '../../locales/format-list';
 import { AppText } from '../ui/app-text';
@@ -13,7 +14,7 @@ import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
 import { useIsCramped } from '../ui/use-is-cramped';
 import { StatusIcon } from '../verdict/status-icon';
-import { distinct, MOST_NAMED, needName } from './finding-words';
+import { distinct, explained, MOST_NAMED, needName } from './finding-words';
 import { HighlightedLabel } from './highlighted-label';
 
 /** A full sheet of them. Any others are drawn just after it opens. */
@@ -39,7 +40,7 @@ export function WhySheet({ title, check, onClose }: WhySheetProps) {
       )}
       <Rows>
         {reasons.slice(0, drawn).map((reason) => (
-          <ReasonRow key={reason.key} reason={reason} />
+          <ReasonRow key={reason.key} reason={reason} labelText={text} />
         ))}
       </Rows>
       {text.trim() !== '' && (
@@ -65,7 +66,12 @@ const STATUSES: Record<Finding['effect'], RequirementStatus> = {
   cert: 'certified',
 };
 
-function ReasonRow({ reason: { findings, needs } }: { reason: VerdictReason }) {
+interface ReasonRowProps {
+  reason: VerdictReason;
+  labelText: string;
+}
+
+function ReasonRow({ reason: { findings, needs }, labelText }: ReasonRowProps) {
   const { t } = useTranslation();
   const [{ effect, explanation, confidence }] = findings;
   const names = distinct(needs.map(({ member }) => member.name));
@@ -82,7 +88,7 @@ function ReasonRow({ reason: { findings, needs } }: { reason: VerdictReason }) {
         <StatusIcon status={STATUSES[effect]} />
         <RowText
           title={t('why.reason', {
-            subject: subjectOf(t, findings),
+            subject: subjectOf(t, findings, labelText),
             needs: formatList(t, requirements, MOST_NAMED).toLowerCase(),
           })}
           detail={`${formatList(t, names)} · ${t(`explanations.${explanation}`)}`}
@@ -99,19 +105,19 @@ function ReasonRow({ reason: { findings, needs } }: { reason: VerdictReason }) {
   );
 }
 
-function subjectOf(t: TFunction, findings: VerdictReason['findings']): string {
-  const [{ cause, ingredient, inEnglish }] = findings;
+function subjectOf(
+  t: TFunction,
+  findings: VerdictReason['findings'],
+  labelText: string,
+): string {
+  const [{ cause, ingredient }] = findings;
   if (cause === 'mark' || cause === 'no_mark') return t('why.subjects.mark');
   if (cause === 'no_allergen_data' || cause === 'partial_record') {
     return t('why.subjects.allergenData');
   }
   if (ingredient === '') return t('why.subjects.list');
-  if (inEnglish !== null && inEnglish !== ingredient) {
-    return t('why.translated', { words: ingredient, inEnglish });
-  }
-  return formatList(
-    t,
-    distinct(findings.map((one) => one.ingredient)),
-    MOST_NAMED,
+  const things = groupByMeaning(findings).map((same) =>
+    explained(t, wordingOf(same, labelText)),
   );
+  return formatList(t, things, MOST_NAMED);
 }

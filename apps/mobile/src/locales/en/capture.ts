@@ -72,7 +72,7 @@ export const capture = {
       cut_off:
         'The list looks unfinished. Look for a missing end or a missing bracket.',
       unsupported_language:
-        'We can’t read this language. Look for an English list on the pack.',
+        'We can’t read this language. Look on the pack for a list in $t(common.labelLanguages), and use that alone.',
       too_deep: 'There are too many brackets inside brackets to check.',
     } satisfies Record<Exclude<LabelProblem, 'too_long'>, string>,
   },

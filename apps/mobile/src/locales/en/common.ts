@@ -17,6 +17,7 @@ export const common = {
     discard: 'Discard',
     keep: 'Keep editing',
   },
+  labelLanguages: 'English, French, German, Spanish, Italian or Dutch',
   listPair: '{{first}} and {{last}}',
   listMore: '{{first}} and {{count}} more',
 };

@@ -14,12 +14,17 @@ export const result = {
   chooseNeeds: 'Choose what to check',
   footer: 'Verify the label yourself, especially for allergens.',
   quoted: '“{{words}}”',
+  translated: '{{foreign}}: {{english}}',
   allergy: '{{allergen}} allergy',
   glutenNeed: 'Gluten-free',
   lactoseNeed: 'Lactose-free',
   stale: {
     title: 'Couldn’t refresh this product',
     body: 'This is the record kept on your phone, looked up {{age}}.',
+  },
+  language: {
+    title: 'Look for another language on the pack',
+    body: 'We can read only $t(common.labelLanguages). Check such a list by itself, with its allergen warnings.',
   },
   allergensOnly: {
     title: 'Allergens only',
@@ -85,6 +90,8 @@ export const result = {
     mayContain: 'May contain',
     noAllergenData: 'No allergen information',
     unread: 'Words we couldn’t read',
+    unsupported: 'Language not supported',
+    more: 'and {{count}} more',
     notConfirmed: 'Not confirmed',
   },
   pollen: {
@@ -135,7 +142,6 @@ export const why = {
   title: 'Why this verdict',
   alertsTitle: 'What we found',
   reason: '{{subject}} – {{needs}}',
-  translated: '{{words}}: {{inEnglish}}',
   noReasons: 'Nothing on this label conflicts with what was checked.',
   noNeeds: 'No faith, diet or allergy is set, so nothing was checked.',
   subjects: {
