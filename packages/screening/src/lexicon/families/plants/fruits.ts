@@ -49,7 +49,7 @@ export const fruits: Family = [
     is: [],
     entries: `
       citrus; orange; blood orange < orange; mandarin, mandarine < orange; tangerine < orange
-      clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu, limon; lime; grapefruit
+      clementine < orange; satsuma < orange; tangelo < orange; lemon, nimbu; lime; grapefruit
       pomelo, pummelo; bergamot; citron; yuzu; sudachi; kabosu; calamansi; kumquat; mosambi
       chinotto; kinnow; dalandan; melon; cantaloupe, rockmelon < melon
       muskmelon, musk melon < melon; galia < melon

@@ -36,7 +36,7 @@ export const names = `
   maltodextrin: fibersol; unsulfured: sulfurless; cheddar: davidstow; sugar: lump sugar
   crab: lump crab/crabmeat/meat, jumbo lump; cheese: veined cheese; cheddar cracker: cheddar bunny
   graham: bunny graham; cracker: entertainer cracker; multigrain: eight/nine/ten/twelve/power grain
-  corn: ip corn/maize; hawthorn: haw berry/fruit/flake
+  corn: ip corn/maize; hawthorn: haw berry/fruit/flake; lime seasoning: limon seasoning
 
   chocolate: ${CHOCOLATIER} dark? chocolate, hershey/nestle/ghirardelli semi sweet chocolate
   milk chocolate: ${CHOCOLATIER} milk chocolate, cadbury dairy milk; cocoa: ${CHOCOLATIER} cocoa
