@@ -71,7 +71,7 @@ export type RequirementStatus = 'conflict' | 'doubt' | 'clear' | 'certified';
 export interface RequirementResult {
   requirement: Requirement;
   status: RequirementStatus;
-  findings: Finding[];
+  findings: readonly Finding[];
 }
 
 export interface PollenNote {

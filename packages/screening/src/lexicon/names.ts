@@ -41,7 +41,7 @@ function longestFrom(
       ? from + 1
       : from;
   const word = at < limit ? words[at]?.word : null;
-  if (!word) return null;
+  if (!word || (phrase && !(phrase.nextBits & word.bits))) return null;
   let best: Match | null = null;
   for (let form: Form | null = word; form; form = form.other) {
     const longer = phrase ? phrase.next?.get(form.listed) : form.listed;

@@ -9,8 +9,10 @@ import { namesOf } from './notation';
 export interface Phrase {
   sense: Sense | null;
   next: Map<Phrase, Phrase> | null;
-  /** For a word: some name has it after its first. */
-  follows: boolean;
+  /** For a word that some name has after its first, one of thirty bits. Otherwise zero. */
+  bit: number;
+  /** The bits of the words that can follow. Most neighbours are ruled out by these alone. */
+  nextBits: number;
 }
 
 /** A listed word that a spelling stands for, and a chain of any others: "pâtes", then "pâte". */
@@ -25,10 +27,11 @@ export interface Word extends Form {
 
   /** What it means when it stands alone. */
   sense: Sense | null;
-  /** The entry of that sense, where it has just the one. */
+  /** The entry of that sense, once it is known to have just the one. */
   entry: Entry | null;
-  startsName: boolean;
-  continuesName: boolean;
+  /** Those of all its forms. */
+  bits: number;
+  nextBits: number;
 }
 
 const SEVERAL_WORDS = /[ /?&'’-]/;
@@ -69,29 +72,18 @@ export class Vocabulary {
   find(text: string): Word | null {
     const known = this.words.get(text);
     if (known) return known;
-    const forms: Phrase[] = [];
+    let word: Word | null = null;
+    let last: Form | null = null;
     for (const stem of this.stemsOf(text)) {
-      const form = this.listed.get(stem);
-      if (form) forms.push(form);
+      const listed = this.listed.get(stem);
+      if (!listed) continue;
+      word ??= { entry: null, sense: null, bits: 0, nextBits: 0, listed, other: null, text };
+      last = last ? (last.other = { listed, other: null }) : word;
+      word.sense ??= listed.sense;
+      word.bits |= listed.bit;
+      word.nextBits |= listed.nextBits;
     }
-    const [listed] = forms;
-    if (!listed) return null;
-    const sense = forms.find((form) => form.sense)?.sense ?? null;
-    const word = {
-      text,
-      listed,
-      other: forms
-        .slice(1)
-        .reduceRight<Form | null>(
-          (other, form) => ({ listed: form, other }),
-          null,
-        ),
-      sense,
-      entry: sense?.entries?.length === 1 ? (sense.entries[0] ?? null) : null,
-      startsName: forms.some((form) => form.next),
-      continuesName: forms.some((form) => form.follows),
-    };
-    this.words.set(text, word);
+    if (word) this.words.set(text, word);
     return word;
   }
 
@@ -125,11 +117,7 @@ export class Vocabulary {
     const text = this.language.keepsAccents?.includes(spelling)
       ? spelling
       : this.respell(fold(spelling));
-    const word = this.listed.get(text) ?? {
-      sense: null,
-      next: null,
-      follows: false,
-    };
+    const word = this.listed.get(text) ?? createPhrase();
     this.listed.set(text, word);
     return word;
   }
@@ -154,13 +142,20 @@ export class Vocabulary {
   }
 }
 
+let followers = 0;
+
+function createPhrase(): Phrase {
+  return { sense: null, next: null, bit: 0, nextBits: 0 };
+}
+
 function extend(phrase: Phrase | null, word: Phrase): Phrase {
   if (!phrase) return word;
-  word.follows = true;
+  word.bit ||= 1 << (followers++ % 30);
+  phrase.nextBits |= word.bit;
   phrase.next ??= new Map();
   let longer = phrase.next.get(word);
   if (!longer) {
-    longer = { sense: null, next: null, follows: false };
+    longer = createPhrase();
     phrase.next.set(word, longer);
   }
   return longer;

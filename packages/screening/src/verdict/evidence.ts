@@ -7,7 +7,7 @@ import type { RequirementSet } from '../lexicon/effects';
 
 import type { Finding } from '../screening';
 import { cluesOf } from './clues';
-import { gapFinding, type Clue } from './findings';
+import { conflictsOf, gapFinding, type Clue } from './findings';
 import { marksOf, type Marks } from './marks';
 import { readTags } from './tags';
 
@@ -18,7 +18,11 @@ export interface Evidence {
   clues: Clue[];
   /** The requirements that any clue bears on. */
   affected: RequirementSet;
+  /** Those that a clue conflicts with. */
+  conflicts: RequirementSet;
   marks: Marks;
+  /** What is wrong with the text as a whole. */
+  problems: Finding[];
   /** Unread words of the list or of a "Contains" statement. */
   unread: Finding[];
   /** What else keeps any allergen from being cleared. */
@@ -34,7 +38,7 @@ export function gatherEvidence(
   reading: LabelReading,
   product: Product,
 ): Evidence {
-  const { text, clauses, ingredients } = reading;
+  const { text, clauses, ingredients, problem } = reading;
   const tags = readTags(product);
   const unread: Finding[] = [];
   const allergenGaps = tags.unread.map((words) =>
@@ -71,8 +75,10 @@ export function gatherEvidence(
     product,
     clues,
     affected: clues.reduce((set, clue) => set | clue.affects, 0),
+    conflicts: clues.reduce((set, clue) => set | conflictsOf(clue), 0),
     marks: marksOf(product),
-    unread,
+    problems: problem ? [gapFinding(problem)] : [],
+    unread: problem === 'unsupported_language' ? [] : unread,
     allergenGaps,
     hasAllergenData:
       product.allergenTags.length > 0 ||

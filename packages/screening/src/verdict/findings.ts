@@ -69,6 +69,15 @@ export function clueOf(
   };
 }
 
+/** The requirements that a clue conflicts with, unless a mark settles it. */
+export function conflictsOf({
+  weakness,
+  effects,
+  affects,
+}: Clue): RequirementSet {
+  return weakness ? 0 : effects.fails & affects;
+}
+
 export function findingOf(clue: Clue, requirement: RequirementSet): Finding {
   const { cause, weakness, effects, quotation } = clue;
   const fails = (effects.fails & requirement) !== 0;
@@ -111,6 +120,17 @@ export function gapFinding(
     confidence: 'low',
     span,
   };
+}
+
+export const NO_FINDINGS: readonly Finding[] = [];
+
+/** Most lists of findings are empty, so the other is then shared and not copied. */
+export function joined(
+  first: readonly Finding[],
+  second: readonly Finding[],
+): readonly Finding[] {
+  if (first.length === 0) return second;
+  return second.length === 0 ? first : [...first, ...second];
 }
 
 export const MARK_FINDING: Finding = {

@@ -8,14 +8,23 @@ import { ALERTS, bitOf, setOf, type RequirementSet } from '../lexicon/effects';
 import type { Finding, RequirementResult } from '../screening';
 import { findAvoided } from './avoid-list';
 import type { Evidence } from './evidence';
-import { findingOf, gapFinding, MARK_FINDING } from './findings';
+import {
+  conflictsOf,
+  findingOf,
+  gapFinding,
+  joined,
+  MARK_FINDING,
+  NO_FINDINGS,
+} from './findings';
 import { findMixtures } from './kosher-mixtures';
 import { markSettles } from './marks';
 
 const FAITH_RULES = setOf(FAITHS);
 /** The requirements whose mark vouches for a few unread words. */
 const VOUCHING = setOf([...FAITHS, ...DIETS]);
-const NO_ALLERGEN_DATA = gapFinding('no_allergen_data');
+const NO_ALLERGEN_DATA = [gapFinding('no_allergen_data')];
+const NO_MARK = [gapFinding('no_mark')];
+const MARKED = [MARK_FINDING];
 
 /** A result holds only the findings that decide it: a conflict leaves nothing to doubt. */
 export function judgeRequirement(
@@ -25,27 +34,32 @@ export function judgeRequirement(
 ): RequirementResult {
   const bit = bitOf(requirement);
   const hasMark = (evidence.marks.source & bit) !== 0;
-  const findings =
-    requirement === 'avoid'
-      ? findAvoided(evidence.reading, profile.avoidList)
-      : weighClues(evidence, profile, bit);
-  if (requirement === 'kosher')
-    findings.push(...findMixtures(evidence.clues, hasMark));
-  if (findings.some(isConcern)) {
-    return {
-      requirement,
-      status: 'conflict',
-      findings: findings.filter(isConcern),
-    };
-  }
+  let others = NO_FINDINGS;
+  if (requirement === 'avoid')
+    others = findAvoided(evidence.reading, profile.avoidList);
+  else if (requirement === 'kosher')
+    others = findMixtures(evidence.clues, hasMark);
 
-  addGaps(findings, evidence, bit);
+  const conflicts = joined(
+    evidence.conflicts & bit
+      ? weighClues(evidence, profile, bit, true)
+      : NO_FINDINGS,
+    others.length > 0 ? others.filter(isConcern) : others,
+  );
+  if (conflicts.length > 0)
+    return { requirement, status: 'conflict', findings: conflicts };
+
   const isFaith = (bit & FAITH_RULES) !== 0;
+  let findings =
+    evidence.affected & bit
+      ? weighClues(evidence, profile, bit, false)
+      : NO_FINDINGS;
+  findings = joined(joined(findings, others), gapsOf(evidence, bit));
   if (isFaith && !hasMark && profile.certifiedOnly)
-    findings.push(gapFinding('no_mark'));
+    findings = joined(findings, NO_MARK);
   if (findings.length > 0) return { requirement, status: 'doubt', findings };
   return isFaith && hasMark
-    ? { requirement, status: 'certified', findings: [MARK_FINDING] }
+    ? { requirement, status: 'certified', findings: MARKED }
     : { requirement, status: 'clear', findings };
 }
 
@@ -53,47 +67,44 @@ function isConcern({ effect }: Finding): boolean {
   return effect === 'concern';
 }
 
+/** The findings of the clues that conflict with a requirement, or of those that put it in doubt. */
 function weighClues(
-  { clues, affected, marks }: Evidence,
+  { clues, marks }: Evidence,
   { strictness }: Profile,
   requirement: RequirementSet,
-): Finding[] {
-  const findings: Finding[] = [];
-  if (!(affected & requirement)) return findings;
-  let last: Finding | null = null;
+  areConflicts: boolean,
+): readonly Finding[] {
+  let findings: Finding[] | undefined;
+  let last: Finding | undefined;
   for (const clue of clues) {
     if (!(clue.affects & requirement)) continue;
+    if (((conflictsOf(clue) & requirement) !== 0) !== areConflicts) continue;
     if (clue.kind === 'natural_flavor' && strictness !== 'strict') continue;
+    // An ingredient of two kinds is named once.
+    if (last?.span && last.span === clue.quotation.span) continue;
     const finding = findingOf(clue, requirement);
     if (marks.source & requirement && markSettles(clue, finding, requirement))
       continue;
-    // An ingredient of two kinds is named once.
-    if (
-      finding.span &&
-      finding.span === last?.span &&
-      finding.effect === last.effect
-    )
-      continue;
-    findings.push((last = finding));
+    last = finding;
+    if (findings) findings.push(finding);
+    else findings = [finding];
   }
-  return findings;
+  return findings ?? NO_FINDINGS;
 }
 
-/** Adds the doubts that come of missing data. */
-function addGaps(
-  findings: Finding[],
+/** The doubts that come of missing data. */
+function gapsOf(
   evidence: Evidence,
   requirement: RequirementSet,
-): void {
-  const { reading, marks } = evidence;
-  if (reading.problem) findings.push(gapFinding(reading.problem));
+): readonly Finding[] {
+  const { marks, problems, unread } = evidence;
   const isVouchedFor =
     marks.source & requirement & VOUCHING && evidence.isMostlyRead;
-  if (!isVouchedFor && reading.problem !== 'unsupported_language') {
-    for (const finding of evidence.unread) findings.push(finding);
-  }
-  if (!(requirement & ALERTS)) return;
-  for (const finding of evidence.allergenGaps) findings.push(finding);
-  if (!evidence.hasAllergenData && !(marks.freeFrom & requirement))
-    findings.push(NO_ALLERGEN_DATA);
+  const gaps = isVouchedFor ? problems : joined(problems, unread);
+  if (!(requirement & ALERTS)) return gaps;
+  const hasData = evidence.hasAllergenData || marks.freeFrom & requirement;
+  return joined(
+    joined(gaps, evidence.allergenGaps),
+    hasData ? NO_FINDINGS : NO_ALLERGEN_DATA,
+  );
 }

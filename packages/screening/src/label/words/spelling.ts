@@ -77,7 +77,7 @@ function isSettled(token: Token, vocabulary: Vocabulary): boolean {
   if (!token.word) return isAmount(token.text, vocabulary);
   return (
     token.word.sense !== null ||
-    token.word.startsName ||
+    token.word.nextBits !== 0 ||
     !vocabulary.language.compounding
   );
 }

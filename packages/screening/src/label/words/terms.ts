@@ -122,7 +122,9 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
     }
 
     const first = terms.length;
-    for (const entry of entriesOf(sense)) {
+    const entries = entriesOf(sense);
+    if (!match && token.word && entries.length === 1) token.word.entry = entries[0] ?? null;
+    for (const entry of entries) {
       const term = createTerm(entry, token, language);
       if (terms.length === first) term.sense = sense;
       else term.gap = 'joined';
@@ -140,8 +142,8 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
 function nameAt(tokens: readonly Token[], at: number): Match | null {
   const word = tokens[at]?.word;
   const next = tokens[at + 1];
-  if (!word?.startsName || !next) return null;
-  const mayGoOn = next.sign ? next.sign === 'stop' : next.word?.continuesName;
+  if (!word?.nextBits || !next) return null;
+  const mayGoOn = next.sign ? next.sign === 'stop' : word.nextBits & (next.word?.bits ?? 0);
   if (!mayGoOn) return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
