@@ -30,6 +30,13 @@ export const twoMeanings: Family = [
     may: ['alcohol'],
     entries: 'either aniseed or anisette; either juniper or genever',
   },
+  // "Röstzwiebeln", as cooked at home and as sold.
+  {
+    type: 'compound',
+    is: [],
+    may: ['wheat', 'unsourced_fat'],
+    entries: 'either fried or floured onion < onion',
+  },
   // French and Italian adjectives that name a food when they stand alone: "croustillant", "haché", "brassé".
   {
     type: 'qualifier',

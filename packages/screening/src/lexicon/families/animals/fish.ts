@@ -70,7 +70,7 @@ export const fish: Family = [
     usually: ['unnamed_species'],
     may: ['crustacean', 'egg', 'wheat', 'soy', 'milk', 'unnamed_recipe'],
     entries: `
-      surimi; kamaboko; narutomaki; chikuwa; hanpen; fishcake; fish finger; fishball; gefilte
+      surimi; kamaboko; narutomaki; chikuwa; hanpen; fishcake; fish finger, fish stick; fishball; gefilte
       brandade
       crab stick, crabstick, seafood/ocean stick, kanikama, krab, crab flavor/flavored stick
       imitation crab, imitation crab/lobster/seafood meat?, imitation crabmeat

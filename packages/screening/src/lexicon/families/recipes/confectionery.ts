@@ -7,8 +7,15 @@ export const confectionery: Family = [
     may: ['milk', 'soy'],
     entries: `
       chocolate, choc, choco < cocoa; chocolatey, chocolaty < cocoa; couverture < chocolate
-      stracciatella < chocolate; cocoa mix, hot cocoa < cocoa; carob chip < carob
-      baking chip, white/vanilla/mint/cinnamon chip, white morsel/drop`,
+      stracciatella < chocolate; cocoa mix, hot cocoa, cocoa drink < cocoa; carob chip < carob
+      baking chip, white/vanilla/mint/cinnamon chip, white morsel/drop
+      coated raisin < raisin`,
+  },
+  {
+    type: 'compound',
+    is: ['peanut'],
+    may: ['milk', 'soy'],
+    entries: 'peanut butter chip/morsel < peanut',
   },
   {
     type: 'compound',
@@ -80,7 +87,7 @@ export const confectionery: Family = [
     usually: ['gelatin'],
     may: ['egg'],
     from: 'vegan, vegetarian',
-    entries: 'marshmallow, marbit',
+    entries: 'marshmallow, marbit, mini mallow',
   },
   {
     type: 'compound',

@@ -28,7 +28,7 @@ export const desserts: Family = [
     may: ['egg', 'soy', 'wheat', 'maybe_animal'],
     from: 'vegan',
     entries: `
-      custard; ice cream, icecream; gelato; semifreddo; soft serve; sundae; parfait; mousse
+      custard; ice cream, icecream, vanilla ice; gelato; semifreddo; soft serve; sundae; parfait; mousse
       buttercream; blancmange; junket; panna cotta; posset; syllabub; bavarois
       cheesecake, cheese cake; banoffee; banana split; spumoni; cassata; fool; cranachan`,
   },

@@ -105,7 +105,13 @@ export const dishes: Family = [
     entries: `
       stew; casserole; hotpot, hot pot; goulash; ragout; fricassee; cassoulet; chasseur; bourguignon
       minestrone; borscht; gazpacho; ratatouille; caponata; dolma, dolmades; jollof; hash; nugget
-      enchilada; tamale; taquito; flauta; nacho; pozole; refried; baked bean; confit; salad`,
+      enchilada; tamale; taquito; flauta; nacho; pozole; refried; baked bean; confit`,
+  },
+  {
+    type: 'compound',
+    is: [],
+    may: ['milk', 'egg', 'wheat', 'unnamed_recipe'],
+    entries: 'salad',
   },
   {
     type: 'compound',

@@ -8,6 +8,12 @@ export const snacks: Family = [
     may: ['wheat', 'tree_nut', 'milk', 'honey'],
     entries: 'granola; muesli, bircher',
   },
+  {
+    type: 'compound',
+    is: ['sesame'],
+    may: ['wheat', 'soy'],
+    entries: 'sesame stick < sesame',
+  },
   // Nearly always made with barley or its malt.
   {
     type: 'compound',
@@ -38,7 +44,7 @@ export const snacks: Family = [
       'unnamed_spice',
     ],
     entries: `
-      trail mix; party mix; bombay mix; namkeen; chivda, chevdo, chiwda; bhel; farsan; arare, senbei`,
+      trail mix; party mix, snack mix; bombay mix; namkeen; chivda, chevdo, chiwda; bhel; farsan; arare, senbei`,
   },
   {
     type: 'compound',

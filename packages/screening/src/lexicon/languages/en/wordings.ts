@@ -10,7 +10,7 @@ export const wordings: Wordings = {
     other/inactive natural/minor? ingredient`,
   placeholder: `etc, and more, and others, among/amongst others, continued, unknown, undefined
     not available/listed/provided/given/specified/known
-    main/key/major ingredient
+    main/key/major ingredient, ingredient/allergen may? vary
     see pack/package/packaging/label/back/side/individual for? ingredients?`,
 
   contains: `contain, allergen, allergen/allergy advice/advise/information/info/statement/declaration/note/alert/notice/warning
@@ -26,7 +26,8 @@ export const wordings: Wordings = {
     cannot/cant guarantee, cannot/not be? guaranteed, can/do not/t guarantee, unable to guarantee
     no guarantee, not allergen free
     not suitable/recommended for small/young? children/infants/babies or/and
-    not ${MADE} in/on, not free from/of, if you are allergic, allergic to`,
+    not ${MADE} in/on, not free from/of, if you are allergic, allergic to
+    not for people/persons/those with`,
 
   freeFrom: `free from/of, does/do not contain/use/process/handle/include
     doesn/don t contain/use/process/handle, contain no/none/neither, made without, made with no, never made with

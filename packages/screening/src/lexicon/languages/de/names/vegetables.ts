@@ -18,7 +18,7 @@ export const vegetables = `
   butternut: butternut, butternusskürbis
 
   onion: zwiebel; spring onion: frühlingszwiebel, lauchzwiebel, jungzwiebel
-  silverskin onion: silberzwiebel, perlzwiebel; fried onion: röstzwiebel; shallot: schalotte
+  silverskin onion: silberzwiebel, perlzwiebel; either fried or floured onion: röstzwiebel; shallot: schalotte
   leek: lauch, porree; garlic: knoblauch; wild garlic: bärlauch, wildknoblauch
   chive: schnittlauch; asparagus: spargel, stangenspargel; artichoke: artischocke
   rhubarb: rhabarber; bamboo: bambus; heart of palm: palmherz; caper: kaper; cactus: kaktus

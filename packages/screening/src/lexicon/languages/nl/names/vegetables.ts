@@ -10,6 +10,7 @@ export const vegetables = `
   cherry tomato: cherrytomaat, kerstomaat, cherry tomaat; passata, aubergine, courgette, okra
   cucumber: komkommer; gherkin: augurk; cornichon; pumpkin: pompoen
   butternut: flespompoen, butternut; onion: ui, uien, uitjes, ajuin
+  either fried or floured onion: gebakken/gefrituurd uitjes
   spring onion: bosui, lente ui/uien/uitjes; silverskin onion: zilverui, zilveruitjes
   shallot: sjalot, sjalotten; leek: prei; garlic: knoflook, look; wild garlic: daslook
   chive: bieslook; asparagus: asperge; artichoke: artisjok, artisjokken; rhubarb: rabarber
