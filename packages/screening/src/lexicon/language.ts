@@ -73,6 +73,11 @@ export interface Language {
   nounsWhenAlone?: readonly string[];
   /** Its foods whose spelling is a milder food in English: Spanish "rape" is monkfish. */
   falseFriends?: readonly string[];
+  /**
+   * Pairs of words that labels often have, and a few single words, parted by commas or line ends.
+   * A slip is mended in these, though they are too short for it to be mended elsewhere.
+   */
+  everyday?: string;
   /** Given for a language that writes several words as one. */
   compounding?: {
     /** Letters that may join two parts. */

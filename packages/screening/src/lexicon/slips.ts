@@ -89,7 +89,8 @@ const wordsByInitial = remembered((vocabulary: Vocabulary) => {
 });
 
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
-function differByOneSlip(a: string, b: string): boolean {
+export function differByOneSlip(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
   let endA = a.length;

@@ -73,15 +73,9 @@ export class Vocabulary {
     const known = this.words.get(text);
     if (known) return known;
     let word: Word | null = null;
-    let last: Form | null = null;
     for (const stem of this.stemsOf(text)) {
       const listed = this.listed.get(stem);
-      if (!listed) continue;
-      word ??= { entry: null, sense: null, bits: 0, nextBits: 0, listed, other: null, text };
-      last = last ? (last.other = { listed, other: null }) : word;
-      word.sense ??= listed.sense;
-      word.bits |= listed.bit;
-      word.nextBits |= listed.nextBits;
+      if (listed) word = word ? withForm(word, listed) : wordOf(text, listed);
     }
     if (word) this.words.set(text, word);
     return word;
@@ -146,6 +140,21 @@ let followers = 0;
 
 function createPhrase(): Phrase {
   return { sense: null, next: null, bit: 0, nextBits: 0 };
+}
+
+function wordOf(text: string, listed: Phrase): Word {
+  const { sense, bit, nextBits } = listed;
+  return { entry: null, sense, bits: bit, nextBits, listed, other: null, text };
+}
+
+function withForm(word: Word, listed: Phrase): Word {
+  let last: Form = word;
+  while (last.other) last = last.other;
+  last.other = { listed, other: null };
+  word.sense ??= listed.sense;
+  word.bits |= listed.bit;
+  word.nextBits |= listed.nextBits;
+  return word;
 }
 
 function extend(phrase: Phrase | null, word: Phrase): Phrase {

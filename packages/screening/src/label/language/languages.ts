@@ -1,12 +1,13 @@
 import { splitCompound } from '../../lexicon/compounds';
-import { fold } from '../../lexicon/fold';
 import type { Language } from '../../lexicon/language';
 import { LANGUAGES } from '../../lexicon/languages';
 import { english } from '../../lexicon/languages/en';
 import { NOT_LATIN, OTHER_LANGUAGE_CUES } from '../../lexicon/languages/other';
+import { longestName } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { lookUp } from '../words/spelling';
 import { isWord, type Token } from '../words/tokens';
+import { mostCued, withAtLeast, type MostCued } from './cues';
 
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
 const CUES_FOR_ANOTHER_LANGUAGE = 2;
@@ -20,30 +21,21 @@ const LONGEST_BORROWED_TEXT = 8;
 /** This many words, spread over a text, tell which language reads most of it. */
 const SAMPLE = 24;
 
-let cueLanguages: Map<string, Language[]> | undefined;
+/** How far before a word the start of its name is looked for. */
+const WORDS_BACK = 3;
 
-function languagesCuedBy(word: string): Language[] {
-  if (!cueLanguages) {
-    cueLanguages = new Map();
-    for (const language of LANGUAGES) {
-      for (const cue of new Set(fold(language.cues).split(/[\s,]+/))) {
-        cueLanguages.set(cue, [...(cueLanguages.get(cue) ?? []), language]);
-      }
-    }
-  }
-  return cueLanguages.get(word) ?? [];
-}
-
-function unknownIn(language: Language, words: readonly string[]): string[] {
+function unknownIn(language: Language, words: readonly Token[]): Token[] {
   const vocabulary = vocabularyOf(language);
   return words.filter(
-    (word) => !vocabulary.find(word)?.sense && !splitCompound(word, vocabulary),
+    (token) =>
+      !lookUp(token, vocabulary)?.sense &&
+      !splitCompound(token.text, vocabulary),
   );
 }
 
 function readingMost(
   languages: readonly Language[],
-  words: readonly string[],
+  words: readonly Token[],
 ): Language | undefined {
   if (languages.length < 2) return languages[0];
   const step = Math.ceil(words.length / SAMPLE);
@@ -54,54 +46,62 @@ function readingMost(
   return languages[unknown.indexOf(Math.min(...unknown))];
 }
 
-function mostCued(words: readonly string[], atLeast: number): Language[] {
-  if (words.length < atLeast) return [];
-  const cues = words.filter((word) => languagesCuedBy(word).length > 0);
-  if (cues.length < atLeast) return [];
-  const counts = new Map<Language, number>();
-  for (const word of new Set(cues)) {
-    for (const language of languagesCuedBy(word))
-      counts.set(language, (counts.get(language) ?? 0) + 1);
+/** The words that English knows neither alone nor as part of a name, such as "dulce de leche". */
+function foreignWordsOf(tokens: readonly Token[]): Token[] {
+  const vocabulary = vocabularyOf(english);
+  for (const token of tokens) lookUp(token, vocabulary);
+  const foreign: Token[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at];
+    if (!token || token.word?.sense || !isWord(token)) continue;
+    if (!token.word || !isInName(tokens, at)) foreign.push(token);
   }
-  const most = Math.max(atLeast, ...counts.values());
-  return LANGUAGES.filter((language) => counts.get(language) === most);
+  return foreign;
+}
+
+function isInName(tokens: readonly Token[], at: number): boolean {
+  for (
+    let start = at;
+    start >= at - WORDS_BACK && tokens[start]?.word;
+    start--
+  ) {
+    const name = longestName(tokens, start, tokens.length);
+    if (name && name.end > at) return true;
+  }
+  return false;
 }
 
 /** The languages that a text is written in, the main one first. */
 export function languagesOf(tokens: readonly Token[]): Language[] {
-  lookUp(tokens, vocabularyOf(english));
-  const foreign: string[] = [];
-  for (const token of tokens)
-    if (!token.word?.sense && isWord(token)) foreign.push(token.text);
+  const foreign = foreignWordsOf(tokens);
+  const foreignCues = mostCued(foreign);
   const isPlainlyEnglish =
-    tokens.length > LONGEST_BORROWED_TEXT * (foreign.length + 1);
-  if (
-    isPlainlyEnglish &&
-    mostCued(foreign, CUES_FOR_ANOTHER_LANGUAGE).length === 0
-  )
+    tokens.length > LONGEST_BORROWED_TEXT * (foreign.length + 1) &&
+    foreignCues.count < CUES_FOR_ANOTHER_LANGUAGE;
+  if (isPlainlyEnglish || isInOtherLanguage(foreign, foreignCues))
     return [english];
 
-  const words = tokens.filter(isWord).map(({ text }) => text);
-  if (isInOtherLanguage(foreign)) return [english];
+  const words = tokens.filter(isWord);
   const isMostlyEnglish = foreign.length < words.length / 5;
-  const cued = mostCued(
-    foreign,
+  const cued = withAtLeast(
     isMostlyEnglish ? CUES_FOR_ANOTHER_LANGUAGE : 1,
+    foreignCues,
   );
   if (cued.length === 0) return [guessWithoutCues(words, foreign)];
 
   const languages: Language[] = [];
   let rest = words;
   let next = readingMost(
-    [...new Set([english, ...cued, ...mostCued(words, 1)])],
+    [...new Set([english, ...cued, ...mostCued(words).languages])],
     words,
   );
   while (next && !languages.includes(next)) {
     languages.push(next);
     rest = unknownIn(next, rest);
-    next = isShortEnglishList(rest)
+    const cues = mostCued(rest);
+    next = isShortEnglishList(rest, cues)
       ? english
-      : readingMost(mostCued(rest, CUES_FOR_ANOTHER_LANGUAGE), rest);
+      : readingMost(withAtLeast(CUES_FOR_ANOTHER_LANGUAGE, cues), rest);
   }
   if (rest.length <= words.length / 3) return languages;
   // A word that two languages share, such as "Mais", can cue the wrong one.
@@ -110,35 +110,35 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
 }
 
 /** None of our languages need be loaded for a text that is plainly in another. */
-function isInOtherLanguage(foreign: readonly string[]): boolean {
-  const theirs = foreign.filter(
-    (word) => OTHER_LANGUAGE_CUES.has(word) || NOT_LATIN.test(word),
-  ).length;
+function isInOtherLanguage(foreign: readonly Token[], cues: MostCued): boolean {
   return (
-    theirs > CUES_FOR_ANOTHER_LANGUAGE &&
-    mostCued(foreign, CUES_FOR_ANOTHER_LANGUAGE * 2).length === 0
+    cues.count < CUES_FOR_ANOTHER_LANGUAGE * 2 &&
+    foreign.filter(
+      ({ text }) => OTHER_LANGUAGE_CUES.has(text) || NOT_LATIN.test(text),
+    ).length > CUES_FOR_ANOTHER_LANGUAGE
   );
 }
 
 /** "Tuna, water, salt", beside its Spanish, holds only one cue. */
-function isShortEnglishList(words: readonly string[]): boolean {
+function isShortEnglishList(words: readonly Token[], cues: MostCued): boolean {
   return (
     words.length > CUES_FOR_ANOTHER_LANGUAGE &&
-    mostCued(words, 1).includes(english) &&
+    cues.languages.includes(english) &&
     unknownIn(english, words).length === 0
   );
 }
 
 /** A short list, such as "Lentilles vertes", may hold no cue. A language must then read most of it. */
 function guessWithoutCues(
-  words: readonly string[],
-  foreign: readonly string[],
+  words: readonly Token[],
+  foreign: readonly Token[],
 ): Language {
   if (words.length > LONGEST_UNCUED_TEXT) return english;
-  if (mostCued(words, 1).includes(english)) return english;
-  const [lender] = mostCued(
-    words,
+  const cues = mostCued(words);
+  if (cues.languages.includes(english)) return english;
+  const [lender] = withAtLeast(
     foreign.length > 0 ? 1 : CUES_FOR_ANOTHER_LANGUAGE,
+    cues,
   );
   const aThird = words.length / 3;
   if (

@@ -3,6 +3,7 @@ import { splitCompound } from '../../lexicon/compounds';
 import { wordHasRole } from '../../lexicon/names';
 import type { Vocabulary, Word } from '../../lexicon/vocabulary';
 import { isNeighbourWord } from '../language/neighbour-languages';
+import { guessEveryday } from './everyday-slips';
 import { guess } from './guesses';
 import { guessRomance, withoutStraySigns } from './romance-slips';
 import { createToken, startsWithDigit, type Token } from './tokens';
@@ -12,18 +13,17 @@ const AMOUNT = /^[\d.,]+([a-z]*)$/;
 const FEW_UNREAD = 6;
 const FOREIGN_SHARE = 0.3;
 
-/** Gives each token the vocabulary's word for it, or none. */
-export function lookUp(tokens: readonly Token[], vocabulary: Vocabulary): void {
+/** Gives a token the vocabulary's word for it, or none. */
+export function lookUp(token: Token, vocabulary: Vocabulary): Word | null {
   const { language } = vocabulary;
-  for (const token of tokens) {
-    if (token.sign || token.language === language) continue;
-    token.language = language;
-    token.word = vocabulary.find(
-      language.keepsAccents?.includes(token.accented)
-        ? token.accented
-        : token.text,
-    );
-  }
+  if (token.sign || token.language === language) return token.word;
+  const { text, accented } = token;
+  token.language = language;
+  return (token.word = vocabulary.find(
+    accented !== text && language.keepsAccents?.includes(accented)
+      ? accented
+      : text,
+  ));
 }
 
 /** Looks the tokens up, and mends what print and cameras break. */
@@ -31,7 +31,7 @@ export function spell(
   printed: readonly Token[],
   vocabulary: Vocabulary,
 ): Token[] {
-  lookUp(printed, vocabulary);
+  for (const token of printed) lookUp(token, vocabulary);
   const tokens = withoutStraySigns(printed, vocabulary);
   const spelt: Token[] = [];
   let unread = 0;
@@ -53,7 +53,8 @@ export function spell(
         partsOf(token, vocabulary) ??
         (mayGuess && !whole && !isNeighbourWord(token, vocabulary.language)
           ? (guess(token, vocabulary, at === tokens.length - 1) ??
-            guessRomance(tokens, at, vocabulary))
+            guessRomance(tokens, at, vocabulary) ??
+            guessEveryday(tokens, at, vocabulary))
           : null);
       if (!words) {
         unread++;

@@ -123,7 +123,8 @@ export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
 
     const first = terms.length;
     const entries = entriesOf(sense);
-    if (!match && token.word && entries.length === 1) token.word.entry = entries[0] ?? null;
+    if (!match && token.word && entries.length === 1)
+      token.word.entry = entries[0] ?? null;
     for (const entry of entries) {
       const term = createTerm(entry, token, language);
       if (terms.length === first) term.sense = sense;
@@ -143,7 +144,9 @@ function nameAt(tokens: readonly Token[], at: number): Match | null {
   const word = tokens[at]?.word;
   const next = tokens[at + 1];
   if (!word?.nextBits || !next) return null;
-  const mayGoOn = next.sign ? next.sign === 'stop' : word.nextBits & (next.word?.bits ?? 0);
+  const mayGoOn = next.sign
+    ? next.sign === 'stop'
+    : word.nextBits & (next.word?.bits ?? 0);
   if (!mayGoOn) return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {

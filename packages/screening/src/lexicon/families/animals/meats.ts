@@ -16,9 +16,9 @@ export const meats: Family = [
     type: 'meat',
     is: ['meat'],
     entries: `
-      beef, bovine, cattle, ox, steer, cow meat, scotch beef; angus, aberdeen angus < beef
+      beef, bovine, cattle, ox, steer, bull, bullock, heifer, cow meat, scotch beef; angus, aberdeen angus < beef
       wagyu < beef; hereford < beef; kobe < beef; longhorn < beef; veal, calf, calves; bison
-      buffalo, carabeef; yak; zebu; lamb, scotch lamb; mutton; hogget; sheep, ovine, ewe
+      buffalo, carabeef; yak; zebu; lamb, scotch lamb; mutton; hogget; sheep, ovine, ewe; soay
       goat, kid goat, caprine, chevon, cabrito
       venison, deer; elk; moose; reindeer, caribou; antelope; springbok; kudu; game
       poultry, fowl; chicken, broiler; stewing hen, cornish hen < chicken; capon < chicken
@@ -55,8 +55,9 @@ export const meats: Family = [
     entries: `
       frog; turtle, terrapin, tortoise; alligator, gator; crocodile; snake, rattlesnake, python
       lizard, iguana; donkey, ejiao; mule; bear meat; bear fat; dog meat; cat meat; seal meat
-      seal oil, blubber; raccoon; possum, opossum; beaver; vulture; eagle; hawk; falcon
-      bird of prey; lion meat; mink; bushmeat, bush meat`,
+      seal oil, blubber; raccoon, coon; possum, opossum; beaver; vulture; eagle; hawk; falcon
+      bird of prey; gull, seagull; crane; rook; crow; parrot
+      lion meat; mink; bushmeat, bush meat`,
   },
   {
     type: 'lookalike',

@@ -1,4 +1,5 @@
 import type { Language } from '../../language';
+import { everyday } from './everyday';
 import { names } from './names';
 import { qualifiers, wordings } from './wordings';
 
@@ -30,6 +31,7 @@ export const english: Language = {
     ['ysed', 'yzed'],
     ['aluminium', 'aluminum'],
   ],
+  everyday,
   names: [names],
   qualifiers,
   wordings,
