@@ -1,5 +1,6 @@
 import type { Span } from '../screening';
 import { readLabel, type LabelReading } from './read-label';
+import type { Term } from './words/term';
 
 const BLANKS = /(-?)\s+/g;
 
@@ -55,8 +56,8 @@ function unwrap({ text, clauses }: LabelReading, { start, end }: Span): string {
       .map((clause) => clause.start),
   );
   const splitWords = inSpan
-    .flatMap(({ terms }) => terms.map(({ token }) => token))
-    .filter((token) => text.slice(token.start, token.end).includes('\n'));
+    .flatMap(({ terms }) => terms.map((term) => firstWordOf(term, text)))
+    .filter((word) => text.slice(word.start, word.end).includes('\n'));
   return text
     .slice(start, end)
     .trimEnd()
@@ -68,6 +69,11 @@ function unwrap({ text, clauses }: LabelReading, { start, end }: Span): string {
         ? ''
         : hyphen || ' ';
     });
+}
+
+function firstWordOf({ start, end, rest }: Term, text: string): Span {
+  const word = text.slice(start, rest[0]?.start ?? end).replace(/[\s-]+$/, '');
+  return { start, end: start + word.length };
 }
 
 /** All that a reading gives a verdict to go on. */

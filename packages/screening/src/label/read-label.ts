@@ -1,4 +1,4 @@
-import { rolesOf } from '../lexicon/entry';
+import { ROLE } from '../lexicon/entry';
 import type { Ingredient, LabelProblem, Span } from '../screening';
 import { markHedgedClaims } from './claims/hedges';
 import { markDenied } from './claims/negation';
@@ -21,7 +21,7 @@ import { readVitaminLetters } from './words/vitamin-letters';
 
 export const MAX_LABEL_LENGTH = 20_000;
 const MAX_BRACKET_DEPTH = 20;
-const NOUNS = rolesOf('origin', 'part', 'preparation');
+const NOUNS = ROLE.origin | ROLE.part | ROLE.preparation;
 
 /** What a label says, before any member's requirements are known. */
 export interface LabelReading {
@@ -59,7 +59,7 @@ export function readLabel(text: string): LabelReading {
   const unread: Span[] = [];
   clauses.forEach((clause, at) => {
     if (isListed(clause)) {
-      if (hasRole(clause, 'number')) readBareCodes(clause, clauses[at - 1]);
+      if (hasRole(clause, ROLE.number)) readBareCodes(clause, clauses[at - 1]);
       if (clause.foods === 0)
         markRemnant(clause, clauses[at - 1], clauses[at + 1]);
       if (isIngredient(clause)) ingredients.push(ingredientOf(clause, text));

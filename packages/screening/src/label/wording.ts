@@ -2,7 +2,7 @@ import type { Role } from '../lexicon/entry';
 import { entriesOf } from '../lexicon/names';
 import type { Span } from '../screening';
 import type { Clause } from './structure/clause';
-import type { Term } from './words/terms';
+import type { Term } from './words/term';
 
 function isNamePart({ entry }: Term): boolean {
   return (

@@ -37,33 +37,27 @@ export interface Traits extends Required<
   needsNoun: boolean;
 }
 
-const NOTED_ROLES = [
-  'and',
-  'or',
-  'with',
-  'but',
-  'no',
-  'not',
-  'free',
-  'minor',
-  'placeholder',
-  'prose',
-  'number',
-  'unit',
-  'class',
-  'pantry',
-  'origin',
-  'part',
-  'preparation',
-] as const;
-export type NotedRole = (typeof NOTED_ROLES)[number];
-export const ROLE_BITS: Partial<Record<Role, number>> = Object.fromEntries(
-  NOTED_ROLES.map((role, at) => [role, 1 << at]),
-);
-
-export function rolesOf(...roles: NotedRole[]): number {
-  return roles.reduce((set, role) => set | (ROLE_BITS[role] ?? 0), 0);
-}
+/** The roles that a clause is asked about, each with its bit. */
+export const ROLE = {
+  and: 1 << 0,
+  or: 1 << 1,
+  with: 1 << 2,
+  but: 1 << 3,
+  no: 1 << 4,
+  not: 1 << 5,
+  free: 1 << 6,
+  minor: 1 << 7,
+  placeholder: 1 << 8,
+  prose: 1 << 9,
+  number: 1 << 10,
+  unit: 1 << 11,
+  class: 1 << 12,
+  pantry: 1 << 13,
+  origin: 1 << 14,
+  part: 1 << 15,
+  preparation: 1 << 16,
+};
+const ROLE_BITS: Partial<Record<Role, number>> = ROLE;
 
 const FOOD_ROLES = new Set<Role>([
   ...SOURCE_TYPES,

@@ -2,7 +2,7 @@ import { languagesOf } from '../label/language/languages';
 import { termsInLanguages } from '../label/language/mixed-languages';
 import type { LabelReading } from '../label/read-label';
 import { isListed, type Clause } from '../label/structure/clause';
-import type { Term } from '../label/words/terms';
+import type { Term } from '../label/words/term';
 import { tokenize } from '../label/words/tokens';
 import type { Sense } from '../lexicon/definitions';
 import type { Role } from '../lexicon/entry';
@@ -36,8 +36,8 @@ const compile = remembered((avoidList: readonly string[]) => {
     const terms = termsInLanguages(tokens, languagesOf(tokens));
     avoidsAnOil ||= isCommonOil(terms);
     const meant = terms.map(
-      ({ entry, token }) =>
-        entry.id || (UNTRANSLATED.includes(entry.role) ? token.text : ''),
+      ({ entry, text }) =>
+        entry.id || (UNTRANSLATED.includes(entry.role) ? text : ''),
     );
     for (const words of [stemsIn(avoided), stemsIn(meant.join(' '))]) {
       if (words[0])
@@ -51,8 +51,10 @@ const compile = remembered((avoidList: readonly string[]) => {
     index,
     avoidsAnOil,
     /** A quick test that spares nearly every clause the full one. */
-    isLead: ({ sense, token }: Term) =>
-      sense ? isSenseLead(sense) : !token.sign && index.has(stemOfToken(token)),
+    isLead: (term: Term) =>
+      term.sense
+        ? isSenseLead(term.sense)
+        : !term.sign && index.has(stemOfToken(term)),
   };
 });
 

@@ -1,7 +1,7 @@
 import { meaningsOf } from '../label/meaning/meanings';
 import type { Clause } from '../label/structure/clause';
-import type { Term } from '../label/words/terms';
-import { startsWithDigit, tokenize, type Token } from '../label/words/tokens';
+import type { Term, Token } from '../label/words/term';
+import { tokenize } from '../label/words/tokens';
 import type { Sense } from '../lexicon/definitions';
 import { kindsOf, type Entry } from '../lexicon/entry';
 import type { Kind } from '../lexicon/kinds';
@@ -57,8 +57,8 @@ const wordsOfEntry = remembered((entry: Entry) =>
 
 const stemOfWord = remembered((word: Word) => stemOf(word.text));
 
-export function stemOfToken({ word, text }: Token): string {
-  return word ? stemOfWord(word) : startsWithDigit(text) ? text : stemOf(text);
+export function stemOfToken({ word, text, isNumeric }: Token): string {
+  return word ? stemOfWord(word) : isNumeric ? text : stemOf(text);
 }
 
 function wordsOfKind(kind: Kind): readonly string[] {
@@ -74,9 +74,9 @@ export const wordsOfSense = remembered((sense: Sense) => [
 
 /** What the label calls it, what it is, what kind of thing that is, and what form it takes. */
 export function wordsOfTerm(clause: Clause, at: number, term: Term): string[] {
-  const { entry, token, rest, denied, form } = term;
+  const { entry, rest, denied, form } = term;
   if (denied) return [];
-  const words = [stemOfToken(token), ...wordsOfEntry(entry)];
+  const words = [stemOfToken(term), ...wordsOfEntry(entry)];
   for (const other of rest) words.push(stemOfToken(other));
   for (const { kind, certainty } of entry.hasKinds
     ? meaningsOf(clause, at, term)

@@ -2,7 +2,7 @@ import type { Mention } from '../label/meaning/mentions';
 import type { Clause } from '../label/structure/clause';
 import { inEnglish, spanOf } from '../label/wording';
 import { quote } from '../label/words/markup';
-import type { Term } from '../label/words/terms';
+import type { Term } from '../label/words/term';
 import { ALERTS, type Effects, type RequirementSet } from '../lexicon/effects';
 import type { Kind } from '../lexicon/kinds';
 import type { ExplanationKey, Finding, FindingCause, Span } from '../screening';

@@ -2,6 +2,7 @@ import { isAlertCode, type AlertCode, type Product } from '@meercart/shared';
 import { readLabel } from '../label/read-label';
 import { hasRole } from '../label/structure/clause';
 import { ALERTS, EFFECTS } from '../lexicon/effects';
+import { ROLE } from '../lexicon/entry';
 import type { Kind } from '../lexicon/kinds';
 import type { Clue } from './findings';
 
@@ -73,7 +74,7 @@ function readTag(
       (clause) =>
         clause.unknowns > 0 ||
         clause.zone === 'aside' ||
-        hasRole(clause, 'placeholder'),
+        hasRole(clause, ROLE.placeholder),
     )
   )
     unread.push(words);

@@ -1,4 +1,4 @@
-import { rolesOf } from '../../lexicon/entry';
+import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, names, type Clause } from '../structure/clause';
 import {
@@ -6,11 +6,11 @@ import {
   readsAsIngredient,
   type Passage,
 } from '../structure/passages';
-import { isConjunction, isFiller } from '../words/terms';
+import { isConjunction, isFiller } from '../words/term';
 import { deny } from './negation';
 import { interruptsList, setZone } from './statements';
 
-const TURNS = rolesOf('but', 'with', 'prose', 'minor');
+const TURNS = ROLE.but | ROLE.with | ROLE.prose | ROLE.minor;
 /** These are said of what a food has, and never of what it lacks. */
 const BOASTS = '@number, only, just, real, fresh, pure, free range';
 /** Only a panel's "not a significant source of" denies these, and it speaks of nutrients alone. */
@@ -22,7 +22,7 @@ export function zoneDenial(passage: Passage): void {
   const isClosedSeries = clauses.slice(-1).some(hasConjunction);
   const runsIntoList =
     !isClosedSeries &&
-    clauses.slice(1).some((clause) => hasRole(clause, 'pantry'));
+    clauses.slice(1).some((clause) => hasRole(clause, ROLE.pantry));
   const isClaim =
     !runsIntoList &&
     (first.parent?.children[0] === first || !interruptsList(passage));
@@ -39,7 +39,7 @@ export function zoneDenial(passage: Passage): void {
       (isClaim
         ? !hasConjunction(clause) &&
           clause.terms.some(({ gap }, at) => at > 0 && gap === 'wrap')
-        : !hasRole(clause, 'or'));
+        : !hasRole(clause, ROLE.or));
     if (
       runsOn ||
       clause.roles & TURNS ||
@@ -86,7 +86,7 @@ function isDish(clause: Clause): boolean {
 }
 
 function hasConjunction(clause: Clause): boolean {
-  return hasRole(clause, 'and') || hasRole(clause, 'or');
+  return hasRole(clause, ROLE.and) || hasRole(clause, ROLE.or);
 }
 
 /** "Flavors or preservatives": the words of a claim, more often than of a list. */
@@ -112,7 +112,7 @@ export function zoneDeniedSeries(
     const rest = clauses.slice(at + 1, at + LONGEST_DENIED_SERIES);
     const series = rest.slice(
       0,
-      rest.findIndex((next) => hasRole(next, 'or')) + 1,
+      rest.findIndex((next) => hasRole(next, ROLE.or)) + 1,
     );
     const isWholeSentence =
       followsList && clause.startsSentence && series.at(-1) === clauses.at(-1);

@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import { hasRole, names, type Clause } from '../structure/clause';
 import { negatedBy, reversesClaim } from './negation';
 
@@ -18,7 +19,7 @@ export function markHedgedClaims(clauses: readonly Clause[]): void {
       )
         clause.opener = 'warning';
     }
-    const hasNot = hasRole(clause, 'not');
+    const hasNot = hasRole(clause, ROLE.not);
     // "Free from dairy but not sesame", and the dairy of "not gluten free, dairy free or nut free".
     if (
       clause.denials > 0 &&
@@ -36,14 +37,14 @@ function isRefusedClaim(claim: Clause, answer: Clause): boolean {
   return (
     claim.foods === 0 &&
     answer.terms.length === 1 &&
-    hasRole(answer, 'no') &&
+    hasRole(answer, ROLE.no) &&
     (claim.denials > 0 || names(claim, '@origin, halal, kosher'))
   );
 }
 
 /** A "not" that belongs to no food, nor to a set phrase such as "non-GMO". */
 function hasLooseNot(clause: Clause): boolean {
-  if (clause.foods > 0 || !hasRole(clause, 'not')) return false;
+  if (clause.foods > 0 || !hasRole(clause, ROLE.not)) return false;
   return clause.terms.some(({ entry }, at, terms) => {
     const next = negatedBy(terms, at);
     return (

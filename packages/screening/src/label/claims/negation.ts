@@ -1,9 +1,9 @@
-import { rolesOf } from '../../lexicon/entry';
+import { ROLE } from '../../lexicon/entry';
 import { entriesOfWord, isAmong } from '../../lexicon/names';
 import type { Clause } from '../structure/clause';
-import { isConjunction, type Term } from '../words/terms';
+import { isConjunction, type Term } from '../words/term';
 
-const NEGATIONS = rolesOf('no', 'not', 'free');
+const NEGATIONS = ROLE.no | ROLE.not | ROLE.free;
 
 /** Marks the foods that "no", "non" and "-free" deny. Each reaches only the word beside it. */
 export function markDenied(clause: Clause): void {
@@ -84,7 +84,7 @@ function denyAfter(clause: Clause, at: number): void {
     deny(clause, source);
     next += 2;
   }
-  if (terms[next]?.entry.role === 'or' && !terms[next]?.token.sign)
+  if (terms[next]?.entry.role === 'or' && !terms[next]?.sign)
     denyAfter(clause, next);
 }
 
@@ -124,8 +124,8 @@ function isOnlyMostlyFree({ terms, foods }: Clause, at: number): boolean {
   return (
     foods === 1 &&
     (terms[at - 1]?.entry.traits.is.length ?? 0) > 0 &&
-    terms[at - 2]?.token.sign === 'unit' &&
-    parseFloat(terms[at - 3]?.token.text ?? '') < 100
+    terms[at - 2]?.sign === 'unit' &&
+    parseFloat(terms[at - 3]?.text ?? '') < 100
   );
 }
 
@@ -133,7 +133,7 @@ function isOnlyMostlyFree({ terms, foods }: Clause, at: number): boolean {
 function hidesAnotherFood(term: Term): boolean {
   return (
     term.rest.length > 0 &&
-    entriesOfWord(term.token.word).some((entry) => entry.hasKinds)
+    entriesOfWord(term.word).some((entry) => entry.hasKinds)
   );
 }
 

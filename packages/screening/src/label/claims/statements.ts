@@ -1,5 +1,5 @@
 import { namesAllergen } from '../../lexicon/effects';
-import { rolesOf, type Role } from '../../lexicon/entry';
+import { ROLE, type Role } from '../../lexicon/entry';
 import { hasRole, names, type Clause, type Zone } from '../structure/clause';
 
 import {
@@ -11,7 +11,7 @@ import {
 /** A warning may name coconut or corn, but sugar, oil or an additive shows a list. */
 const STAPLES: readonly Role[] = ['pantry', 'additive', 'class', 'form'];
 
-const DETAILS = rolesOf('preparation', 'unit');
+const DETAILS = ROLE.preparation | ROLE.unit;
 
 export function setZone(clauses: readonly Clause[], zone: Zone): void {
   for (const clause of clauses) clause.zone = zone;
@@ -84,8 +84,8 @@ function isStaple(clause: Clause): boolean {
 export function isAllergenStatement({ first, clauses }: Passage): boolean {
   return (
     first.parent === null &&
-    !hasRole(first, 'minor') &&
-    !hasRole(first, 'unit') &&
+    !hasRole(first, ROLE.minor) &&
+    !hasRole(first, ROLE.unit) &&
     clauses.some(namesAnAllergen) &&
     !clauses.some((clause) => clause.depth === first.depth && isStaple(clause))
   );

@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import type { Span } from '../../screening';
 import { hasRole, names, type Clause } from '../structure/clause';
 import { namesAnAllergen } from '../structure/passages';
@@ -42,7 +43,7 @@ function isOnlyAPlace(place: Clause, before: Clause | undefined): boolean {
   return (
     before?.endedBy === 'opener' &&
     place.opener === 'traces' &&
-    (hasRole(before, 'free') ||
+    (hasRole(before, ROLE.free) ||
       before.opener === 'maker' ||
       [before, place].some((clause) => names(clause, 'cool, cold, dry, fresh')))
   );
@@ -62,14 +63,14 @@ function endsWithUnnamedAllergens(
   warning: readonly Clause[],
 ): boolean {
   const { zone, opener, terms } = clause;
-  if (zone === 'traces' && hasRole(clause, 'placeholder')) return true;
+  if (zone === 'traces' && hasRole(clause, ROLE.placeholder)) return true;
   if (at < warning.length - 1) return false;
   if (zone === 'traces') {
     // The word right after a food is about that food: "milk and soy allergens".
     const lastFood = terms.findLastIndex(({ entry }) => entry.isFood);
     return terms
       .slice(lastFood < 0 ? 0 : lastFood + 2)
-      .some(({ token, rest }) => ALLERGEN.test((rest.at(-1) ?? token).text));
+      .some(({ text, rest }) => ALLERGEN.test(rest.at(-1)?.text ?? text));
   }
   // A bare "allergens" is read as opening a statement, which is then empty.
   const before = warning[at - 1];

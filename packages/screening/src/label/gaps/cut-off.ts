@@ -1,8 +1,8 @@
-import type { Role } from '../../lexicon/entry';
+import { ROLE, type Role } from '../../lexicon/entry';
 import { startsLongerNoun } from '../../lexicon/slips';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
-import { isConjunction, isFiller, type Term } from '../words/terms';
+import { isConjunction, isFiller, type Term } from '../words/term';
 
 const EXPECTS_MORE: readonly Role[] = [
   'and',
@@ -52,8 +52,8 @@ function lacksStart(clauses: readonly Clause[]): boolean {
   if (first?.zone !== 'list') return false;
   const [term] = first.terms;
   return (
-    (term && isConjunction(term) && /^\w/.test(term.token.text)) ||
-    (clauses.length === 1 && term?.token.text === 'made') ||
+    (term && isConjunction(term) && /^\w/.test(term.text)) ||
+    (clauses.length === 1 && term?.text === 'made') ||
     isOpenEnded(clauses)
   );
 }
@@ -71,7 +71,8 @@ export function isCutOff(clauses: readonly Clause[]): boolean {
     if (!isRead(clause)) return false;
     if (clause.endedBy === 'ellipsis') return true;
     if (clause.zone === 'list' && clause.isUnbalanced) return true;
-    if (clause.zone !== 'traces' && hasRole(clause, 'placeholder')) return true;
+    if (clause.zone !== 'traces' && hasRole(clause, ROLE.placeholder))
+      return true;
     if (isHalfASalt(clause)) return true;
     const next = clauses[at + 1];
     if (!next) return endsTextEarly(clause, clauses);
@@ -99,7 +100,7 @@ function isHalfASalt(clause: Clause): boolean {
 /** "Keep cool. May con", "May contain milk, pea". */
 function endsInsideWarning(last: Clause | undefined): boolean {
   if (last?.endedBy !== 'end' || last.zone === 'list') return false;
-  const words = last.terms.map(({ token }) => token.text).join(' ');
+  const words = last.terms.map(({ text }) => text).join(' ');
   return (isRead(last) ? STARTS_OF_ALLERGENS : START_OF_A_WARNING).test(words);
 }
 
@@ -113,17 +114,16 @@ function endsAsSentenceStarts(last: Clause | undefined): boolean {
   return endsWithArticle
     ? terms.at(-2)?.entry.role === 'with'
     : zone === 'list' &&
-        hasRole(last, 'prose') &&
+        hasRole(last, ROLE.prose) &&
         terms.every((term) => term.entry.role === 'prose' || isFiller(term));
 }
 
 /** The list stops at "and" or at "2% or less of:", and something else follows. */
 function endsListEarly(clause: Clause): boolean {
-  if (clause.endedBy === 'colon') return hasRole(clause, 'minor');
+  if (clause.endedBy === 'colon') return hasRole(clause, ROLE.minor);
   const last = clause.terms.at(-1);
   const isConjunction =
-    last?.entry.role === 'and' ||
-    (last?.entry.role === 'or' && !last.token.sign);
+    last?.entry.role === 'and' || (last?.entry.role === 'or' && !last.sign);
   return clause.foods > 0 && isConjunction;
 }
 
@@ -143,17 +143,17 @@ function endsTextEarly(clause: Clause, clauses: readonly Clause[]): boolean {
   if (endedBy !== 'end') return false;
   // "Cinnamon ground" is a food's name, and no list.
   if (previous && isHalfAWord(last, terms.at(-2)))
-    return last.token.text.length > 1 || !clauses.some(namesVitamin);
+    return last.text.length > 1 || !clauses.some(namesVitamin);
   if (zone !== 'list' || previous?.endedBy !== 'comma') return false;
   return (
-    (clause.foods === 0 && hasRole(clause, 'minor')) ||
+    (clause.foods === 0 && hasRole(clause, ROLE.minor)) ||
     (previous.foods > 0 && lacksNoun(terms))
   );
 }
 
 /** A word that was cut can leave a shorter one: "vegetable short", "corn s". */
 function isHalfAWord(
-  { entry, token, rest, gap, language }: Term,
+  { entry, text, rest, gap, language }: Term,
   before: Term | undefined,
 ): boolean {
   if (
@@ -165,12 +165,12 @@ function isHalfAWord(
   )
     return false;
   // In other languages, an adjective can come last.
-  const mayEndList = language.code !== 'en' && token.text.length > 2;
-  return !mayEndList && startsLongerNoun(token.text, vocabularyOf(language));
+  const mayEndList = language.code !== 'en' && text.length > 2;
+  return !mayEndList && startsLongerNoun(text, vocabularyOf(language));
 }
 
 function namesVitamin({ terms }: Clause): boolean {
-  return terms.some(({ token }) => token.text.startsWith('vit'));
+  return terms.some(({ text }) => text.startsWith('vit'));
 }
 
 /** "Salt, natural" lacks its noun, but "salt, *organic" is a footnote. */
@@ -184,7 +184,7 @@ function lacksNoun(terms: readonly Term[]): boolean {
 }
 
 /** German and Dutch inflect an adjective before its noun, and not in "Äpfel, getrocknet". */
-function precedesNoun({ language, token, sense }: Term): boolean {
+function precedesNoun({ language, text, sense }: Term): boolean {
   if (!language.compounding) return language.head === 'last';
-  return !sense?.english || /e[rs]?$/.test(token.text);
+  return !sense?.english || /e[rs]?$/.test(text);
 }

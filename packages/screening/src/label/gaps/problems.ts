@@ -6,7 +6,7 @@ import type { LabelProblem } from '../../screening';
 import { isCue, isNeighbourLanguage } from '../language/neighbour-languages';
 import type { Clause } from '../structure/clause';
 import { isPanel } from '../structure/other-print';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 import { isCutOff } from './cut-off';
 
 /** Below this share of unknown words, a foreign word or two is just an unread ingredient. */
@@ -38,7 +38,6 @@ function isForeign(term: Term): boolean {
   return (
     isCue(term) ||
     (term.entry.role === 'unknown' &&
-      (NOT_LATIN.test(term.token.text) ||
-        OTHER_LANGUAGE_LETTERS.test(term.token.accented)))
+      (NOT_LATIN.test(term.text) || OTHER_LANGUAGE_LETTERS.test(term.accented)))
   );
 }

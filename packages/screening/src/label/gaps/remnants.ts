@@ -1,4 +1,4 @@
-import { UNKNOWN } from '../../lexicon/entry';
+import { ROLE, UNKNOWN } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, names, type Clause } from '../structure/clause';
 
@@ -69,14 +69,14 @@ function isRemnant(
 ): boolean {
   const { terms, endedBy } = clause;
   const lacksFood =
-    hasRole(clause, 'preparation') &&
+    hasRole(clause, ROLE.preparation) &&
     // A stray comma: "purée, de fraises".
     next?.terms[0]?.entry.role !== 'of' &&
     terms.every(
       ({ entry }) => entry.role === 'preparation' || entry.role === 'qualifier',
     );
   const isSpacedOut =
-    terms.every(({ token }) => /^[a-z]$/.test(token.text)) &&
+    terms.every(({ text }) => /^[a-z]$/.test(text)) &&
     terms.reduce((letters, { rest }) => letters + 1 + rest.length, 0) > 2;
   const isStrayWord =
     terms.length === 1 &&
@@ -86,9 +86,9 @@ function isRemnant(
     terms[0].language.code === 'en';
   // "E 471 g" is an additive or an amount of vitamin E.
   const isCodeOrAmount =
-    terms[0]?.token.text === 'e' &&
-    terms[1]?.token.text.length === 3 &&
-    terms[2]?.token.text === 'g';
+    terms[0]?.text === 'e' &&
+    terms[1]?.text.length === 3 &&
+    terms[2]?.text === 'g';
   return (
     lacksFood ||
     isSpacedOut ||

@@ -1,7 +1,7 @@
 import { fold } from '../../lexicon/fold';
 import type { Language } from '../../lexicon/language';
 import { LANGUAGES } from '../../lexicon/languages';
-import type { Token } from '../words/tokens';
+import type { Token } from '../words/term';
 
 let cueLanguages: Map<string, Language[]> | undefined;
 

@@ -1,8 +1,7 @@
 import { UNKNOWN } from '../../lexicon/entry';
 import { LANGUAGES } from '../../lexicon/languages';
 import { vocabularyOf } from '../../lexicon/vocabulary';
-import type { Term } from '../words/terms';
-import { isWord } from '../words/tokens';
+import { isWord, type Term } from '../words/term';
 
 /** A longer text always shows which language it is in. */
 const LONGEST_SHARED_TEXT = 8;
@@ -15,9 +14,9 @@ export function markFalseFriends(terms: readonly Term[]): void {
       (other) =>
         term.language.code === 'en' &&
         term.rest.length === 0 &&
-        other.falseFriends?.includes(term.token.text) &&
+        other.falseFriends?.includes(term.text) &&
         terms.every(
-          ({ token }) => !isWord(token) || vocabularyOf(other).find(token.text),
+          (token) => !isWord(token) || vocabularyOf(other).find(token.text),
         ),
     );
     if (!isTwoFoods) continue;

@@ -6,7 +6,7 @@ import { NOT_LATIN, OTHER_LANGUAGE_CUES } from '../../lexicon/languages/other';
 import { longestName } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { lookUp } from '../words/spelling';
-import { isWord, type Token } from '../words/tokens';
+import { isWord, type Token } from '../words/term';
 import { mostCued, withAtLeast, type MostCued } from './cues';
 
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
@@ -48,8 +48,6 @@ function readingMost(
 
 /** The words that English knows neither alone nor as part of a name, such as "dulce de leche". */
 function foreignWordsOf(tokens: readonly Token[]): Token[] {
-  const vocabulary = vocabularyOf(english);
-  for (const token of tokens) lookUp(token, vocabulary);
   const foreign: Token[] = [];
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];

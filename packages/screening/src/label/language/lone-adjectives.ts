@@ -1,5 +1,5 @@
 import { UNKNOWN, type Role } from '../../lexicon/entry';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 const BEFORE_INGREDIENT: readonly Role[] = [
   'comma',
@@ -11,11 +11,8 @@ const BEFORE_INGREDIENT: readonly Role[] = [
 /** "Almendras tostadas" are roasted, but "tostadas" that start an ingredient are a food of their own. */
 export function markLoneAdjectives(terms: readonly Term[]): void {
   terms.forEach((term, at) => {
-    const { entry, language, token } = term;
-    if (
-      entry.role !== 'qualifier' ||
-      !language.nounsWhenAlone?.includes(token.text)
-    )
+    const { entry, language, text } = term;
+    if (entry.role !== 'qualifier' || !language.nounsWhenAlone?.includes(text))
       return;
     const before = terms[at - 1];
     if (before && !BEFORE_INGREDIENT.includes(before.entry.role)) return;

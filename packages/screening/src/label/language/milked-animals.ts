@@ -1,6 +1,6 @@
 import type { Role } from '../../lexicon/entry';
 import { entriesNamed } from '../../lexicon/names';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 const MILKED = /^(cow|goat|sheep|buffalo)\b/;
 const BEFORE_ANIMAL: readonly Role[] = [
@@ -39,7 +39,7 @@ export function readMilkedAnimals(terms: readonly Term[]): void {
 function readAsMilk(term: Term, animal: string): void {
   const entries = entriesNamed(`${animal} milk`);
   term.entry = entries.at(-1) ?? term.entry;
-  term.sense = { english: animal, entries, names: [term.token.text] };
+  term.sense = { english: animal, entries, names: [term.text] };
 }
 
 function isDairy({ entry: { role, traits } }: Term): boolean {

@@ -3,12 +3,12 @@ import type { Language } from '../../lexicon/language';
 import { english } from '../../lexicon/languages/en';
 import { entriesOfWord } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
-import { termsOf, type Term } from '../words/terms';
-import { isWord, type Token } from '../words/tokens';
+import { isWord, type Term, type Token } from '../words/term';
+import { termsOf } from '../words/terms';
 
 /** Reads each stretch between signs in the one language that suits it best. */
 export function termsInLanguages(
-  tokens: readonly Token[],
+  tokens: readonly Term[],
   languages: readonly Language[],
 ): Term[] {
   let current = languages[0] ?? english;

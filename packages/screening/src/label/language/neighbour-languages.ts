@@ -1,8 +1,7 @@
 import type { Language } from '../../lexicon/language';
 import { OTHER_LANGUAGE_CUES } from '../../lexicon/languages/other';
 import type { Clause } from '../structure/clause';
-import type { Term } from '../words/terms';
-import type { Token } from '../words/tokens';
+import type { Term, Token } from '../words/term';
 
 /** One foreign word could be a slip of the pen. */
 const FEWEST_CUES = 2;
@@ -24,23 +23,23 @@ export function isNeighbourWord({ text }: Token, { head }: Language): boolean {
   return head === 'first' && OTHER_LANGUAGE_CUES.has(text);
 }
 
-export function isCue({ entry, token }: Term): boolean {
-  return entry.role === 'unknown' && OTHER_LANGUAGE_CUES.has(token.text);
+export function isCue({ entry, text }: Term): boolean {
+  return entry.role === 'unknown' && OTHER_LANGUAGE_CUES.has(text);
 }
 
 /** "Arroz e sal": Spanish writes "e" for "and" only before the sound of an "i". */
 function isPortugueseAnd(
-  { entry, token, language }: Term,
+  { entry, text, language }: Term,
   at: number,
   terms: readonly Term[],
 ): boolean {
-  if (token.text !== 'e' || entry.role !== 'and' || language.code !== 'es')
+  if (text !== 'e' || entry.role !== 'and' || language.code !== 'es')
     return false;
   const next = terms[at + 1];
   return (
     next !== undefined &&
     next.entry.isFood &&
     next.entry.role !== 'additive' &&
-    !AFTER_SPANISH_E.test(next.token.text)
+    !AFTER_SPANISH_E.test(next.text)
   );
 }

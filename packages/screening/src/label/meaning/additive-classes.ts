@@ -1,6 +1,7 @@
+import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 /** What can do an additive's job: "maize thickener", but not "salt emulsifier". */
 const AGENTS =
@@ -40,8 +41,8 @@ export function namesItsAdditive(
   const { terms } = clause;
   // Nothing before the "with" of "cherries with color" is the color.
   const added = terms.findLastIndex(
-    ({ entry, token }, index) =>
-      index < at && entry.role === 'with' && ADDING_WORDS.test(token.text),
+    ({ entry, text }, index) =>
+      index < at && entry.role === 'with' && ADDING_WORDS.test(text),
   );
   if (added >= 0) return holdsAgentOf(terms.slice(added), term);
   return (
@@ -61,7 +62,7 @@ function isNamedInBracket(
   // "Coloring (includes red 40)" is US wording, and a US label has to name its carmine.
   if (isOpenEnded(children) && entry.id !== 'color') return false;
   let needed = 1;
-  if (hasRole(clause, 'and'))
+  if (hasRole(clause, ROLE.and))
     needed += terms.slice(at + 1).filter(isClass).length;
   for (const child of children) {
     if (child.opener || (child.foods === 1 && names(child, STAPLES))) continue;

@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, isOpenEnded, type Clause } from '../structure/clause';
 import {
@@ -5,7 +6,7 @@ import {
   isFiller,
   type Sourcing,
   type Term,
-} from '../words/terms';
+} from '../words/term';
 import { accepts, isTwin } from './source-fit';
 
 /** The source that a clause names, if it names nothing else: "from palm oil", "non-GMO soy". */
@@ -57,7 +58,7 @@ export function lookInBracket(
 
   sourcing.isShaky = endedBy === 'comma';
   for (const child of children) {
-    if (child.foods === 0 && !hasRole(child, 'origin')) {
+    if (child.foods === 0 && !hasRole(child, ROLE.origin)) {
       // The white of "flour (rice, white)" may be a flour of its own.
       sourcing.isShaky ||= child.terms.some(
         ({ entry }) => entry.traits.needsNoun,

@@ -1,6 +1,7 @@
+import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, names, type Clause } from '../structure/clause';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 const CROPS = '@fruit, @vegetable, @nut, @pulse, @herb, @seed';
 const KEEPING_COLOR =
@@ -42,7 +43,7 @@ function isNoCarmine(clause: Clause): boolean {
 /** "Product of Turkey", "hazelnuts (Turkey)", "figs from Turkey". */
 function isCountry(clause: Clause, at: number): boolean {
   const { terms, parent, opener, foods } = clause;
-  if (terms[at]?.token.text !== 'turkey' || at < terms.length - 1) return false;
+  if (terms[at]?.text !== 'turkey' || at < terms.length - 1) return false;
   if (opener === 'print' || opener === 'maker') return true;
   if (terms[at - 1]?.entry.role === 'of' && names(clause, CROPS))
     return foods === 2;
@@ -78,6 +79,6 @@ function isFatContent(clause: Clause, at: number): boolean {
     amount?.entry.role === 'unit' &&
     at === terms.length - 1 &&
     names(food, 'milk, cream, cheese, yogurt, fromage frais, quark, @dairy') &&
-    !hasRole(clause, 'and')
+    !hasRole(clause, ROLE.and)
   );
 }

@@ -3,7 +3,7 @@ import { kindsOf } from '../../lexicon/entry';
 import type { Kind } from '../../lexicon/kinds';
 import { isAmong } from '../../lexicon/names';
 import { names, type Clause } from '../structure/clause';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 import { namesItsAdditive } from './additive-classes';
 import { isHarmlessHomonym } from './homonyms';
 import {

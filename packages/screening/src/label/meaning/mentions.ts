@@ -10,7 +10,7 @@ import type { Kind } from '../../lexicon/kinds';
 import { isDeclaredFreeOf } from '../claims/negation';
 import type { Clause, Zone } from '../structure/clause';
 import { isDefinite } from '../structure/other-print';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 import { meaningsOf, type Certainty } from './meanings';
 import { linkSeries, linkSources } from './sources';
 

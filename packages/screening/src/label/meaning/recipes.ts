@@ -1,7 +1,8 @@
 import { namesAllergen } from '../../lexicon/effects';
+import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 const BODIES =
   '@grain, @pulse, @root, @nut, @seed, @meat, @seafood, @egg, @dairy, @lookalike, flour, semolina, starch, oil, fat, protein, coconut';
@@ -72,7 +73,7 @@ export function hasSubList(clause: Clause, at: number): boolean {
   if (!first || listsAdditions(first) || !reachesBackTo(at, clause, parts))
     return false;
   const count =
-    parts.length + (first.foods > 1 && hasRole(first, 'and') ? 1 : 0);
+    parts.length + (first.foods > 1 && hasRole(first, ROLE.and) ? 1 : 0);
   if (count < (first.opener === 'contains' ? 3 : 2)) return false;
   return (
     parts.some((part) => part.terms.some(isBaseFood) && !isCallOut(part)) ||

@@ -1,5 +1,5 @@
 import { isAmong } from '../../lexicon/names';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 export function accepts(form: Term, term: Term): boolean {
   return (

@@ -1,13 +1,9 @@
 import { namesAllergen } from '../../lexicon/effects';
-import { rolesOf, type Role } from '../../lexicon/entry';
+import { ROLE, type Role } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, type Clause } from '../structure/clause';
-import {
-  isConjunction,
-  isPluralWord,
-  type Sourcing,
-  type Term,
-} from '../words/terms';
+import { isConjunction, type Sourcing, type Term } from '../words/term';
+import { isPluralWord } from '../words/terms';
 import { lookAtClass, lookInBracket } from './bracket-sources';
 import { accepts, isTwin } from './source-fit';
 
@@ -22,7 +18,7 @@ const AFTER_FORM: readonly Role[] = [
   'number',
   'unit',
 ];
-const CONJUNCTIONS = rolesOf('and', 'or');
+const CONJUNCTIONS = ROLE.and | ROLE.or;
 const LINKS: readonly Role[] = ['and', 'or', 'of', 'with', 'part'];
 
 /** Links each of a clause's forms with its stated source. */
@@ -31,7 +27,7 @@ export function linkSources(clause: Clause): void {
   if (
     terms.length === 1 &&
     children.length === 0 &&
-    !(parent && (hasRole(parent, 'origin') || isCode(terms[0])))
+    !(parent && (hasRole(parent, ROLE.origin) || isCode(terms[0])))
   )
     return;
   terms.forEach((term, at) => {
@@ -65,7 +61,7 @@ export function linkSeries(clauses: readonly Clause[]): void {
 }
 
 function isCode(term: Term | undefined): boolean {
-  return term?.entry.traits.from !== '' && /\d/.test(term?.token.text ?? '');
+  return term?.entry.traits.from !== '' && /\d/.test(term?.text ?? '');
 }
 
 /** The name that a code only repeats: the lecithin of "soy lecithin (E322)". */
@@ -180,8 +176,8 @@ function isPairedWithSort(
 }
 
 /** A source is named in the singular: "almonds milk" is two ingredients. */
-function isPlural({ token, rest, language }: Term): boolean {
-  return isPluralWord(rest.at(-1) ?? token, language);
+function isPlural(term: Term): boolean {
+  return isPluralWord(term.rest.at(-1) ?? term);
 }
 
 /** In "soybean and/or canola oil", the soybean is an oil too. */

@@ -1,5 +1,5 @@
 import type { Punctuation, Role } from '../../lexicon/entry';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 import { OPENERS, type Clause, type Opener } from './clause';
 
 interface Level {
@@ -58,7 +58,7 @@ export function clausesOf(
   const tree = new ClauseTree();
   terms.forEach((term, at) => {
     const { id, role } = term.entry;
-    const { sign } = term.token;
+    const { sign } = term;
     if (sign && sign !== 'or' && sign !== 'unit') {
       // What stood before an opening ellipsis was lost, like the rest of an unclosed bracket.
       if (at === 0 && sign === 'ellipsis') tree.openBracket(term, false);

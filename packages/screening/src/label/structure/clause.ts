@@ -1,11 +1,6 @@
-import {
-  INCLUDING,
-  ROLE_BITS,
-  type NotedRole,
-  type Punctuation,
-} from '../../lexicon/entry';
+import { INCLUDING, type Punctuation } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
-import type { Term } from '../words/terms';
+import type { Term } from '../words/term';
 
 export const OPENERS = [
   'heading',
@@ -63,8 +58,9 @@ export interface Clause {
   zone: Zone;
 }
 
-export function hasRole({ roles }: Clause, role: NotedRole): boolean {
-  return roles !== 0 && (roles & (ROLE_BITS[role] ?? 0)) !== 0;
+/** Whether one of its terms has a role, given as its bit in `ROLE`. */
+export function hasRole({ roles }: Clause, role: number): boolean {
+  return (roles & role) !== 0;
 }
 
 /** Whether it holds any of a list of English names and `@type`s. */

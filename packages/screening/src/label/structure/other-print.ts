@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import {
   NOT_LATIN,
   OTHER_LANGUAGE_WARNINGS,
@@ -5,7 +6,7 @@ import {
 import { isAmong } from '../../lexicon/names';
 import { namesOnlyClasses } from '../claims/denials';
 import { setZone } from '../claims/statements';
-import { isFiller, type Term } from '../words/terms';
+import { isFiller, type Term } from '../words/term';
 import { hasRole, names, type Clause } from './clause';
 import { namesAnAllergen, readsAsIngredient } from './passages';
 
@@ -37,22 +38,18 @@ export function isDefinite(term: Term): boolean {
 }
 
 /** Print that cannot even be sounded out could be an allergen statement. A lone character is camera noise. */
-function isInOtherScript({ entry, token }: Term): boolean {
-  return (
-    entry.role === 'unknown' &&
-    token.text.length > 2 &&
-    NOT_LATIN.test(token.text)
-  );
+function isInOtherScript({ entry, text }: Term): boolean {
+  return entry.role === 'unknown' && text.length > 2 && NOT_LATIN.test(text);
 }
 
-function isForeignWarning({ entry, token }: Term): boolean {
-  return entry.role === 'unknown' && OTHER_LANGUAGE_WARNINGS.has(token.text);
+function isForeignWarning({ entry, text }: Term): boolean {
+  return entry.role === 'unknown' && OTHER_LANGUAGE_WARNINGS.has(text);
 }
 
 function isPanelLine(clause: Clause): boolean {
   return (
     clause.terms.every((term) => !term.entry.isFood || isNutrient(term)) &&
-    (hasRole(clause, 'number') ||
+    (hasRole(clause, ROLE.number) ||
       (clause.endedBy !== 'comma' &&
         clause.endedBy !== 'stop' &&
         clause.endedBy !== 'end'))
@@ -65,7 +62,7 @@ export function isPanel(clauses: readonly Clause[]): boolean {
     clauses.every(
       (clause) =>
         clause.foods === 0 ||
-        (hasRole(clause, 'number') && isPanelLine(clause)),
+        (hasRole(clause, ROLE.number) && isPanelLine(clause)),
     ) &&
     clauses.some((clause) =>
       names(clause, 'fat, protein, protein or egg white'),
@@ -76,8 +73,7 @@ export function isPanel(clauses: readonly Clause[]): boolean {
 /** A panel's column "with 1/2 cup skim milk", but not the boast "made with milk". */
 function isPanelColumn(clause: Clause): boolean {
   const { terms } = clause;
-  if (terms[0]?.token.text === 'made' && !hasRole(clause, 'number'))
-    return false;
+  if (terms[0]?.text === 'made' && !hasRole(clause, ROLE.number)) return false;
   const added = terms.findIndex(({ entry }) => entry.role === 'with');
   return (
     added >= 0 &&
@@ -102,7 +98,7 @@ function namesBareFood({ terms }: Clause): boolean {
 function isRegion(clause: Clause | undefined): boolean {
   return (
     clause?.foods === 0 &&
-    (clause.terms[0]?.token.text.length === 2 || hasRole(clause, 'number'))
+    (clause.terms[0]?.text.length === 2 || hasRole(clause, ROLE.number))
   );
 }
 
@@ -114,7 +110,7 @@ export function zonePrint(passage: readonly Clause[], kind: PrintKind): void {
   const hasLeftAddress =
     kind === 'maker' &&
     !hasOpener &&
-    !clauses.some((clause) => hasRole(clause, 'number'));
+    !clauses.some((clause) => hasRole(clause, ROLE.number));
   const needed = kind === 'serving' && hasOpener ? FOODS_IN_DIRECTIONS + 1 : 1;
 
   for (const run of runsOf(clauses)) {
@@ -158,7 +154,9 @@ function isAside(
   if (kind === 'maker') return !namesBareFood(clause) || isRegion(next);
   if (kind === 'nutrition') return isPanelColumn(clause);
   // A title's "with real butter" is no brand.
-  return kind === 'serving' || (kind === 'title' && !hasRole(clause, 'with'));
+  return (
+    kind === 'serving' || (kind === 'title' && !hasRole(clause, ROLE.with))
+  );
 }
 
 /** Parts clauses at the line ends that no comma carries over. */
@@ -176,7 +174,11 @@ function isIngredient(
   next: Clause | undefined,
   kind: PrintKind,
 ): boolean {
-  if (!readsAsIngredient(clause) || clause.opener || hasRole(clause, 'prose'))
+  if (
+    !readsAsIngredient(clause) ||
+    clause.opener ||
+    hasRole(clause, ROLE.prose)
+  )
     return false;
   if (isPanelLine(clause) || namesOnlyClasses(clause)) return false;
   if (kind === 'nutrition') return !isPanelColumn(clause);

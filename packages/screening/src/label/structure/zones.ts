@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import {
   zoneDenial,
   zoneDeniedSeries,
@@ -48,7 +49,7 @@ export function assignZones(clauses: readonly Clause[]): void {
 function linkAppositions(clauses: readonly Clause[]): void {
   for (let at = 1; at < clauses.length; at++) {
     const clause = clauses[at];
-    if (clause?.foods !== 1 || !hasRole(clause, 'class')) continue;
+    if (clause?.foods !== 1 || !hasRole(clause, ROLE.class)) continue;
     const opening = clause.terms[0];
     const before = clauses[at - 1];
     const isApposition =
@@ -74,7 +75,7 @@ function zonePassage(
       return null;
     case 'contains':
       if (isAllergenStatement(passage)) setZone(clauses, 'statement');
-      return hasRole(first, 'minor') ? null : print;
+      return hasRole(first, ROLE.minor) ? null : print;
     case 'mayContain':
     case 'traces':
     case 'warning':
@@ -147,11 +148,9 @@ function unmarkedPrint({ opener, first, clauses }: Passage): PrintKind | null {
   )
     return null;
   if (clauses.some(hasZipCode)) return 'maker';
-  return clauses.some((clause) => hasRole(clause, 'prose')) ? 'print' : null;
+  return clauses.some((clause) => hasRole(clause, ROLE.prose)) ? 'print' : null;
 }
 
 function hasZipCode({ terms }: Clause): boolean {
-  return /\b[a-z]{2} \d{5}\b/.test(
-    terms.map(({ token }) => token.text).join(' '),
-  );
+  return /\b[a-z]{2} \d{5}\b/.test(terms.map(({ text }) => text).join(' '));
 }

@@ -1,9 +1,9 @@
 import { findAdditive } from '../../lexicon/additive-codes';
-import { UNKNOWN } from '../../lexicon/entry';
+import { ROLE, UNKNOWN } from '../../lexicon/entry';
 import { entriesOfWord } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { hasRole, type Clause } from '../structure/clause';
-import type { Term } from './terms';
+import type { Term } from './term';
 
 const BARE_CODE = /^[1-9]\d{2,3}$/;
 const ABBREVIATION = /^(e|n|no|nr)$/;
@@ -25,7 +25,7 @@ function leadsToCode(previous: Clause | undefined): boolean {
   const last = previous?.terms.at(-1);
   return (
     previous?.zone === 'list' &&
-    (last?.entry.role === 'class' || ABBREVIATION.test(last?.token.text ?? ''))
+    (last?.entry.role === 'class' || ABBREVIATION.test(last?.text ?? ''))
   );
 }
 
@@ -36,12 +36,11 @@ export function readBareCodes(
 ): void {
   const { terms, parent } = clause;
   terms.forEach((term, at) => {
-    if (term.entry.role !== 'number' || !BARE_CODE.test(term.token.text))
-      return;
+    if (term.entry.role !== 'number' || !BARE_CODE.test(term.text)) return;
     const next = terms[at + 1];
     const followsClass =
       terms[at - 1]?.entry.role === 'class' ||
-      (parent !== null && hasRole(parent, 'class'));
+      (parent !== null && hasRole(parent, ROLE.class));
     if (
       followsClass
         ? next?.entry.role === 'unit'
@@ -51,7 +50,7 @@ export function readBareCodes(
     )
       return;
 
-    const word = findAdditive(term.token.text, vocabularyOf(term.language));
+    const word = findAdditive(term.text, vocabularyOf(term.language));
     const [additive] = entriesOfWord(word);
     if (word && additive) {
       term.entry = additive;

@@ -10,7 +10,7 @@ import {
   wordsOneSlipFrom,
 } from '../../lexicon/slips';
 import type { Vocabulary, Word } from '../../lexicon/vocabulary';
-import type { Token } from './tokens';
+import type { Token } from './term';
 
 const MENDABLE = /^[a-z][a-z\d]{1,15}$/;
 /** With no neighbour to vouch for it, a shorter word could be anything. */

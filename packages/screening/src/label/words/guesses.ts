@@ -2,7 +2,7 @@ import { splitMisreadCompound } from '../../lexicon/compounds';
 import { entriesOfWord, longestName, wordHasRole } from '../../lexicon/names';
 import { findMisread, findMisspelt } from '../../lexicon/slips';
 import type { Vocabulary, Word } from '../../lexicon/vocabulary';
-import type { Token } from './tokens';
+import type { Token } from './term';
 
 const WORD_WITH_AMOUNT = /^[\d.,]*([a-z]{3,}|kj)\d*$/;
 const MENDABLE = /^[ -~]{3,30}$/;

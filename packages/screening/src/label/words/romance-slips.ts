@@ -8,7 +8,7 @@ import {
   wordsOneSlipFrom,
 } from '../../lexicon/slips';
 import type { Vocabulary, Word } from '../../lexicon/vocabulary';
-import { createToken, type Token } from './tokens';
+import { mendedTerm, type Term, type Token } from './term';
 
 const LONGEST_WORD = 30;
 const SHORTEST_SHORTENED = 6;
@@ -94,11 +94,11 @@ function findCroppedHeading(
 
 /** Makes one word again of those whose "i" or "l" was read as a sign: "pa!me", "hu|le". */
 export function withoutStraySigns(
-  tokens: readonly Token[],
+  tokens: readonly Term[],
   vocabulary: Vocabulary,
-): readonly Token[] {
+): readonly Term[] {
   if (!isRomance(vocabulary)) return tokens;
-  const kept: Token[] = [];
+  const kept: Term[] = [];
   for (const token of tokens) {
     const start = kept.at(-2);
     const isSplit =
@@ -110,11 +110,7 @@ export function withoutStraySigns(
       !(start.word && token.word);
     const text = isSplit ? `${start.text}i${token.text}` : '';
     const word = isSplit && !/\d/.test(text) && findMisread(text, vocabulary);
-    if (start && word)
-      kept.splice(-2, 2, {
-        ...createToken(null, text, start.start, token.end, start.gap),
-        word,
-      });
+    if (start && word) kept.splice(-2, 2, mendedTerm(text, word, start, token));
     else kept.push(token);
   }
   return kept;

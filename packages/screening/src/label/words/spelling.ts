@@ -6,7 +6,7 @@ import { isNeighbourWord } from '../language/neighbour-languages';
 import { guessEveryday } from './everyday-slips';
 import { guess } from './guesses';
 import { guessRomance, withoutStraySigns } from './romance-slips';
-import { createToken, startsWithDigit, type Token } from './tokens';
+import { isWord, mendedTerm, type Term, type Token } from './term';
 
 const CODE_PREFIXES = new Set(['e', 'ins', 'sin', 'el']);
 const AMOUNT = /^[\d.,]+([a-z]*)$/;
@@ -16,9 +16,10 @@ const FOREIGN_SHARE = 0.3;
 /** Gives a token the vocabulary's word for it, or none. */
 export function lookUp(token: Token, vocabulary: Vocabulary): Word | null {
   const { language } = vocabulary;
-  if (token.sign || token.language === language) return token.word;
-  const { text, accented } = token;
+  if (token.language === language) return token.word;
+  const { sign, text, accented } = token;
   token.language = language;
+  if (sign) return null;
   return (token.word = vocabulary.find(
     accented !== text && language.keepsAccents?.includes(accented)
       ? accented
@@ -28,12 +29,12 @@ export function lookUp(token: Token, vocabulary: Vocabulary): Word | null {
 
 /** Looks the tokens up, and mends what print and cameras break. */
 export function spell(
-  printed: readonly Token[],
+  printed: readonly Term[],
   vocabulary: Vocabulary,
-): Token[] {
+): Term[] {
   for (const token of printed) lookUp(token, vocabulary);
   const tokens = withoutStraySigns(printed, vocabulary);
-  const spelt: Token[] = [];
+  const spelt: Term[] = [];
   let unread = 0;
   let lastUnread = 0;
   for (let at = 0; at < tokens.length; at++) {
@@ -63,8 +64,8 @@ export function spell(
       }
       let { gap } = token;
       for (const word of words ?? []) {
-        const part = createToken(null, token.text, token.start, token.end, gap);
-        part.word = word;
+        const part = mendedTerm(token.text, word, token);
+        part.gap = gap;
         spelt.push(part);
         gap = 'joined';
       }
@@ -75,7 +76,7 @@ export function spell(
 
 /** A word that is listed only inside a longer name may still be a compound. */
 function isSettled(token: Token, vocabulary: Vocabulary): boolean {
-  if (!token.word) return isAmount(token.text, vocabulary);
+  if (!token.word) return isAmount(token, vocabulary);
   return (
     token.word.sense !== null ||
     token.word.nextBits !== 0 ||
@@ -84,8 +85,12 @@ function isSettled(token: Token, vocabulary: Vocabulary): boolean {
 }
 
 /** "12", "7,4" or "30g". */
-export function isAmount(text: string, vocabulary: Vocabulary): boolean {
-  const unit = startsWithDigit(text) ? AMOUNT.exec(text)?.[1] : undefined;
+export function isAmount(
+  { text, isNumeric }: Token,
+  vocabulary: Vocabulary,
+): boolean {
+  if (!isNumeric) return false;
+  const unit = text.length === 1 ? '' : AMOUNT.exec(text)?.[1];
   return (
     unit === '' ||
     (unit !== undefined && wordHasRole(vocabulary.find(unit), 'unit'))
@@ -98,23 +103,16 @@ function rejoin(
   tokens: readonly Token[],
   at: number,
   vocabulary: Vocabulary,
-): Token | null {
+): Term | null {
   const second = tokens[at + 1];
   if (!second || second.sign) return null;
-  const isCode = first.text.length <= 3 && startsWithDigit(second.text);
+  const isCode = second.isNumeric && first.text.length <= 3;
   if (isCode ? !isSpacedCode(tokens, at) : !mayBeOneWord(first, second))
     return null;
 
-  const whole = createToken(
-    null,
-    first.text + second.text,
-    first.start,
-    second.end,
-    first.gap,
-  );
-  whole.word = isCode
-    ? findAdditive(whole.text, vocabulary)
-    : vocabulary.find(whole.text);
+  const text = first.text + second.text;
+  const word = isCode ? findAdditive(text, vocabulary) : vocabulary.find(text);
+  const whole = mendedTerm(text, word, first, second);
   if (whole.word?.sense) return whole;
   // "E 999" must stay whole even though no such additive exists, or it would pass as a number.
   if (isCode) return /^\d{3,4}$/.test(second.text) ? whole : null;
@@ -139,11 +137,7 @@ function isBrokenCompound(
 function mayBeOneWord(first: Token, second: Token): boolean {
   // The "en" of Dutch "kokos- en melkpoeder" is no ending.
   if (second.gap === 'hyphen' && !wordHasRole(second.word, 'and')) return true;
-  return (
-    (!first.word || !second.word) &&
-    !startsWithDigit(first.text) &&
-    !startsWithDigit(second.text)
-  );
+  return (!first.word || !second.word) && isWord(first) && isWord(second);
 }
 
 /** "Vitamin E 120 mg" holds no E number. */

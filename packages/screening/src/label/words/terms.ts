@@ -1,12 +1,6 @@
 import type { Sense } from '../../lexicon/definitions';
 import { namesAllergen } from '../../lexicon/effects';
-import {
-  createEntry,
-  kindsOf,
-  NUMBER,
-  UNKNOWN,
-  type Entry,
-} from '../../lexicon/entry';
+import { createEntry, kindsOf, NUMBER, type Entry } from '../../lexicon/entry';
 import type { Language } from '../../lexicon/language';
 import {
   entriesOf,
@@ -15,40 +9,10 @@ import {
   type Match,
 } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
-import type { Span } from '../../screening';
 import { isAmount, spell } from './spelling';
-import type { Gap, Token } from './tokens';
+import { mendedTerm, type Sign, type Term, type Token } from './term';
 
-/** A name, a wording, a number, a sign or an unknown word, where the label has it. */
-export interface Term extends Span {
-  entry: Entry;
-  gap: Gap;
-  /** The first of its tokens. */
-  token: Token;
-  /** The others, for a name of several words. */
-  rest: readonly Token[];
-  language: Language;
-  /** Null for a sign, a number or an unknown word, and for all but the first entry of a name. */
-  sense: Sense | null;
-  /** The label says that this is absent. */
-  denied: boolean;
-  /** The form that this is the stated source of: "oil", for "soybean" in "soybean oil". */
-  form: Term | null;
-  sourcing: Sourcing;
-}
-
-/** What a label says that a form is made from. */
-export interface Sourcing {
-  /** The food that is named as its source. */
-  source: Term | null;
-  /** A word such as "vegetable", which says less than a named source does. */
-  origin: Term | null;
-  /** The two might be separate ingredients that lost their comma. */
-  isShaky: boolean;
-}
-
-const UNSOURCED: Sourcing = { source: null, origin: null, isShaky: false };
-const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
+const SIGNS: Record<Sign, Entry> = {
   comma: createEntry('comma'),
   semicolon: createEntry('semicolon'),
   colon: createEntry('colon'),
@@ -61,83 +25,50 @@ const SIGNS: Record<NonNullable<Token['sign']>, Entry> = {
 };
 const LONGEST_ABBREVIATION = 3;
 
-const NO_TOKENS: readonly Token[] = [];
-
-function createTerm(
-  entry: Entry,
-  token: Token,
-  language: Language,
-  sense: Sense | null = null,
-): Term {
-  const { start, end, gap } = token;
-  return {
-    entry,
-    start,
-    end,
-    gap,
-    token,
-    rest: NO_TOKENS,
-    language,
-    sense,
-    denied: false,
-    form: null,
-    sourcing: UNSOURCED,
-  };
-}
-
-export function isConjunction(term: Term | undefined): boolean {
-  return term?.entry.role === 'and' || term?.entry.role === 'or';
-}
-
-/** One of the small words that statements are made with: "also", "using", "where". */
-export function isFiller({ entry }: Term): boolean {
-  return entry.role === 'qualifier' && entry.id === '';
-}
-
-/** Cuts tokens into one language's names, from left to right and the longest first. */
-export function termsOf(unspelt: readonly Token[], language: Language): Term[] {
+/** Gives tokens their meanings in one language, from left to right and the longest name first. */
+export function termsOf(unspelt: readonly Term[], language: Language): Term[] {
   const vocabulary = vocabularyOf(language);
   const tokens = spell(unspelt, vocabulary);
   const terms: Term[] = [];
 
   for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at];
-    if (!token) continue;
-    if (token.sign) {
-      terms.push(createTerm(SIGNS[token.sign], token, language));
-      continue;
+    const term = tokens[at];
+    if (!term) continue;
+    terms.push(term);
+    const { sign, word } = term;
+    const match = word && nameAt(tokens, at);
+    if (match) {
+      term.rest = tokens.slice(at + 1, match.end);
+      term.end = tokens[match.end - 1]?.end ?? term.end;
+      giveSense(term, match.sense, terms);
+      at = match.end - (hidesAnotherName(tokens, match) ? 2 : 1);
+    } else if (word?.entry) {
+      term.entry = word.entry;
+      term.sense = word.sense;
+    } else if (word?.sense) {
+      if (giveSense(term, word.sense, terms) === 1) word.entry = term.entry;
+    } else if (sign) {
+      term.entry = sign === 'comma' ? SIGNS.comma : SIGNS[sign];
+    } else if (isAmount(term, vocabulary)) {
+      term.entry = NUMBER;
     }
-    const match = nameAt(tokens, at);
-    if (!match && token.word?.entry) {
-      terms.push(
-        createTerm(token.word.entry, token, language, token.word.sense),
-      );
-      continue;
-    }
-    const sense = match ? match.sense : token.word?.sense;
-    if (!sense) {
-      const entry = isAmount(token.text, vocabulary) ? NUMBER : UNKNOWN;
-      terms.push(createTerm(entry, token, language));
-      continue;
-    }
-
-    const first = terms.length;
-    const entries = entriesOf(sense);
-    if (!match && token.word && entries.length === 1)
-      token.word.entry = entries[0] ?? null;
-    for (const entry of entries) {
-      const term = createTerm(entry, token, language);
-      if (terms.length === first) term.sense = sense;
-      else term.gap = 'joined';
-      if (match) {
-        term.rest = tokens.slice(at + 1, match.end);
-        term.end = tokens[match.end - 1]?.end ?? token.end;
-      }
-      terms.push(term);
-    }
-    if (match) at = match.end - (hidesAnotherName(tokens, match) ? 2 : 1);
   }
   return terms;
+}
+
+/** A sense of several entries adds a term for each of the others. Gives how many it has. */
+function giveSense(term: Term, sense: Sense, terms: Term[]): number {
+  const entries = entriesOf(sense);
+  for (let at = 1; at < entries.length; at++) {
+    const part = mendedTerm(term.text, term.word, term);
+    part.entry = entries[at] ?? part.entry;
+    part.rest = term.rest;
+    part.gap = 'joined';
+    terms.push(part);
+  }
+  term.entry = entries[0] ?? term.entry;
+  term.sense = sense;
+  return entries.length;
 }
 
 function nameAt(tokens: readonly Token[], at: number): Match | null {
@@ -168,14 +99,14 @@ function hidesAnotherName(tokens: readonly Token[], match: Match): boolean {
   );
 }
 
-export function isPluralWord({ text }: Token, language: Language): boolean {
+export function isPluralWord({ text, language }: Token): boolean {
   return text.endsWith('s') && !vocabularyOf(language).listed.get(text)?.sense;
 }
 
 function isAllergenPlural(token: Token): boolean {
   return (
-    token.language?.code === 'en' &&
-    isPluralWord(token, token.language) &&
+    token.language.code === 'en' &&
+    isPluralWord(token) &&
     entriesOfWord(token.word).some(namesAllergen)
   );
 }

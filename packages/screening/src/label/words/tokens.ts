@@ -1,48 +1,25 @@
-import type { Punctuation } from '../../lexicon/entry';
 import { fold } from '../../lexicon/fold';
-import type { Language } from '../../lexicon/language';
-import type { Word } from '../../lexicon/vocabulary';
-import type { Span } from '../../screening';
+import { english } from '../../lexicon/languages/en';
+import { vocabularyOf } from '../../lexicon/vocabulary';
 import { classAt } from './characters';
 import { withoutMarkup } from './markup';
-
-/** What parts a word from the one before it. */
-export type Gap =
-  | 'space'
-  /** Nothing: both are parts of one written word. */
-  | 'joined'
-  | 'hyphen'
-  | 'footnote'
-  /** A line end inside running text. */
-  | 'wrap'
-  /** A dash, or a line end where lines do the work of commas. */
-  | 'break';
-
-export interface Token extends Span {
-  /** Null for a word or a number. */
-  sign: Punctuation | 'or' | 'unit' | null;
-  /** In lower case, without accents. */
-  text: string;
-  accented: string;
-  gap: Gap;
-  /** The language that it was last looked up in, and what was found. */
-  language: Language | null;
-  word: Word | null;
-}
+import { createTerm, type Gap, type Term } from './term';
 
 const BLANK_LINE = /\n[ \t\r]*\n/y;
 const DECIMALS = /[.,]\d+/y;
 const ANY_SIGN = /[,;，.:()[\]]/;
 const RUNNING_TEXT = /[,;，]|: *\w[^:.]*\./;
 
-export function tokenize(original: string): Token[] {
+/** Cuts a text into tokens, and looks each up in English, which every label is tried in first. */
+export function tokenize(original: string): Term[] {
+  const vocabulary = vocabularyOf(english);
   const text = withoutMarkup(original);
-  const tokens: Token[] = [];
+  const tokens: Term[] = [];
   let gap: Gap = 'space';
 
   for (let at = 0; at < text.length;) {
     const kind = classAt(text, at);
-    let token: Token | null = null;
+    let token: Term | null = null;
     switch (kind) {
       case 'space':
       case 'unseen':
@@ -50,6 +27,7 @@ export function tokenize(original: string): Token[] {
       case 'letter':
       case 'digit':
         token = wordAt(text, at, gap);
+        token.word = vocabulary.find(token.text);
         break;
       case 'newline':
         // A blank line parts two blocks of print as a full stop would.
@@ -58,7 +36,7 @@ export function tokenize(original: string): Token[] {
           isBeforeBlankLine(text, at) &&
           tokens.at(-1)?.sign === null
         )
-          token = createToken('stop', '', at, at + 1, gap);
+          token = createTerm('stop', '', at, at + 1, gap);
         if (gap !== 'hyphen' && gap !== 'break')
           gap = isWrap(text, at) ? 'wrap' : 'break';
         break;
@@ -73,13 +51,14 @@ export function tokenize(original: string): Token[] {
         at = possessiveEnd(text, at) - 1;
         break;
       case 'ampersand':
-        token = createToken(null, '&', at, at + 1, gap);
+        token = createTerm(null, '&', at, at + 1, gap);
+        token.word = vocabulary.find(token.text);
         break;
       default:
         token =
           kind === 'stop' && text.startsWith('...', at)
-            ? createToken('ellipsis', '', at, at + 3, gap)
-            : createToken(kind, '', at, at + 1, gap);
+            ? createTerm('ellipsis', '', at, at + 3, gap)
+            : createTerm(kind, '', at, at + 1, gap);
     }
     if (token) {
       tokens.push(token);
@@ -89,39 +68,22 @@ export function tokenize(original: string): Token[] {
   }
   // A last word that ends in a hyphen lacks its other half.
   if (gap === 'hyphen')
-    tokens.push(createToken('ellipsis', '', text.length, text.length, gap));
+    tokens.push(createTerm('ellipsis', '', text.length, text.length, gap));
   return tokens;
 }
 
-export function createToken(
-  sign: Token['sign'],
-  text: string,
-  start: number,
-  end: number,
-  gap: Gap,
-): Token {
-  return {
-    sign,
-    text,
-    accented: text,
-    start,
-    end,
-    gap,
-    language: null,
-    word: null,
-  };
-}
-
-function wordAt(text: string, start: number, gap: Gap): Token {
+function wordAt(text: string, start: number, gap: Gap): Term {
   let end = start;
   let isPlain = true;
+  let hasUnseen = false;
   let digits = 0;
   for (; end < text.length; end++) {
     const code = text.charCodeAt(end);
     if (code >= 97 && code <= 122) continue;
     const kind = classAt(text, end);
     if (kind === 'digit') digits++;
-    else if (kind !== 'letter' && kind !== 'unseen') break;
+    else if (kind === 'unseen') hasUnseen = true;
+    else if (kind !== 'letter') break;
     if (code > 57) isPlain = false;
   }
   // "7,4%" is one number, and "330,331" is two additives.
@@ -129,12 +91,18 @@ function wordAt(text: string, start: number, gap: Gap): Token {
     DECIMALS.lastIndex = end;
     if (DECIMALS.test(text)) end = DECIMALS.lastIndex;
   }
-  const token = createToken(null, text.slice(start, end), start, end, gap);
-  if (!isPlain) {
-    while (classAt(text, token.end - 1) === 'unseen') token.end--;
-    token.accented = token.text.replace(/[_\u00ad]/g, '').normalize();
-    token.text = fold(token.text);
-  }
+  while (hasUnseen && classAt(text, end - 1) === 'unseen') end--;
+  const printed = text.slice(start, end);
+  const token = createTerm(
+    null,
+    isPlain ? printed : fold(printed),
+    start,
+    end,
+    gap,
+  );
+  token.accented = hasUnseen
+    ? printed.replace(/[_\u00ad]/g, '').normalize()
+    : printed;
   return token;
 }
 
@@ -165,12 +133,4 @@ function possessiveEnd(text: string, apostrophe: number): number {
   let at = apostrophe + 1;
   while (classAt(text, at) === 'unseen') at++;
   return text[at] === 's' && classAt(text, at + 1) !== 'letter' ? at + 1 : at;
-}
-
-export function startsWithDigit(text: string): boolean {
-  return classAt(text, 0) === 'digit';
-}
-
-export function isWord({ sign, text }: Token): boolean {
-  return !sign && !startsWithDigit(text);
 }

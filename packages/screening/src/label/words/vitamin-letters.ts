@@ -1,6 +1,6 @@
 import { english } from '../../lexicon/languages/en';
 import { entriesNamed } from '../../lexicon/names';
-import type { Term } from './terms';
+import type { Term } from './term';
 
 /** Letters whose vitamin is lost where they are read as the small words "à", "d'" and "e". */
 const LETTERS = /^[ade]$/;
@@ -10,7 +10,7 @@ const LONGEST_SERIES_WORD = 3;
 export function readVitaminLetters(terms: readonly Term[]): void {
   let isSeries = false;
   terms.forEach((term, at) => {
-    const { text } = term.token;
+    const { text } = term;
     if (text.startsWith('vitamin')) isSeries = true;
     else if (text.length > LONGEST_SERIES_WORD)
       isSeries &&= term.entry.role === 'additive';
@@ -18,12 +18,8 @@ export function readVitaminLetters(terms: readonly Term[]): void {
 
     const next = terms[at + 1];
     // Italian "B1 e B2" has no vitamin E.
-    if (text === 'e' && next && !next.token.sign) return;
-    if (
-      next &&
-      next.token.text.length > LONGEST_SERIES_WORD &&
-      next.gap === 'space'
-    )
+    if (text === 'e' && next && !next.sign) return;
+    if (next && next.text.length > LONGEST_SERIES_WORD && next.gap === 'space')
       return;
     const name = `vitamin ${text}`;
     const entries = entriesNamed(name);
