@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { SOURCE_TYPES, type EntryType, type Group } from './family';
 import type { Kind } from './kinds';
 import type { Wordings } from './language';
@@ -69,7 +70,7 @@ const FOOD_ROLES = new Set<Role>([
   'class',
 ]);
 
-export function traitsOf(group: Partial<Group>): Traits {
+export const traitsOf = remembered((group: Partial<Group>): Traits => {
   const { is = [], usually = [], may = [], from = '', turns, suits } = group;
   return {
     is,
@@ -81,7 +82,7 @@ export function traitsOf(group: Partial<Group>): Traits {
     imitates: group.imitates ?? false,
     needsNoun: group.needsNoun ?? false,
   };
-}
+});
 
 const NO_TRAITS = traitsOf({});
 

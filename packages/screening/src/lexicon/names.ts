@@ -1,5 +1,12 @@
 import type { Sense } from './definitions';
-import { NUMBER, UNKNOWN, type Entry, type Role } from './entry';
+import {
+  createEntry,
+  NUMBER,
+  traitsOf,
+  UNKNOWN,
+  type Entry,
+  type Role,
+} from './entry';
 import { fold } from './fold';
 import { english } from './languages/en';
 import { namesOf } from './notation';
@@ -74,12 +81,15 @@ export function entriesNamed(wording: string): Entry[] {
 }
 
 export function entriesOf(sense: Sense): readonly Entry[] {
-  if (!sense.entries) {
-    // A name that is defined by itself then stays unread.
-    sense.entries = [UNKNOWN];
-    sense.entries = entriesNamed(sense.english);
-  }
-  return sense.entries;
+  return (sense.entries ??= createEntries(sense));
+}
+
+function createEntries(sense: Sense): Entry[] {
+  const { english, group, madeOf } = sense;
+  if (group) return [createEntry(group.type, english, traitsOf(group), madeOf)];
+  // A name that is defined by itself then stays unread.
+  sense.entries = [UNKNOWN];
+  return entriesNamed(english);
 }
 
 /** The entries that a word stands for alone. */

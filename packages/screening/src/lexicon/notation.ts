@@ -1,5 +1,9 @@
 function parts(text: string, separator: string): string[] {
   const oneLine = text.includes('\n') ? text.replaceAll('\n', separator) : text;
+  if (!oneLine.includes(separator)) {
+    const whole = oneLine.trim();
+    return whole === '' ? [] : [whole];
+  }
   const found: string[] = [];
   for (let start = 0; start < oneLine.length;) {
     const next = oneLine.indexOf(separator, start);

@@ -1,5 +1,5 @@
 import { remembered } from '../remembered';
-import { definitionsOf, type Sense } from './definitions';
+import { defineNames, type Sense } from './definitions';
 import type { Entry } from './entry';
 import { fold } from './fold';
 import type { Language } from './language';
@@ -34,7 +34,7 @@ export interface Word extends Form {
   nextBits: number;
 }
 
-const SEVERAL_WORDS = /[ /?&'’-]/;
+const NOTATION = /[/?&'’-]/;
 const WORD_BREAK = /['’]s\b|[\s'’-]+/;
 
 const SHORTEST_INFLECTED = 4;
@@ -63,9 +63,7 @@ export class Vocabulary {
         ? new RegExp([...this.respellings.keys()].join('|'), 'g')
         : null;
     this.listed.set('&', this.intern(namesOf(language.wordings.and)[0] ?? '&'));
-    for (const definition of definitionsOf(language)) {
-      for (const name of definition.names) this.define(name, definition);
-    }
+    defineNames(language, (name, sense) => this.define(name, sense));
   }
 
   /** Finds a word as it is listed, inflected or respelt. */
@@ -111,14 +109,18 @@ export class Vocabulary {
     const text = this.language.keepsAccents?.includes(spelling)
       ? spelling
       : this.respell(fold(spelling));
-    const word = this.listed.get(text) ?? createPhrase();
+    const word = (text !== spelling && this.listed.get(text)) || createPhrase();
     this.listed.set(text, word);
     return word;
   }
 
   private define(name: string, sense: Sense): void {
-    if (!SEVERAL_WORDS.test(name)) {
-      this.intern(name).sense = sense;
+    if (!NOTATION.test(name)) {
+      let phrase: Phrase | null = null;
+      let start = 0;
+      for (let end; (end = name.indexOf(' ', start)) > 0; start = end + 1)
+        phrase = extend(phrase, this.intern(name.slice(start, end)));
+      extend(phrase, this.intern(name.slice(start))).sense = sense;
       return;
     }
     let ends: (Phrase | null)[] = [null];

@@ -1,3 +1,4 @@
+import { createSense } from '../../lexicon/definitions';
 import type { Role } from '../../lexicon/entry';
 import { entriesNamed } from '../../lexicon/names';
 import type { Term } from '../words/term';
@@ -39,7 +40,7 @@ export function readMilkedAnimals(terms: readonly Term[]): void {
 function readAsMilk(term: Term, animal: string): void {
   const entries = entriesNamed(`${animal} milk`);
   term.entry = entries.at(-1) ?? term.entry;
-  term.sense = { english: animal, entries, names: [term.text] };
+  term.sense = createSense(animal, [term.text], entries);
 }
 
 function isDairy({ entry: { role, traits } }: Term): boolean {

@@ -1,3 +1,4 @@
+import { createSense } from '../../lexicon/definitions';
 import { english } from '../../lexicon/languages/en';
 import { entriesNamed } from '../../lexicon/names';
 import type { Term } from './term';
@@ -24,6 +25,6 @@ export function readVitaminLetters(terms: readonly Term[]): void {
     const name = `vitamin ${text}`;
     const entries = entriesNamed(name);
     term.entry = entries[0] ?? term.entry;
-    term.sense = { english: name, entries, names: [text] };
+    term.sense = createSense(name, [text], entries);
   });
 }
