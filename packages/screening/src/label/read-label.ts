@@ -1,3 +1,4 @@
+import { itemAt } from '../item-at';
 import { ROLE } from '../lexicon/entry';
 import type { Ingredient, LabelProblem, Span } from '../screening';
 import { markHedgedClaims } from './claims/hedges';
@@ -59,9 +60,10 @@ export function readLabel(text: string): LabelReading {
   const unread: Span[] = [];
   clauses.forEach((clause, at) => {
     if (isListed(clause)) {
-      if (hasRole(clause, ROLE.number)) readBareCodes(clause, clauses[at - 1]);
+      if (hasRole(clause, ROLE.number))
+        readBareCodes(clause, itemAt(clauses, at - 1));
       if (clause.foods === 0)
-        markRemnant(clause, clauses[at - 1], clauses[at + 1]);
+        markRemnant(clause, itemAt(clauses, at - 1), clauses[at + 1]);
       if (isIngredient(clause)) ingredients.push(ingredientOf(clause, text));
     }
     if (hasUnreadWords(clause)) unread.push(...unreadSpansOf(clause));

@@ -1,3 +1,4 @@
+import { itemAt } from '../item-at';
 import type { Role } from '../lexicon/entry';
 import { entriesOf } from '../lexicon/names';
 import type { Span } from '../screening';
@@ -71,7 +72,7 @@ function headLast(phrase: readonly Term[]): string {
   phrase.forEach((term, at) => {
     const { role, id, traits } = term.entry;
     const english = term.sense?.english.replace(/ of$| or a .*/, '');
-    const before = phrase[at - 1]?.entry.role;
+    const before = itemAt(phrase, at - 1)?.entry.role;
     if (!english || before === 'no') return;
     if (before === 'not') adjectives.unshift(`non-${english}`);
     else if (isOnly(term, 'qualifier', 'origin') && !traits.imitates)

@@ -41,22 +41,26 @@ function longestFrom(
   from: number,
   limit: number,
 ): Match | null {
+  if (from >= limit) return null;
   const sign = words[from]?.sign;
   const at =
-    phrase &&
+    phrase !== null &&
     (sign === 'stop' || (sign === 'comma' && phrase.sense?.english === ''))
       ? from + 1
       : from;
-  const word = at < limit ? words[at]?.word : null;
-  if (!word || (phrase && !(phrase.nextBits & word.bits))) return null;
+  const word = at < limit ? (words[at]?.word ?? null) : null;
+  if (word === null || (phrase !== null && !(phrase.nextBits & word.bits)))
+    return null;
   let best: Match | null = null;
-  for (let form: Form | null = word; form; form = form.other) {
-    const longer = phrase ? phrase.next?.get(form.listed) : form.listed;
-    if (!longer) continue;
-    const match =
-      (longer.next && longestFrom(longer, words, at + 1, limit)) ??
-      (phrase && longer.sense && { sense: longer.sense, end: at + 1 });
-    if (match && (!best || match.end > best.end)) best = match;
+  for (let form: Form | null = word; form !== null; form = form.other) {
+    const longer =
+      phrase === null ? form.listed : phrase.next?.get(form.listed);
+    if (longer === undefined) continue;
+    let match =
+      longer.nextBits === 0 ? null : longestFrom(longer, words, at + 1, limit);
+    if (match === null && phrase !== null && longer.sense !== null)
+      match = { sense: longer.sense, end: at + 1 };
+    if (match !== null && (best === null || match.end > best.end)) best = match;
   }
   return best;
 }

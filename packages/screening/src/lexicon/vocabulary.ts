@@ -69,7 +69,7 @@ export class Vocabulary {
   /** Finds a word as it is listed, inflected or respelt. */
   find(text: string): Word | null {
     const known = this.words.get(text);
-    if (known) return known;
+    if (known !== undefined) return known;
     let word: Word | null = null;
     for (const stem of this.stemsOf(text)) {
       const listed = this.listed.get(stem);

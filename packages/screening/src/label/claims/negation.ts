@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
 import { entriesOfWord, isAmong } from '../../lexicon/names';
 import type { Clause } from '../structure/clause';
@@ -16,7 +17,7 @@ export function markDenied(clause: Clause): void {
     if (role !== 'no' && role !== 'not') continue;
     isReversed = reversesClaim(terms, at);
     // "Not without milk".
-    if (!isReversed && terms[at - 1]?.entry.role !== 'not')
+    if (!isReversed && itemAt(terms, at - 1)?.entry.role !== 'not')
       denyAfter(clause, at);
   }
 }
@@ -90,7 +91,7 @@ function denyAfter(clause: Clause, at: number): void {
 
 function denyBefore(clause: Clause, at: number): void {
   const { terms } = clause;
-  const term = terms[at - 1];
+  const term = itemAt(terms, at - 1);
   const gap = terms[at]?.gap;
   if (!term || gap === 'footnote' || hidesAnotherFood(term)) return;
   if (isOnlyMostlyFree(clause, at)) return;
@@ -103,13 +104,13 @@ function denyBefore(clause: Clause, at: number): void {
     return;
   deny(clause, term);
   // "Gluten and dairy free" is one claim, but "milk and sugar free syrup" lists milk.
-  const partner = terms[at - 3];
+  const partner = itemAt(terms, at - 3);
   const isWholeClause =
     at === 3 &&
     !terms
       .slice(at)
       .some(({ entry }) => entry.id !== '' && entry.role !== 'qualifier');
-  const link = terms[at - 2];
+  const link = itemAt(terms, at - 2);
   // The hyphen of "gluten- und laktosefrei" stands for the same ending.
   if (
     partner &&
@@ -123,9 +124,9 @@ function denyBefore(clause: Clause, at: number): void {
 function isOnlyMostlyFree({ terms, foods }: Clause, at: number): boolean {
   return (
     foods === 1 &&
-    (terms[at - 1]?.entry.traits.is.length ?? 0) > 0 &&
-    terms[at - 2]?.sign === 'unit' &&
-    parseFloat(terms[at - 3]?.text ?? '') < 100
+    (itemAt(terms, at - 1)?.entry.traits.is.length ?? 0) > 0 &&
+    itemAt(terms, at - 2)?.sign === 'unit' &&
+    parseFloat(itemAt(terms, at - 3)?.text ?? '') < 100
   );
 }
 

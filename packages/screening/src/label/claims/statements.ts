@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { namesAllergen } from '../../lexicon/effects';
 import { ROLE, type Role } from '../../lexicon/entry';
 import { hasRole, names, type Clause, type Zone } from '../structure/clause';
@@ -50,7 +51,7 @@ function headsSubList(clause: Clause): boolean {
 /** A line ends between two foods with no sign, so the next may be the list again. */
 function runsIntoNextLine({ terms }: Clause): boolean {
   return terms.some(({ gap, entry }, at) => {
-    const before = gap === 'wrap' && terms[at - 1]?.entry;
+    const before = gap === 'wrap' && itemAt(terms, at - 1)?.entry;
     return (
       before &&
       entry.role !== 'form' &&

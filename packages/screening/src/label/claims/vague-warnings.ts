@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
 import type { Span } from '../../screening';
 import { hasRole, names, type Clause } from '../structure/clause';
@@ -27,7 +28,7 @@ export function vagueWarningsOf(
       warns &&
       !hasWarned &&
       !sentence.some(namesSomething) &&
-      !isOnlyAPlace(first, clauses[at - 1]);
+      !isOnlyAPlace(first, itemAt(clauses, at - 1));
     if (isEmpty || sentence.some(endsWithUnnamedAllergens)) {
       const { length } = text.slice(first.start, clauses[end]?.start).trimEnd();
       spans.push({ start: first.start, end: first.start + length });
@@ -73,7 +74,7 @@ function endsWithUnnamedAllergens(
       .some(({ text, rest }) => ALLERGEN.test(rest.at(-1)?.text ?? text));
   }
   // A bare "allergens" is read as opening a statement, which is then empty.
-  const before = warning[at - 1];
+  const before = itemAt(warning, at - 1);
   return (
     opener === 'contains' &&
     !namesSomething(clause) &&

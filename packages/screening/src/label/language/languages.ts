@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { splitCompound } from '../../lexicon/compounds';
 import type { Language } from '../../lexicon/language';
 import { LANGUAGES } from '../../lexicon/languages';
@@ -51,8 +52,10 @@ function foreignWordsOf(tokens: readonly Token[]): Token[] {
   const foreign: Token[] = [];
   for (let at = 0; at < tokens.length; at++) {
     const token = tokens[at];
-    if (!token || token.word?.sense || !isWord(token)) continue;
-    if (!token.word || !isInName(tokens, at)) foreign.push(token);
+    if (token === undefined || !isWord(token)) continue;
+    const { word } = token;
+    if (word === null || (word.sense === null && !isInName(tokens, at)))
+      foreign.push(token);
   }
   return foreign;
 }
@@ -60,7 +63,7 @@ function foreignWordsOf(tokens: readonly Token[]): Token[] {
 function isInName(tokens: readonly Token[], at: number): boolean {
   for (
     let start = at;
-    start >= at - WORDS_BACK && tokens[start]?.word;
+    start >= at - WORDS_BACK && itemAt(tokens, start)?.word;
     start--
   ) {
     const name = longestName(tokens, start, tokens.length);

@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { UNKNOWN, type Role } from '../../lexicon/entry';
 import type { Term } from '../words/term';
 
@@ -14,7 +15,7 @@ export function markLoneAdjectives(terms: readonly Term[]): void {
     const { entry, language, text } = term;
     if (entry.role !== 'qualifier' || !language.nounsWhenAlone?.includes(text))
       return;
-    const before = terms[at - 1];
+    const before = itemAt(terms, at - 1);
     if (before && !BEFORE_INGREDIENT.includes(before.entry.role)) return;
     term.entry = UNKNOWN;
     term.sense = null;

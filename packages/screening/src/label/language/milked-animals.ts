@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { createSense } from '../../lexicon/definitions';
 import type { Role } from '../../lexicon/entry';
 import { entriesNamed } from '../../lexicon/names';
@@ -27,7 +28,7 @@ export function readMilkedAnimals(terms: readonly Term[]): void {
       if (role === 'meat') readAsMilk(term, animal);
       follows = 'animal';
     } else if (isDairy(term)) {
-      follows = terms[at - 1]?.entry.id === 'cow' ? 'animal' : 'dairy';
+      follows = itemAt(terms, at - 1)?.entry.id === 'cow' ? 'animal' : 'dairy';
     } else if (
       !BEFORE_ANIMAL.includes(role) &&
       !(follows === 'animal' && BETWEEN_ANIMALS.includes(role))

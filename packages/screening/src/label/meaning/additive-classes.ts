@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, isOpenEnded, names, type Clause } from '../structure/clause';
@@ -76,7 +77,7 @@ function isNamedInBracket(
 function isListedApart({ terms }: Clause, at: number): boolean {
   return at === 0
     ? terms[1]?.entry.role === 'and' && terms[2]?.entry.role !== 'class'
-    : at === terms.length - 1 && terms[at - 1]?.entry.role === 'and';
+    : at === terms.length - 1 && itemAt(terms, at - 1)?.entry.role === 'and';
 }
 
 /** "Lecithin (emulsifier)", but not "apples (glazing agent)". */

@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, isOpenEnded, type Clause } from '../structure/clause';
@@ -31,7 +32,7 @@ function soleSource({ opener, unknowns, terms }: Clause, form: Term): Term[] {
 /** "Partly vegetable", "may be vegetable", "vegetable or other". */
 function isHedged(terms: readonly Term[], source: Term | undefined): boolean {
   if (!source) return false;
-  const before = terms[terms.indexOf(source) - 1]?.entry;
+  const before = itemAt(terms, terms.indexOf(source) - 1)?.entry;
   const last = terms.at(-1);
   return (
     (before !== undefined && isAmong(before, '@prose, partly')) ||

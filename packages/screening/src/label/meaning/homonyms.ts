@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
 import { hasRole, names, type Clause } from '../structure/clause';
@@ -45,7 +46,7 @@ function isCountry(clause: Clause, at: number): boolean {
   const { terms, parent, opener, foods } = clause;
   if (terms[at]?.text !== 'turkey' || at < terms.length - 1) return false;
   if (opener === 'print' || opener === 'maker') return true;
-  if (terms[at - 1]?.entry.role === 'of' && names(clause, CROPS))
+  if (itemAt(terms, at - 1)?.entry.role === 'of' && names(clause, CROPS))
     return foods === 2;
   return (
     foods === 1 &&
@@ -73,7 +74,10 @@ function namesDairyAnimals({ parent }: Clause): boolean {
 /** "Crème à 30% de matière grasse", "cream (30% fat)". */
 function isFatContent(clause: Clause, at: number): boolean {
   const { terms, parent, foods } = clause;
-  const amount = terms[terms[at - 1]?.entry.role === 'of' ? at - 2 : at - 1];
+  const amount = itemAt(
+    terms,
+    itemAt(terms, at - 1)?.entry.role === 'of' ? at - 2 : at - 1,
+  );
   const food = foods === 1 && parent?.children.length === 1 ? parent : clause;
   return (
     amount?.entry.role === 'unit' &&

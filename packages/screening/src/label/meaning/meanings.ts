@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { ALERTS, bitOf, EFFECTS, setOf } from '../../lexicon/effects';
 import { kindsOf } from '../../lexicon/entry';
 import type { Kind } from '../../lexicon/kinds';
@@ -97,9 +98,9 @@ function isDisclaimed(
   at: number,
 ): boolean {
   if (denials === 0 || terms[at]?.entry.role !== 'compound') return false;
-  const claimed = terms[at - 2];
+  const claimed = itemAt(terms, at - 2);
   return (
-    terms[at - 1]?.entry.role === 'free' &&
+    itemAt(terms, at - 1)?.entry.role === 'free' &&
     claimed?.denied === true &&
     !isAmong(claimed.entry, 'lactose, gluten') &&
     kindsOf(claimed.entry).some(
@@ -137,9 +138,12 @@ function isImitated({ terms }: Clause, at: number, term: Term): boolean {
       next !== undefined &&
       next.entry.traits.imitates &&
       !term.entry.traits.imitates &&
-      (at === 0 || terms[at - 1]?.entry.id !== 'natural')
+      itemAt(terms, at - 1)?.entry.id !== 'natural'
     );
   }
-  const before = terms[terms[at - 1]?.entry.role === 'of' ? at - 2 : at - 1];
+  const before = itemAt(
+    terms,
+    itemAt(terms, at - 1)?.entry.role === 'of' ? at - 2 : at - 1,
+  );
   return before?.entry.traits.imitates ?? false;
 }

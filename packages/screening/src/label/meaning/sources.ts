@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { namesAllergen } from '../../lexicon/effects';
 import { ROLE, type Role } from '../../lexicon/entry';
 import { isAmong } from '../../lexicon/names';
@@ -74,7 +75,7 @@ function restatedBy(
     at === 0 && parent?.children.length === 1 && parent.depth < depth;
   const name = isNote
     ? parent.terms.find(({ entry }) => entry === code.entry)
-    : terms[at - 1];
+    : itemAt(terms, at - 1);
   return name?.entry === code.entry && isCode(code) ? name : undefined;
 }
 
@@ -133,7 +134,7 @@ function lookBefore(
         sourcing.origin = term;
     } else if (
       accepts(form, term) &&
-      !(role === 'part' && terms[index - 1]?.entry.isFood)
+      !(role === 'part' && itemAt(terms, index - 1)?.entry.isFood)
     ) {
       sourcing.source = term;
       // German and Dutch join a source to its form, so "Mandeln Eiweiß" has lost a comma.
@@ -146,7 +147,7 @@ function lookBefore(
         isPairedWithSort(terms, index, -1);
       linkAlternatives(terms, index, form);
       return;
-    } else if (isConjunction(term) && isTwin(form, terms[index - 1])) {
+    } else if (isConjunction(term) && isTwin(form, itemAt(terms, index - 1))) {
       index--;
     } else if (
       form.entry.role === 'lookalike'
@@ -166,7 +167,7 @@ function isPairedWithSort(
   sourceAt: number,
   step: 1 | -1,
 ): boolean {
-  if (!isConjunction(terms[sourceAt + step])) return false;
+  if (!isConjunction(itemAt(terms, sourceAt + step))) return false;
   const rest =
     step > 0 ? terms.slice(sourceAt + 2) : terms.slice(0, sourceAt - 1);
   return (

@@ -26,9 +26,8 @@ export function surveyBrackets(terms: readonly Term[]): {
   const unclosed: Term[] = [];
   let depth = 0;
   for (const term of terms) {
-    if (term.entry.role === 'open')
-      depth = Math.max(depth, unclosed.push(term));
-    else if (term.entry.role === 'close') unclosed.pop();
+    if (term.sign === 'open') depth = Math.max(depth, unclosed.push(term));
+    else if (term.sign === 'close') unclosed.pop();
   }
   return { depth, unclosed };
 }
@@ -59,7 +58,7 @@ export function clausesOf(
   terms.forEach((term, at) => {
     const { id, role } = term.entry;
     const { sign } = term;
-    if (sign && sign !== 'or' && sign !== 'unit') {
+    if (sign !== null && sign !== 'or' && sign !== 'unit') {
       // What stood before an opening ellipsis was lost, like the rest of an unclosed bracket.
       if (at === 0 && sign === 'ellipsis') tree.openBracket(term, false);
       tree.punctuate(sign);
@@ -109,7 +108,7 @@ class ClauseTree {
   private hasStarted = false;
 
   add(term: Term): void {
-    if (this.current && endsBefore(term, this.current)) {
+    if (this.current !== null && endsBefore(term, this.current)) {
       this.current.endedBy = 'break';
       this.current = null;
     }

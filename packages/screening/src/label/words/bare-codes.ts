@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { findAdditive } from '../../lexicon/additive-codes';
 import { ROLE, UNKNOWN } from '../../lexicon/entry';
 import { entriesOfWord } from '../../lexicon/names';
@@ -39,12 +40,12 @@ export function readBareCodes(
     if (term.entry.role !== 'number' || !BARE_CODE.test(term.text)) return;
     const next = terms[at + 1];
     const followsClass =
-      terms[at - 1]?.entry.role === 'class' ||
+      itemAt(terms, at - 1)?.entry.role === 'class' ||
       (parent !== null && hasRole(parent, ROLE.class));
     if (
       followsClass
         ? next?.entry.role === 'unit'
-        : !standsApart(terms[at - 1]) ||
+        : !standsApart(itemAt(terms, at - 1)) ||
           !standsApart(next) ||
           (clause.startsSentence && !leadsToCode(previous))
     )

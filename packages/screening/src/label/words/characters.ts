@@ -57,8 +57,10 @@ function classify(code: number): CharacterClass {
 
 const ASCII = Array.from({ length: 128 }, (_, code) => classify(code));
 
-export function classAt(text: string, at: number): CharacterClass {
-  if (at < 0 || at >= text.length) return 'space';
-  const code = text.charCodeAt(at);
+export function classOf(code: number): CharacterClass {
   return code < 128 ? (ASCII[code] ?? 'letter') : classify(code);
+}
+
+export function classAt(text: string, at: number): CharacterClass {
+  return at < 0 || at >= text.length ? 'space' : classOf(text.charCodeAt(at));
 }

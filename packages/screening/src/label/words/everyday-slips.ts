@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import {
   everydayWordsAlone,
   everydayWordsBeside,
@@ -26,7 +27,7 @@ export function guessEveryday(
   if (!vocabulary.language.everyday || !token || token.word) return null;
   const { text } = token;
   if (!MENDABLE.test(text) || OTHER_LANGUAGE_CUES.has(text)) return null;
-  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  const [before, after] = [itemAt(tokens, at - 1), tokens[at + 1]];
   const stems = vocabulary.stemsOf(text);
   const isNear = (word: string) =>
     stems.some((stem) => differByOneSlip(stem, word));

@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { fold } from '../../lexicon/fold';
 import { entriesOf, entriesOfWord, longestName } from '../../lexicon/names';
 import {
@@ -138,7 +139,7 @@ function findInName(
   at: number,
   vocabulary: Vocabulary,
 ): Word | null {
-  if (!tokens[at - 1]?.word && !tokens[at + 1]?.word) return null;
+  if (!itemAt(tokens, at - 1)?.word && !tokens[at + 1]?.word) return null;
   const before = tokens.slice(Math.max(0, at - WORDS_EITHER_SIDE), at);
   const after = tokens.slice(at + 1, at + 1 + WORDS_EITHER_SIDE);
   const fitting = wordsOneSlipFrom(token.text, vocabulary).filter((text) =>

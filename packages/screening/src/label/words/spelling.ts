@@ -1,3 +1,4 @@
+import { itemAt } from '../../item-at';
 import { findAdditive } from '../../lexicon/additive-codes';
 import { splitCompound } from '../../lexicon/compounds';
 import { wordHasRole } from '../../lexicon/names';
@@ -31,19 +32,21 @@ export function lookUp(token: Token, vocabulary: Vocabulary): Word | null {
 export function spell(
   printed: readonly Term[],
   vocabulary: Vocabulary,
-): Term[] {
+): readonly Term[] {
   for (const token of printed) lookUp(token, vocabulary);
   const tokens = withoutStraySigns(printed, vocabulary);
+  if (!tokens.some(mayBeBroken)) return tokens;
   const spelt: Term[] = [];
   let unread = 0;
   let lastUnread = 0;
   for (let at = 0; at < tokens.length; at++) {
     const next = tokens[at];
-    if (!next) continue;
-    const whole = next.sign ? null : rejoin(next, tokens, at, vocabulary);
-    if (whole) at++;
+    if (next === undefined) continue;
+    const whole =
+      next.sign === null ? rejoin(next, tokens, at, vocabulary) : null;
+    if (whole !== null) at++;
     const token = whole ?? next;
-    if (token.sign || isSettled(token, vocabulary)) {
+    if (token.sign !== null || isSettled(token, vocabulary)) {
       spelt.push(token);
     } else {
       // Among so many unknown words, a near miss is chance and no slip.
@@ -74,9 +77,16 @@ export function spell(
   return spelt;
 }
 
+function mayBeBroken({ sign, word, gap, isNumeric }: Token): boolean {
+  return (
+    sign === null &&
+    (word === null || word.sense === null || gap === 'hyphen' || isNumeric)
+  );
+}
+
 /** A word that is listed only inside a longer name may still be a compound. */
 function isSettled(token: Token, vocabulary: Vocabulary): boolean {
-  if (!token.word) return isAmount(token, vocabulary);
+  if (token.word === null) return isAmount(token, vocabulary);
   return (
     token.word.sense !== null ||
     token.word.nextBits !== 0 ||
@@ -105,7 +115,7 @@ function rejoin(
   vocabulary: Vocabulary,
 ): Term | null {
   const second = tokens[at + 1];
-  if (!second || second.sign) return null;
+  if (second === undefined || second.sign !== null) return null;
   const isCode = second.isNumeric && first.text.length <= 3;
   if (isCode ? !isSpacedCode(tokens, at) : !mayBeOneWord(first, second))
     return null;
@@ -137,7 +147,11 @@ function isBrokenCompound(
 function mayBeOneWord(first: Token, second: Token): boolean {
   // The "en" of Dutch "kokos- en melkpoeder" is no ending.
   if (second.gap === 'hyphen' && !wordHasRole(second.word, 'and')) return true;
-  return (!first.word || !second.word) && isWord(first) && isWord(second);
+  return (
+    (first.word === null || second.word === null) &&
+    isWord(first) &&
+    isWord(second)
+  );
 }
 
 /** "Vitamin E 120 mg" holds no E number. */
@@ -147,7 +161,7 @@ function isSpacedCode(tokens: readonly Token[], at: number): boolean {
   return (
     after?.sign !== 'unit' &&
     !wordHasRole(after?.word, 'unit') &&
-    !tokens[at - 1]?.text.startsWith('vit')
+    !itemAt(tokens, at - 1)?.text.startsWith('vit')
   );
 }
 

@@ -4,7 +4,7 @@ import type { Language } from '../../lexicon/language';
 import { english } from '../../lexicon/languages/en';
 import type { Word } from '../../lexicon/vocabulary';
 import type { Span } from '../../screening';
-import { classAt } from './characters';
+import { classOf } from './characters';
 
 /** What parts a word from the one before it. */
 export type Gap =
@@ -75,7 +75,7 @@ export function createTerm(
     entry: UNKNOWN,
     gap,
     language: english,
-    isNumeric: !sign && startsWithDigit(text),
+    isNumeric: sign === null && classOf(text.charCodeAt(0)) === 'digit',
     text,
     accented: text,
     start,
@@ -101,12 +101,8 @@ export function mendedTerm(
   return term;
 }
 
-export function startsWithDigit(text: string): boolean {
-  return classAt(text, 0) === 'digit';
-}
-
 export function isWord({ sign, isNumeric }: Token): boolean {
-  return !sign && !isNumeric;
+  return sign === null && !isNumeric;
 }
 
 export function isConjunction(term: Term | undefined): boolean {

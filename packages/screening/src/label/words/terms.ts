@@ -33,24 +33,24 @@ export function termsOf(unspelt: readonly Term[], language: Language): Term[] {
 
   for (let at = 0; at < tokens.length; at++) {
     const term = tokens[at];
-    if (!term) continue;
+    if (term === undefined) continue;
     terms.push(term);
     const { sign, word } = term;
-    const match = word && nameAt(tokens, at);
-    if (match) {
+    const match = word === null ? null : nameAt(tokens, at);
+    if (match !== null) {
       term.rest = tokens.slice(at + 1, match.end);
       term.end = tokens[match.end - 1]?.end ?? term.end;
       giveSense(term, match.sense, terms);
       at = match.end - (hidesAnotherName(tokens, match) ? 2 : 1);
-    } else if (word?.entry) {
+    } else if (sign !== null) {
+      term.entry = sign === 'comma' ? SIGNS.comma : SIGNS[sign];
+    } else if (word === null || word.sense === null) {
+      if (isAmount(term, vocabulary)) term.entry = NUMBER;
+    } else if (word.entry !== null) {
       term.entry = word.entry;
       term.sense = word.sense;
-    } else if (word?.sense) {
-      if (giveSense(term, word.sense, terms) === 1) word.entry = term.entry;
-    } else if (sign) {
-      term.entry = sign === 'comma' ? SIGNS.comma : SIGNS[sign];
-    } else if (isAmount(term, vocabulary)) {
-      term.entry = NUMBER;
+    } else if (giveSense(term, word.sense, terms) === 1) {
+      word.entry = term.entry;
     }
   }
   return terms;
@@ -72,13 +72,13 @@ function giveSense(term: Term, sense: Sense, terms: Term[]): number {
 }
 
 function nameAt(tokens: readonly Token[], at: number): Match | null {
-  const word = tokens[at]?.word;
+  const first = tokens[at];
   const next = tokens[at + 1];
-  if (!word?.nextBits || !next) return null;
-  const mayGoOn = next.sign
-    ? next.sign === 'stop'
-    : word.nextBits & (next.word?.bits ?? 0);
-  if (!mayGoOn) return null;
+  if (first === undefined || next === undefined || first.word === null)
+    return null;
+  const following =
+    next.word === null ? (next.sign === 'stop' ? ~0 : 0) : next.word.bits;
+  if ((first.word.nextBits & following) === 0) return null;
   let match = longestName(tokens, at, tokens.length);
   for (let inner = (match?.end ?? 0) - 1; match && inner > at; inner--) {
     if (inner < match.end && !maySpan(match, tokens[inner], tokens[inner - 1]))

@@ -1,7 +1,7 @@
 import { fold } from '../../lexicon/fold';
 import { english } from '../../lexicon/languages/en';
 import { vocabularyOf } from '../../lexicon/vocabulary';
-import { classAt } from './characters';
+import { classAt, classOf } from './characters';
 import { withoutMarkup } from './markup';
 import { createTerm, type Gap, type Term } from './term';
 
@@ -14,11 +14,12 @@ const RUNNING_TEXT = /[,;，]|: *\w[^:.]*\./;
 export function tokenize(original: string): Term[] {
   const vocabulary = vocabularyOf(english);
   const text = withoutMarkup(original);
+  const { length } = text;
   const tokens: Term[] = [];
   let gap: Gap = 'space';
 
-  for (let at = 0; at < text.length;) {
-    const kind = classAt(text, at);
+  for (let at = 0; at < length;) {
+    const kind = classOf(text.charCodeAt(at));
     let token: Term | null = null;
     switch (kind) {
       case 'space':
@@ -28,6 +29,9 @@ export function tokenize(original: string): Term[] {
       case 'digit':
         token = wordAt(text, at, gap);
         token.word = vocabulary.find(token.text);
+        break;
+      case 'comma':
+        token = createTerm(kind, '', at, at + 1, gap);
         break;
       case 'newline':
         // A blank line parts two blocks of print as a full stop would.
@@ -60,15 +64,17 @@ export function tokenize(original: string): Term[] {
             ? createTerm('ellipsis', '', at, at + 3, gap)
             : createTerm(kind, '', at, at + 1, gap);
     }
-    if (token) {
+    if (token === null) {
+      at++;
+    } else {
       tokens.push(token);
       gap = 'space';
+      at = token.end;
     }
-    at = token ? token.end : at + 1;
   }
   // A last word that ends in a hyphen lacks its other half.
   if (gap === 'hyphen')
-    tokens.push(createTerm('ellipsis', '', text.length, text.length, gap));
+    tokens.push(createTerm('ellipsis', '', length, length, gap));
   return tokens;
 }
 
@@ -77,10 +83,10 @@ function wordAt(text: string, start: number, gap: Gap): Term {
   let isPlain = true;
   let hasUnseen = false;
   let digits = 0;
-  for (; end < text.length; end++) {
+  for (const { length } = text; end < length; end++) {
     const code = text.charCodeAt(end);
     if (code >= 97 && code <= 122) continue;
-    const kind = classAt(text, end);
+    const kind = classOf(code);
     if (kind === 'digit') digits++;
     else if (kind === 'unseen') hasUnseen = true;
     else if (kind !== 'letter') break;
