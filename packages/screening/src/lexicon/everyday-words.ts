@@ -39,7 +39,9 @@ export function everydayWordsBeside(
 ): string[] {
   if (!word) return [];
   const company = companyIn(vocabulary)[side];
-  return vocabulary
-    .stemsOf(word.text)
-    .flatMap((stem) => company.get(stem) ?? []);
+  for (const stem of vocabulary.stemsOf(word.text)) {
+    const partners = company.get(stem);
+    if (partners) return partners;
+  }
+  return [];
 }

@@ -44,7 +44,8 @@ function readAsMilk(term: Term, animal: string): void {
   term.sense = createSense(animal, [term.text], entries);
 }
 
-function isDairy({ entry: { role, traits } }: Term): boolean {
+function isDairy({ entry: { role, traits, hasKinds } }: Term): boolean {
+  if (!hasKinds) return false;
   const kinds = role === 'lookalike' ? traits.usually : traits.is;
   return kinds.includes('milk') || kinds.includes('low_lactose_milk');
 }

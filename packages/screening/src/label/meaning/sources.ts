@@ -31,9 +31,11 @@ export function linkSources(clause: Clause): void {
     !(parent && (hasRole(parent, ROLE.origin) || isCode(terms[0])))
   )
     return;
-  terms.forEach((term, at) => {
-    if (term.entry.traits.from) term.sourcing = findSourcing(clause, at, term);
-  });
+  for (let at = 0; at < terms.length; at++) {
+    const term = terms[at];
+    if (term !== undefined && term.entry.traits.from !== '')
+      term.sourcing = findSourcing(clause, at, term);
+  }
 }
 
 /** In "grape, apple and pear juice", the grape is a juice too. */

@@ -112,8 +112,10 @@ class ClauseTree {
       this.current.endedBy = 'break';
       this.current = null;
     }
+    // A first push would reserve room for many terms, and most clauses have one.
     const clause = (this.current ??= this.begin(term, null));
-    clause.terms.push(term);
+    if (clause.terms.length === 0) clause.terms = [term];
+    else clause.terms.push(term);
     const { role, roleBit, isFood, hasKinds } = term.entry;
     clause.roles |= roleBit;
     clause.matters ||= hasKinds || role === 'form';
