@@ -2,7 +2,7 @@ import { itemAt } from '../item-at';
 import { ROLE } from '../lexicon/entry';
 import type { Ingredient, LabelProblem, Span } from '../screening';
 import { markHedgedClaims } from './claims/hedges';
-import { markDenied } from './claims/negation';
+import { markDenied, NEGATIONS } from './claims/negation';
 import { vagueWarningsOf } from './claims/vague-warnings';
 import { problemOf } from './gaps/problems';
 import { markRemnant } from './gaps/remnants';
@@ -12,8 +12,9 @@ import { markLoneAdjectives } from './language/lone-adjectives';
 import { readMilkedAnimals } from './language/milked-animals';
 import { termsInLanguages } from './language/mixed-languages';
 import { mentionsOf, type Mention } from './meaning/mentions';
+import { linkAppositions } from './structure/appositions';
 import { hasRole, isListed, type Clause } from './structure/clause';
-import { clausesOf, surveyBrackets } from './structure/clause-tree';
+import { outlineOf } from './structure/clause-tree';
 import { assignZones } from './structure/zones';
 import { spanOf, unreadSpansOf } from './wording';
 import { readBareCodes } from './words/bare-codes';
@@ -43,18 +44,23 @@ export function readLabel(text: string): LabelReading {
   const languages = languagesOf(tokens);
   const terms = termsInLanguages(tokens, languages);
   markFalseFriends(terms);
-  if (languages.some(({ head }) => head === 'first')) {
+  const isRomance = languages.some(({ head }) => head === 'first');
+  if (isRomance) {
     readVitaminLetters(terms);
     readMilkedAnimals(terms);
     markLoneAdjectives(terms);
   }
-  const brackets = surveyBrackets(terms);
-  if (brackets.depth > MAX_BRACKET_DEPTH) return refusal(text, 'too_deep');
+  const { clauses, depth, roles, isBareList } = outlineOf(terms);
+  if (depth > MAX_BRACKET_DEPTH) return refusal(text, 'too_deep');
 
-  const clauses = clausesOf(terms, brackets.unclosed);
-  for (const clause of clauses) markDenied(clause);
-  markHedgedClaims(clauses);
-  assignZones(clauses);
+  const hasNegation = (roles & NEGATIONS) !== 0;
+  if (hasNegation) clauses.forEach(markDenied);
+  const mayHaveZones = hasNegation || !isBareList;
+  if (mayHaveZones) {
+    markHedgedClaims(clauses);
+    assignZones(clauses);
+  }
+  if (roles & ROLE.class) linkAppositions(clauses);
 
   const ingredients: Ingredient[] = [];
   const unread: Span[] = [];
@@ -72,8 +78,8 @@ export function readLabel(text: string): LabelReading {
     text,
     ingredients,
     unread,
-    vagueWarnings: vagueWarningsOf(clauses, text),
-    problem: problemOf(clauses),
+    vagueWarnings: mayHaveZones ? vagueWarningsOf(clauses, text) : [],
+    problem: problemOf(clauses, isRomance),
     clauses,
     mentions: mentionsOf(clauses),
   };

@@ -55,8 +55,9 @@ export function gatherEvidence(
       explanation: 'unnamed_allergen',
     });
   }
-  for (const clause of clauses) {
-    if (!hasUnreadWords(clause)) continue;
+  const unreadClauses =
+    reading.unread.length > 0 ? clauses.filter(hasUnreadWords) : [];
+  for (const clause of unreadClauses) {
     for (const span of unreadSpansOf(clause)) {
       (clause.zone === 'traces' ? allergenGaps : unread).push(
         gapFinding('unread', quote(text.slice(span.start, span.end)), span),

@@ -8,6 +8,7 @@ import {
   type Verdict,
 } from '@meercart/shared';
 import { readLabel, type LabelReading } from '../label/read-label';
+import { bitOf } from '../lexicon/effects';
 import type { MemberResult, Screening } from '../screening';
 import { gatherEvidence, type Evidence } from './evidence';
 import { pollenFoodsOf, pollenNotesFor } from './pollen';
@@ -71,6 +72,7 @@ function verdictOf(
     allergenUnconfirmed: [],
     oasNotes: [],
   };
+  let unconfirmed = 0;
   for (const { profileId, requirements, pollenNotes } of members) {
     for (const { requirement, status, findings } of requirements) {
       for (const { ingredient, effect, confidence } of findings) {
@@ -82,13 +84,10 @@ function verdictOf(
           confidence,
         });
       }
-      if (
-        status === 'doubt' &&
-        isAlertCode(requirement) &&
-        !verdict.allergenUnconfirmed.includes(requirement)
-      ) {
-        verdict.allergenUnconfirmed.push(requirement);
-      }
+      if (status !== 'doubt' || !isAlertCode(requirement)) continue;
+      const bit = bitOf(requirement);
+      if (!(unconfirmed & bit)) verdict.allergenUnconfirmed.push(requirement);
+      unconfirmed |= bit;
     }
     for (const { pollen, foods } of pollenNotes) {
       const note = `${pollen}: ${foods.join(', ')}`;

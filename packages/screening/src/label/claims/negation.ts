@@ -4,7 +4,7 @@ import { entriesOfWord, isAmong } from '../../lexicon/names';
 import type { Clause } from '../structure/clause';
 import { isConjunction, type Term } from '../words/term';
 
-const NEGATIONS = ROLE.no | ROLE.not | ROLE.free;
+export const NEGATIONS = ROLE.no | ROLE.not | ROLE.free;
 
 /** Marks the foods that "no", "non" and "-free" deny. Each reaches only the word beside it. */
 export function markDenied(clause: Clause): void {

@@ -14,7 +14,10 @@ const FOREIGN_SHARE = 0.3;
 /** Camera noise can look foreign here and there, but not as often as this. */
 const CUED_SHARE = 0.025;
 
-export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
+export function problemOf(
+  clauses: readonly Clause[],
+  isRomance: boolean,
+): LabelProblem | null {
   let foods = 0;
   let unknowns = 0;
   for (const clause of clauses) {
@@ -30,7 +33,7 @@ export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
     );
     if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
   }
-  if (isNeighbourLanguage(clauses)) return 'unsupported_language';
+  if (isRomance && isNeighbourLanguage(clauses)) return 'unsupported_language';
   return isCutOff(clauses) ? 'cut_off' : null;
 }
 

@@ -18,18 +18,15 @@ function isOpener(role: Role): role is Opener {
   return openers.has(role);
 }
 
-/** The deepest nesting of brackets, and those that never close. */
-export function surveyBrackets(terms: readonly Term[]): {
+/** A label's clauses, with what lets a step pass over a label that it has no work in. */
+export interface Outline {
+  clauses: Clause[];
+  /** The deepest nesting of brackets. */
   depth: number;
-  unclosed: Term[];
-} {
-  const unclosed: Term[] = [];
-  let depth = 0;
-  for (const term of terms) {
-    if (term.sign === 'open') depth = Math.max(depth, unclosed.push(term));
-    else if (term.sign === 'close') unclosed.pop();
-  }
-  return { depth, unclosed };
+  /** The roles of all its terms. */
+  roles: number;
+  /** It is one sentence, with no opening wording. */
+  isBareList: boolean;
 }
 
 /** "Ingredients" is a heading before a colon or a list, and not in "imported ingredients". */
@@ -50,10 +47,19 @@ function isHeading(terms: readonly Term[], at: number): boolean {
 }
 
 /** Groups terms into clauses, in the label's order, each linked to the one that it details. */
-export function clausesOf(
+export function outlineOf(terms: readonly Term[]): Outline {
+  const hoped = treeOf(terms, new Set());
+  const unclosed = hoped.openBrackets();
+  // Only the text's end shows that a bracket never closes, and that changes what follows it.
+  const tree = unclosed.length === 0 ? hoped : treeOf(terms, new Set(unclosed));
+  const { clauses, roles, isBareList } = tree;
+  return { clauses, depth: hoped.depth, roles, isBareList };
+}
+
+function treeOf(
   terms: readonly Term[],
-  unclosed: readonly Term[],
-): Clause[] {
+  unclosed: ReadonlySet<number>,
+): ClauseTree {
   const tree = new ClauseTree();
   terms.forEach((term, at) => {
     const { id, role } = term.entry;
@@ -62,7 +68,7 @@ export function clausesOf(
       // What stood before an opening ellipsis was lost, like the rest of an unclosed bracket.
       if (at === 0 && sign === 'ellipsis') tree.openBracket(term, false);
       tree.punctuate(sign);
-      if (sign === 'open') tree.openBracket(term, !unclosed.includes(term));
+      if (sign === 'open') tree.openBracket(term, !unclosed.has(term.start));
       else if (sign === 'close') tree.closeBracket();
     } else if (
       id === '' &&
@@ -74,7 +80,7 @@ export function clausesOf(
       tree.add(term);
     }
   });
-  return tree.clauses;
+  return tree;
 }
 
 /** A line of other print does not run on into the next, where the list may resume. */
@@ -94,6 +100,9 @@ function endsBefore({ gap, entry }: Term, { terms, opener }: Clause): boolean {
 
 class ClauseTree {
   readonly clauses: Clause[] = [];
+  depth = 0;
+  roles = 0;
+  isBareList = true;
   private readonly outer: Level[] = [];
   private level: Level = {
     bracket: -1,
@@ -112,12 +121,13 @@ class ClauseTree {
       this.current.endedBy = 'break';
       this.current = null;
     }
-    // A first push would reserve room for many terms, and most clauses have one.
     const clause = (this.current ??= this.begin(term, null));
+    // A first push would reserve room for many terms, and most clauses have one.
     if (clause.terms.length === 0) clause.terms = [term];
     else clause.terms.push(term);
     const { role, roleBit, isFood, hasKinds } = term.entry;
     clause.roles |= roleBit;
+    this.roles |= roleBit;
     clause.matters ||= hasKinds || role === 'form';
     if (isFood) clause.foods++;
     else if (role === 'unknown') clause.unknowns++;
@@ -157,7 +167,7 @@ class ClauseTree {
       (level.last ?? this.begin(term, null)).isUnbalanced = true;
       return;
     }
-    this.outer.push(level);
+    this.depth = Math.max(this.depth, this.outer.push(level));
     this.level = {
       bracket: term.start,
       bracketParent: this.startsSentence ? null : level.last,
@@ -173,6 +183,11 @@ class ClauseTree {
     if (latest?.foods && !this.hasStarted && !isItemNumber)
       latest.isUnbalanced = true;
     this.level = this.outer.pop() ?? this.level;
+  }
+
+  /** Where each bracket that is still open starts. */
+  openBrackets(): number[] {
+    return [...this.outer, this.level].slice(1).map(({ bracket }) => bracket);
   }
 
   private begin({ start, gap }: Term, opener: Opener | null): Clause {
@@ -196,6 +211,8 @@ class ClauseTree {
       denials: 0,
       zone: 'list',
     };
+    if (opener !== null || (this.startsSentence && this.latest !== null))
+      this.isBareList = false;
     clause.parent?.children.push(clause);
     this.clauses.push(clause);
     level.last = this.latest = clause;

@@ -7,7 +7,7 @@ const ENTITY = /&(?:amp;)*(#?\w{1,8};)/gi;
 const TAG =
   /<\/?(?:(li)|(p|br|div|ul|ol|tr|td|h\d)|a|b|i|u|em|strong|span|font|su[bp])(?:\s+[\w-]+=(?:"[^"<>]*"|'[^'<>]*'|[^\s"'<>]+))*\s*\/?>/gi;
 
-const GARBLED = /[Ãã][\u0080-\u00bf€‡ˆ‰”]|[Ââ]€|_x000D_/;
+const SIGNS_OF_GARBLING = ['Ã', 'ã', '€', '_x000D_'];
 /** The second halves of À, Ç, È, É and Ô, which Windows-1252 shows as signs. */
 const CAPITALS: Record<string, string> = {
   '€': 'à',
@@ -44,7 +44,8 @@ export function withoutMarkup(text: string): string {
       (item ? '•' : block ? '\n' : '').padEnd(tag.length, FILLER),
     );
   }
-  if (GARBLED.test(plain)) plain = ungarble(plain);
+  if (SIGNS_OF_GARBLING.some((sign) => plain.includes(sign)))
+    plain = ungarble(plain);
   const lower = plain.toLowerCase();
   // "İ" is the one letter that lower-cases to two characters.
   return lower.length === plain.length

@@ -33,48 +33,70 @@ export function spell(
   printed: readonly Term[],
   vocabulary: Vocabulary,
 ): readonly Term[] {
-  for (const token of printed) lookUp(token, vocabulary);
+  printed.forEach((token) => lookUp(token, vocabulary));
   const tokens = withoutStraySigns(printed, vocabulary);
-  if (!tokens.some(mayBeBroken)) return tokens;
   const spelt: Term[] = [];
-  let unread = 0;
-  let lastUnread = 0;
+  const damage = { unread: 0, lastUnread: 0 };
+  let copied = 0;
   for (let at = 0; at < tokens.length; at++) {
-    const next = tokens[at];
-    if (next === undefined) continue;
-    const whole =
-      next.sign === null ? rejoin(next, tokens, at, vocabulary) : null;
-    if (whole !== null) at++;
-    const token = whole ?? next;
-    if (token.sign !== null || isSettled(token, vocabulary)) {
-      spelt.push(token);
-    } else {
-      // Among so many unknown words, a near miss is chance and no slip.
-      const mayGuess =
-        unread < FEW_UNREAD ||
-        (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
-      const words =
-        partsOf(token, vocabulary) ??
-        (mayGuess && !whole && !isNeighbourWord(token, vocabulary.language)
-          ? (guess(token, vocabulary, at === tokens.length - 1) ??
-            guessRomance(tokens, at, vocabulary) ??
-            guessEveryday(tokens, at, vocabulary))
-          : null);
-      if (!words) {
-        unread++;
-        lastUnread = at;
-        spelt.push(token);
-      }
-      let { gap } = token;
-      for (const word of words ?? []) {
-        const part = mendedTerm(token.text, word, token);
-        part.gap = gap;
-        spelt.push(part);
-        gap = 'joined';
-      }
-    }
+    const first = tokens[at];
+    if (first === undefined || first.sign !== null) continue;
+    if (!mayBeBroken(first) && !mayBeBroken(tokens[at + 1] ?? first)) continue;
+    const start = at;
+    const whole = rejoin(first, tokens, at, vocabulary);
+    if (whole) at++;
+    const token = whole ?? first;
+    const words = isSettled(token, vocabulary)
+      ? null
+      : wordsMeantBy(token, tokens, at, vocabulary, damage);
+    if (!whole && !words) continue;
+    spelt.push(
+      ...tokens.slice(copied, start),
+      ...(words ? partsFor(token, words) : [token]),
+    );
+    copied = at + 1;
   }
-  return spelt;
+  return copied === 0 ? tokens : spelt.concat(tokens.slice(copied));
+}
+
+/** How many words of a text could not be read so far, and where the last of them is. */
+interface Damage {
+  unread: number;
+  lastUnread: number;
+}
+
+function wordsMeantBy(
+  token: Token,
+  tokens: readonly Token[],
+  at: number,
+  vocabulary: Vocabulary,
+  damage: Damage,
+): Word[] | null {
+  const { unread, lastUnread } = damage;
+  // Among so many unknown words, a near miss is chance and no slip.
+  const mayGuess =
+    unread < FEW_UNREAD || (unread < at * FOREIGN_SHARE && at - lastUnread > 2);
+  const isRejoined = token !== tokens[at];
+  const words =
+    partsOf(token, vocabulary) ??
+    (mayGuess && !isRejoined && !isNeighbourWord(token, vocabulary.language)
+      ? (guess(token, vocabulary, at === tokens.length - 1) ??
+        guessRomance(tokens, at, vocabulary) ??
+        guessEveryday(tokens, at, vocabulary))
+      : null);
+  if (!words) {
+    damage.unread++;
+    damage.lastUnread = at;
+  }
+  return words;
+}
+
+function partsFor(token: Token, words: readonly Word[]): Term[] {
+  return words.map((word, at) => {
+    const part = mendedTerm(token.text, word, token);
+    if (at > 0) part.gap = 'joined';
+    return part;
+  });
 }
 
 function mayBeBroken({ sign, word, gap, isNumeric }: Token): boolean {
