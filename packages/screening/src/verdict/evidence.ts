@@ -1,13 +1,9 @@
 import type { Confidence, Product } from '@meercart/shared';
-import { quote } from '../label/words/markup';
-
-import { hasUnreadWords, type LabelReading } from '../label/read-label';
-import { unreadSpansOf } from '../label/wording';
+import type { LabelReading } from '../label/read-label';
 import type { RequirementSet } from '../lexicon/effects';
-
-import type { Finding } from '../screening';
 import { cluesOf } from './clues';
-import { conflictsOf, gapFinding, type Clue } from './findings';
+import { conflictsOf, type Clue } from './findings';
+import { gapsOf, type Gaps } from './gaps';
 import { marksOf, type Marks } from './marks';
 import { readTags } from './tags';
 
@@ -21,12 +17,7 @@ export interface Evidence {
   /** Those that a clue conflicts with. */
   conflicts: RequirementSet;
   marks: Marks;
-  /** What is wrong with the text as a whole. */
-  problems: Finding[];
-  /** Unread words of the list or of a "Contains" statement. */
-  unread: Finding[];
-  /** What else keeps any allergen from being cleared. */
-  allergenGaps: Finding[];
+  gaps: Gaps;
   hasAllergenData: boolean;
   isMostlyRead: boolean;
   confidence: Confidence;
@@ -38,33 +29,8 @@ export function gatherEvidence(
   reading: LabelReading,
   product: Product,
 ): Evidence {
-  const { text, clauses, ingredients, problem } = reading;
+  const { clauses, ingredients } = reading;
   const tags = readTags(product);
-  const unread: Finding[] = [];
-  const allergenGaps = tags.unread.map((words) =>
-    gapFinding('unread_tag', words),
-  );
-  if (product.isPartial) allergenGaps.push(gapFinding('partial_record'));
-  for (const span of reading.vagueWarnings) {
-    allergenGaps.push({
-      ...gapFinding(
-        'may_contain',
-        quote(text.slice(span.start, span.end)),
-        span,
-      ),
-      explanation: 'unnamed_allergen',
-    });
-  }
-  const unreadClauses =
-    reading.unread.length > 0 ? clauses.filter(hasUnreadWords) : [];
-  for (const clause of unreadClauses) {
-    for (const span of unreadSpansOf(clause)) {
-      (clause.zone === 'traces' ? allergenGaps : unread).push(
-        gapFinding('unread', quote(text.slice(span.start, span.end)), span),
-      );
-    }
-  }
-
   const readShare =
     ingredients.reduce(
       (count, { recognised }) => count + Number(recognised),
@@ -78,9 +44,7 @@ export function gatherEvidence(
     affected: clues.reduce((set, clue) => set | clue.affects, 0),
     conflicts: clues.reduce((set, clue) => set | conflictsOf(clue), 0),
     marks: marksOf(product),
-    problems: problem ? [gapFinding(problem)] : [],
-    unread: problem === 'unsupported_language' ? [] : unread,
-    allergenGaps,
+    gaps: gapsOf(reading, product, tags.unread),
     hasAllergenData:
       product.allergenTags.length > 0 ||
       product.source === 'reviewed' ||

@@ -75,7 +75,7 @@ export function conflictsOf({
   effects,
   affects,
 }: Clue): RequirementSet {
-  return weakness ? 0 : effects.fails & affects;
+  return weakness === null ? effects.fails & affects : 0;
 }
 
 export function findingOf(clue: Clue, requirement: RequirementSet): Finding {
@@ -91,8 +91,9 @@ export function findingOf(clue: Clue, requirement: RequirementSet): Finding {
     requirement & ALERTS &&
     (clue.isPlain || cause !== 'ingredient')
   )) {
-    for (const reason of effects.reasons)
-      if (reason.requirements & requirement) explanation = reason.why;
+    explanation =
+      effects.reasons.find(({ requirements }) => requirements & requirement)
+        ?.why ?? cause;
   }
   return {
     effect: isConflict ? 'concern' : 'unknown',

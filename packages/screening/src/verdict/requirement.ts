@@ -5,7 +5,7 @@ import {
   type Requirement,
 } from '@meercart/shared';
 import { ALERTS, bitOf, setOf, type RequirementSet } from '../lexicon/effects';
-import type { Finding, RequirementResult } from '../screening';
+import type { Finding, RequirementResult, Span } from '../screening';
 import { findAvoided } from './avoid-list';
 import type { Evidence } from './evidence';
 import {
@@ -22,7 +22,6 @@ import { markSettles } from './marks';
 const FAITH_RULES = setOf(FAITHS);
 /** The requirements whose mark vouches for a few unread words. */
 const VOUCHING = setOf([...FAITHS, ...DIETS]);
-const NO_ALLERGEN_DATA = [gapFinding('no_allergen_data')];
 const NO_MARK = [gapFinding('no_mark')];
 const MARKED = [MARK_FINDING];
 
@@ -40,21 +39,18 @@ export function judgeRequirement(
   else if (requirement === 'kosher')
     others = findMixtures(evidence.clues, hasMark);
 
-  const conflicts = joined(
-    evidence.conflicts & bit
-      ? weighClues(evidence, profile, bit, true)
-      : NO_FINDINGS,
-    others.length > 0 ? others.filter(isConcern) : others,
-  );
+  let conflicts = NO_FINDINGS;
+  if (evidence.conflicts & bit)
+    conflicts = weighClues(evidence, profile, bit, true);
+  if (others.length > 0)
+    conflicts = joined(conflicts, others.filter(isConcern));
   if (conflicts.length > 0)
     return { requirement, status: 'conflict', findings: conflicts };
 
+  let findings = joined(others, gapsFor(evidence, bit));
+  if (evidence.affected & bit)
+    findings = joined(weighClues(evidence, profile, bit, false), findings);
   const isFaith = (bit & FAITH_RULES) !== 0;
-  let findings =
-    evidence.affected & bit
-      ? weighClues(evidence, profile, bit, false)
-      : NO_FINDINGS;
-  findings = joined(joined(findings, others), gapsOf(evidence, bit));
   if (isFaith && !hasMark && profile.certifiedOnly)
     findings = joined(findings, NO_MARK);
   if (findings.length > 0) return { requirement, status: 'doubt', findings };
@@ -75,36 +71,32 @@ function weighClues(
   areConflicts: boolean,
 ): readonly Finding[] {
   let findings: Finding[] | undefined;
-  let last: Finding | undefined;
+  let lastSpan: Span | null = null;
   for (const clue of clues) {
     if (!(clue.affects & requirement)) continue;
     if (((conflictsOf(clue) & requirement) !== 0) !== areConflicts) continue;
     if (clue.kind === 'natural_flavor' && strictness !== 'strict') continue;
     // An ingredient of two kinds is named once.
-    if (last?.span && last.span === clue.quotation.span) continue;
+    const { span } = clue.quotation;
+    if (span !== null && span === lastSpan) continue;
     const finding = findingOf(clue, requirement);
     if (marks.source & requirement && markSettles(clue, finding, requirement))
       continue;
-    last = finding;
-    if (findings) findings.push(finding);
+    lastSpan = span;
+    if (findings !== undefined) findings.push(finding);
     else findings = [finding];
   }
   return findings ?? NO_FINDINGS;
 }
 
-/** The doubts that come of missing data. */
-function gapsOf(
-  evidence: Evidence,
+function gapsFor(
+  { gaps, marks, hasAllergenData, isMostlyRead }: Evidence,
   requirement: RequirementSet,
 ): readonly Finding[] {
-  const { marks, problems, unread } = evidence;
-  const isVouchedFor =
-    marks.source & requirement & VOUCHING && evidence.isMostlyRead;
-  const gaps = isVouchedFor ? problems : joined(problems, unread);
-  if (!(requirement & ALERTS)) return gaps;
-  const hasData = evidence.hasAllergenData || marks.freeFrom & requirement;
-  return joined(
-    joined(gaps, evidence.allergenGaps),
-    hasData ? NO_FINDINGS : NO_ALLERGEN_DATA,
-  );
+  if (requirement & ALERTS) {
+    const hasData = hasAllergenData || marks.freeFrom & requirement;
+    return hasData ? gaps.forAllergens : gaps.withoutAllergenData;
+  }
+  const isVouchedFor = marks.source & requirement & VOUCHING && isMostlyRead;
+  return isVouchedFor ? gaps.despiteMark : gaps.forAny;
 }

@@ -64,3 +64,7 @@ export function classOf(code: number): CharacterClass {
 export function classAt(text: string, at: number): CharacterClass {
   return at < 0 || at >= text.length ? 'space' : classOf(text.charCodeAt(at));
 }
+
+export function startsWithDigit(text: string): boolean {
+  return classAt(text, 0) === 'digit';
+}

@@ -4,7 +4,7 @@ import type { Language } from '../../lexicon/language';
 import { english } from '../../lexicon/languages/en';
 import type { Word } from '../../lexicon/vocabulary';
 import type { Span } from '../../screening';
-import { classOf } from './characters';
+import { startsWithDigit } from './characters';
 
 /** What parts a word from the one before it. */
 export type Gap =
@@ -75,7 +75,7 @@ export function createTerm(
     entry: UNKNOWN,
     gap,
     language: english,
-    isNumeric: sign === null && classOf(text.charCodeAt(0)) === 'digit',
+    isNumeric: false,
     text,
     accented: text,
     start,
@@ -97,6 +97,7 @@ export function mendedTerm(
 ): Term {
   const term = createTerm(null, text, first.start, last.end, first.gap);
   term.language = first.language;
+  term.isNumeric = startsWithDigit(text);
   term.word = word;
   return term;
 }

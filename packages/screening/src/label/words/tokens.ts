@@ -1,10 +1,13 @@
 import { fold } from '../../lexicon/fold';
 import { english } from '../../lexicon/languages/en';
 import { vocabularyOf } from '../../lexicon/vocabulary';
-import { classAt, classOf } from './characters';
+import { classAt, classOf, startsWithDigit } from './characters';
 import { withoutMarkup } from './markup';
 import { createTerm, type Gap, type Term } from './term';
 
+const A = 97;
+const Z = 122;
+const SPACE = 32;
 const BLANK_LINE = /\n[ \t\r]*\n/y;
 const DECIMALS = /[.,]\d+/y;
 const ANY_SIGN = /[,;，.:()[\]]/;
@@ -19,16 +22,28 @@ export function tokenize(original: string): Term[] {
   let gap: Gap = 'space';
 
   for (let at = 0; at < length;) {
-    const kind = classOf(text.charCodeAt(at));
+    const start = at;
+    let code = text.charCodeAt(at);
+    while (code >= A && code <= Z)
+      code = ++at < length ? text.charCodeAt(at) : SPACE;
+    const kind = classOf(code);
+    const goesOn = kind === 'letter' || kind === 'digit';
+    if (goesOn || at > start) {
+      const isPlain = !goesOn && kind !== 'unseen';
+      const token = isPlain
+        ? createTerm(null, text.slice(start, at), start, at, gap)
+        : unusualWordAt(text, start, gap);
+      token.word = vocabulary.find(token.text);
+      tokens.push(token);
+      gap = 'space';
+      at = token.end;
+      if (goesOn || kind === 'unseen') continue;
+    }
+
     let token: Term | null = null;
     switch (kind) {
       case 'space':
       case 'unseen':
-        break;
-      case 'letter':
-      case 'digit':
-        token = wordAt(text, at, gap);
-        token.word = vocabulary.find(token.text);
         break;
       case 'comma':
         token = createTerm(kind, '', at, at + 1, gap);
@@ -78,19 +93,16 @@ export function tokenize(original: string): Term[] {
   return tokens;
 }
 
-function wordAt(text: string, start: number, gap: Gap): Term {
+/** A number, or a word with a digit, an accent or an unseen character. */
+function unusualWordAt(text: string, start: number, gap: Gap): Term {
   let end = start;
-  let isPlain = true;
   let hasUnseen = false;
   let digits = 0;
   for (const { length } = text; end < length; end++) {
-    const code = text.charCodeAt(end);
-    if (code >= 97 && code <= 122) continue;
-    const kind = classOf(code);
+    const kind = classOf(text.charCodeAt(end));
     if (kind === 'digit') digits++;
     else if (kind === 'unseen') hasUnseen = true;
     else if (kind !== 'letter') break;
-    if (code > 57) isPlain = false;
   }
   // "7,4%" is one number, and "330,331" is two additives.
   if (digits === end - start && digits <= 2) {
@@ -99,13 +111,8 @@ function wordAt(text: string, start: number, gap: Gap): Term {
   }
   while (hasUnseen && classAt(text, end - 1) === 'unseen') end--;
   const printed = text.slice(start, end);
-  const token = createTerm(
-    null,
-    isPlain ? printed : fold(printed),
-    start,
-    end,
-    gap,
-  );
+  const token = createTerm(null, fold(printed), start, end, gap);
+  token.isNumeric = startsWithDigit(token.text);
   token.accented = hasUnseen
     ? printed.replace(/[_\u00ad]/g, '').normalize()
     : printed;
