@@ -90,12 +90,21 @@ const wordsByInitial = remembered((vocabulary: Vocabulary) => {
 
 /** Whether one letter added, dropped, changed or swapped with the next makes the two the same. */
 export function differByOneSlip(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1) return false;
-  let start = 0;
-  while (start < a.length && a[start] === b[start]) start++;
   let endA = a.length;
   let endB = b.length;
-  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
+  if (Math.abs(endA - endB) > 1) return false;
+  let start = 0;
+  while (
+    start < endA &&
+    start < endB &&
+    a.charCodeAt(start) === b.charCodeAt(start)
+  )
+    start++;
+  while (
+    endA > start &&
+    endB > start &&
+    a.charCodeAt(endA - 1) === b.charCodeAt(endB - 1)
+  ) {
     endA--;
     endB--;
   }

@@ -48,6 +48,7 @@ export class Vocabulary {
   private readonly words = new Map<string, Word>();
   /** By the code of their last letter. */
   private readonly endings = new Map<number, Language['endings']>();
+  private readonly keepsAccents: ReadonlySet<string>;
   private readonly respellings: Map<string, string>;
   private readonly respellable: RegExp | null;
 
@@ -57,6 +58,7 @@ export class Vocabulary {
       const last = rule[0].charCodeAt(rule[0].length - 1);
       this.endings.set(last, [...(this.endings.get(last) ?? []), rule]);
     }
+    this.keepsAccents = new Set(language.keepsAccents);
     this.respellings = new Map(language.respellings);
     this.respellable =
       this.respellings.size > 0
@@ -77,6 +79,13 @@ export class Vocabulary {
     }
     if (word) this.words.set(text, word);
     return word;
+  }
+
+  /** The same, but by its accents where they count. */
+  findAccented(text: string, accented: string): Word | null {
+    return this.find(
+      accented !== text && this.keepsAccents.has(accented) ? accented : text,
+    );
   }
 
   /** A word in its usual spelling, then without each ending that it has. */
@@ -106,7 +115,7 @@ export class Vocabulary {
   private intern(spelling: string): Phrase {
     const known = this.listed.get(spelling);
     if (known) return known;
-    const text = this.language.keepsAccents?.includes(spelling)
+    const text = this.keepsAccents.has(spelling)
       ? spelling
       : this.respell(fold(spelling));
     const word = (text !== spelling && this.listed.get(text)) || createPhrase();

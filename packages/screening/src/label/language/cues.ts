@@ -3,18 +3,17 @@ import type { Language } from '../../lexicon/language';
 import { LANGUAGES } from '../../lexicon/languages';
 import type { Token } from '../words/term';
 
-let cueLanguages: Map<string, Language[]> | undefined;
+/** For each cue, the places in `LANGUAGES` of those that have it. */
+let cueLanguages: Map<string, number[]> | undefined;
 
-function languagesByCue(): Map<string, Language[]> {
-  if (!cueLanguages) {
-    cueLanguages = new Map();
-    for (const language of LANGUAGES) {
-      for (const cue of new Set(fold(language.cues).split(/[\s,]+/))) {
-        cueLanguages.set(cue, [...(cueLanguages.get(cue) ?? []), language]);
-      }
-    }
-  }
-  return cueLanguages;
+function languagesByCue(): Map<string, number[]> {
+  if (cueLanguages) return cueLanguages;
+  const byCue = new Map<string, number[]>();
+  LANGUAGES.forEach(({ cues }, at) => {
+    for (const cue of new Set(fold(cues).split(/[\s,]+/)))
+      byCue.set(cue, [...(byCue.get(cue) ?? []), at]);
+  });
+  return (cueLanguages = byCue);
 }
 
 export interface MostCued {
@@ -29,15 +28,15 @@ const UNCUED: MostCued = { languages: [], count: 0 };
 export function mostCued(words: readonly Token[]): MostCued {
   const byCue = languagesByCue();
   // Each cue has a list of its own, so a cue that is repeated counts once.
-  const cues: Language[][] = [];
+  const cues: number[][] = [];
   for (const { text } of words) {
     const cue = byCue.get(text);
     if (cue && !cues.includes(cue)) cues.push(cue);
   }
   if (cues.length === 0) return UNCUED;
-  const counts = LANGUAGES.map((language) =>
-    cues.reduce((count, cue) => count + Number(cue.includes(language)), 0),
-  );
+  const counts = LANGUAGES.map(() => 0);
+  for (const cue of cues)
+    for (const at of cue) counts[at] = (counts[at] ?? 0) + 1;
   const count = Math.max(...counts);
   return {
     languages: LANGUAGES.filter((_, at) => counts[at] === count),

@@ -1,3 +1,4 @@
+import { ROLE } from '../../lexicon/entry';
 import type { Language } from '../../lexicon/language';
 import { OTHER_LANGUAGE_CUES } from '../../lexicon/languages/other';
 import type { Clause } from '../structure/clause';
@@ -10,7 +11,8 @@ const AFTER_SPANISH_E = /^(h?i|y)/;
 /** Portuguese and Catalan share so many words with Spanish that few of a list's stay unknown. */
 export function isNeighbourLanguage(clauses: readonly Clause[]): boolean {
   let cues = 0;
-  for (const { zone, terms } of clauses) {
+  for (const { zone, terms, roles, unknowns } of clauses) {
+    if (unknowns === 0 && !(roles & ROLE.and)) continue;
     if (zone !== 'list' || terms[0]?.language.head !== 'first') continue;
     if (terms.some(isPortugueseAnd)) return true;
     cues += terms.filter(isCue).length;

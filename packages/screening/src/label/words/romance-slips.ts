@@ -98,23 +98,34 @@ export function withoutStraySigns(
   tokens: readonly Term[],
   vocabulary: Vocabulary,
 ): readonly Term[] {
-  if (!isRomance(vocabulary)) return tokens;
+  if (!isRomance(vocabulary) || !tokens.some(followsStraySign)) return tokens;
   const kept: Term[] = [];
   for (const token of tokens) {
-    const start = kept.at(-2);
-    const isSplit =
-      start &&
-      kept.at(-1)?.sign &&
-      !start.sign &&
-      !token.sign &&
-      start.end + 1 === token.start &&
-      !(start.word && token.word);
-    const text = isSplit ? `${start.text}i${token.text}` : '';
-    const word = isSplit && !/\d/.test(text) && findMisread(text, vocabulary);
-    if (start && word) kept.splice(-2, 2, mendedTerm(text, word, start, token));
-    else kept.push(token);
+    kept.push(token);
+    const start = followsStraySign(token, kept.length - 1, kept) && kept.at(-3);
+    if (!start) continue;
+    const text = `${start.text}i${token.text}`;
+    const word = !/\d/.test(text) && findMisread(text, vocabulary);
+    if (word) kept.splice(-3, 3, mendedTerm(text, word, start, token));
   }
   return kept;
+}
+
+/** Only a sign parts it from the word before, and one of the two is unknown. */
+function followsStraySign(
+  token: Token,
+  at: number,
+  tokens: readonly Token[],
+): boolean {
+  const start = itemAt(tokens, at - 2);
+  return (
+    start !== undefined &&
+    start.end + 1 === token.start &&
+    tokens[at - 1]?.sign !== null &&
+    !start.sign &&
+    !token.sign &&
+    !(start.word && token.word)
+  );
 }
 
 /** Parts a word from the small one that links it: "huilede colza", and "dlorange" for "d'orange". */

@@ -18,14 +18,10 @@ const FOREIGN_SHARE = 0.3;
 export function lookUp(token: Token, vocabulary: Vocabulary): Word | null {
   const { language } = vocabulary;
   if (token.language === language) return token.word;
-  const { sign, text, accented } = token;
   token.language = language;
-  if (sign) return null;
-  return (token.word = vocabulary.find(
-    accented !== text && language.keepsAccents?.includes(accented)
-      ? accented
-      : text,
-  ));
+  if (token.sign === null)
+    token.word = vocabulary.findAccented(token.text, token.accented);
+  return token.word;
 }
 
 /** Looks the tokens up, and mends what print and cameras break. */
