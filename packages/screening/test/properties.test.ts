@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { extractLabelText, screenProduct } from '../src';
 import { FAMILIES } from '../src/lexicon/families';
+import { LANGUAGES } from '../src/lexicon/languages';
 import { linesOf } from '../src/lexicon/notation';
 import { member, product, screen } from './builders';
 
@@ -18,6 +19,9 @@ const NAMES = FAMILIES.flat()
     linesOf(group.entries).map((line) => line.split(/[,<]/)[0].trim()),
   )
   .filter((name) => /^[a-z ]{4,}$/.test(name));
+const FALSE_FRIENDS = LANGUAGES.flatMap(
+  ({ falseFriends }) => falseFriends ?? [],
+);
 const COMMON = [
   'water',
   'sugar',
@@ -113,6 +117,8 @@ test('another ingredient never earns a pass', () => {
       needs,
       (items, added, at, chosen) => {
         fc.pre(!isPass(overall(items.join(', '), chosen)));
+        // A false friend is unread only until another word shows its language.
+        fc.pre(!items.some((item) => FALSE_FRIENDS.includes(item)));
         expect(
           isPass(overall(insert(items, added, at).join(', '), chosen)),
         ).toBe(false);

@@ -1,7 +1,7 @@
 import { remembered } from '../remembered';
 import type { Role } from './entry';
 import type { Language } from './language';
-import { entriesOfWord } from './names';
+import { entriesOfWord, isRiskyWord } from './names';
 import { findMisread } from './slips';
 import type { Vocabulary, Word } from './vocabulary';
 
@@ -95,7 +95,7 @@ function splitFrom(start: number, search: Search): Split | null {
   for (const end of endsFrom(start, search)) {
     const part = partAt(start, end, search);
     if (!part) continue;
-    const risk = entriesOfWord(part).some((entry) => entry.hasKinds) ? 1 : 0;
+    const risk = isRiskyWord(part) ? 1 : 0;
     for (const joint of ['', ...jointsAfter(start, end, search)]) {
       const rest = splitFrom(end + joint.length, search);
       const whole = rest && {

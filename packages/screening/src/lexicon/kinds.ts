@@ -152,6 +152,7 @@ export const KINDS = {
   ],
   maybe_animal: [maybe('maybe_animal', ...DIETS, ...FAITHS)],
   maybe_not_vegan: [maybe('maybe_animal', 'vegan')],
+  maybe_milk: [maybe('maybe_milk', 'milk', 'lactose', 'vegan')],
   maybe_egg: [maybe('maybe_egg', 'egg', 'vegan')],
   maybe_fish: [maybe('maybe_fish', 'fish', 'vegan', 'vegetarian', 'kosher')],
   maybe_soy: [maybe('maybe_soy', 'soy')],

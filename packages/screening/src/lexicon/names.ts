@@ -101,6 +101,11 @@ export function entriesOfWord(word: Word | null | undefined): readonly Entry[] {
   return word?.sense ? entriesOf(word.sense) : [];
 }
 
+/** Whether a word, standing alone, bears on any requirement. */
+export function isRiskyWord(word: Word | null | undefined): boolean {
+  return entriesOfWord(word).some((entry) => entry.hasKinds);
+}
+
 export function wordHasRole(
   word: Word | null | undefined,
   ...roles: Role[]

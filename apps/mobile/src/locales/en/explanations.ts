@@ -73,6 +73,7 @@ export const explanations = {
   unsourced_enzyme: 'Enzymes can come from animals, plants or microbes.',
   unsourced_rennet: 'Cheese is often set with animal rennet.',
   maybe_animal: 'Its source isn’t given, and can be an animal.',
+  maybe_milk: 'Its source isn’t given, and can be milk.',
   maybe_egg: 'Its source isn’t given, and can be egg.',
   maybe_fish: 'Its source isn’t given, and can be fish.',
   maybe_soy: 'Its source isn’t given, and can be soy.',

@@ -1,6 +1,6 @@
 import { itemAt } from '../../item-at';
 import { ROLE } from '../../lexicon/entry';
-import { entriesOfWord, isAmong } from '../../lexicon/names';
+import { isRiskyWord, isAmong } from '../../lexicon/names';
 import type { Clause } from '../structure/clause';
 import { isConjunction, type Term } from '../words/term';
 
@@ -132,10 +132,7 @@ function isOnlyMostlyFree({ terms, foods }: Clause, at: number): boolean {
 
 /** "Milk fat free" may be fat-free milk. */
 function hidesAnotherFood(term: Term): boolean {
-  return (
-    term.rest.length > 0 &&
-    entriesOfWord(term.word).some((entry) => entry.hasKinds)
-  );
+  return term.rest.length > 0 && isRiskyWord(term.word);
 }
 
 function claimAt({ terms, denials }: Clause, name: string): number {

@@ -16,6 +16,15 @@ function languagesByCue(): Map<string, number[]> {
   return (cueLanguages = byCue);
 }
 
+export function hasCueFor(
+  language: Language,
+  words: readonly Token[],
+): boolean {
+  const byCue = languagesByCue();
+  const at = LANGUAGES.indexOf(language);
+  return words.some(({ text }) => byCue.get(text)?.includes(at));
+}
+
 export interface MostCued {
   languages: readonly Language[];
   /** How many different cues each of them has. */

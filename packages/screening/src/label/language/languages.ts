@@ -8,7 +8,7 @@ import { longestName } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { lookUp } from '../words/spelling';
 import { isWord, type Token } from '../words/term';
-import { mostCued, withAtLeast, type MostCued } from './cues';
+import { hasCueFor, mostCued, withAtLeast, type MostCued } from './cues';
 
 /** With fewer, a stray foreign word would let its whole language clear unknown words. */
 const CUES_FOR_ANOTHER_LANGUAGE = 2;
@@ -78,7 +78,8 @@ export function languagesOf(tokens: readonly Token[]): Language[] {
   const foreignCues = mostCued(foreign);
   const isPlainlyEnglish =
     tokens.length > LONGEST_BORROWED_TEXT * (foreign.length + 1) &&
-    foreignCues.count < CUES_FOR_ANOTHER_LANGUAGE;
+    foreignCues.count < CUES_FOR_ANOTHER_LANGUAGE &&
+    hasCueFor(english, tokens);
   if (isPlainlyEnglish || isInOtherLanguage(foreign, foreignCues))
     return [english];
 

@@ -1,7 +1,7 @@
 import { splitCompound } from '../../lexicon/compounds';
 import type { Language } from '../../lexicon/language';
 import { english } from '../../lexicon/languages/en';
-import { entriesOfWord } from '../../lexicon/names';
+import { isRiskyWord } from '../../lexicon/names';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { isWord, type Term, type Token } from '../words/term';
 import { termsOf } from '../words/terms';
@@ -60,7 +60,7 @@ function suitedTo(
         word ? word.sense || words.length > 1 : splitCompound(text, vocabulary)
       )
         score += 4;
-      isRisky ||= entriesOfWord(word).some((entry) => entry.hasKinds);
+      isRisky ||= isRiskyWord(word);
     }
     return isRisky ? score + 2 : score;
   });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { resultOf } from '../../../test/label-tables';
+import { LANGUAGES } from '../../lexicon/languages';
 import { namesOf } from '../../lexicon/notation';
-import { english } from '../../lexicon/languages/en';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 
 test.each([
@@ -38,7 +38,14 @@ test.each(['bull fat', 'gull fat', 'coon oil', 'rook extract'])(
   },
 );
 
-test('every everyday word is in the lexicon', () => {
-  const words = namesOf(english.everyday).flatMap((pair) => pair.split(/[ /]/));
-  expect(words.filter((word) => !vocabularyOf(english).find(word))).toEqual([]);
-});
+test.each(LANGUAGES.filter(({ everyday }) => everyday))(
+  'every everyday word of $code is in its lexicon',
+  (language) => {
+    const words = namesOf(language.everyday).flatMap((pair) =>
+      pair.split(/[ /]/),
+    );
+    expect(words.filter((word) => !vocabularyOf(language).find(word))).toEqual(
+      [],
+    );
+  },
+);

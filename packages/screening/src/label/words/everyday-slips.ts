@@ -3,14 +3,19 @@ import {
   everydayWordsAlone,
   everydayWordsBeside,
 } from '../../lexicon/everyday-words';
+import { english } from '../../lexicon/languages/en';
 import { OTHER_LANGUAGE_CUES } from '../../lexicon/languages/other';
-import { entriesOfWord } from '../../lexicon/names';
+import { isRiskyWord, wordHasRole } from '../../lexicon/names';
 import {
   differByOneSlip,
   onlyGuess,
   wordsOneSlipFrom,
 } from '../../lexicon/slips';
-import type { Vocabulary, Word } from '../../lexicon/vocabulary';
+import {
+  vocabularyOf,
+  type Vocabulary,
+  type Word,
+} from '../../lexicon/vocabulary';
 import type { Token } from './term';
 
 const MENDABLE = /^[a-z][a-z\d]{1,15}$/;
@@ -33,13 +38,15 @@ export function guessEveryday(
     stems.some((stem) => differByOneSlip(stem, word));
 
   const following = everydayWordsBeside(
-    before?.word,
+    neighbourOf(tokens, at, -1),
     'after',
     vocabulary,
   ).filter(isNear);
-  const leading = everydayWordsBeside(after?.word, 'before', vocabulary).filter(
-    isNear,
-  );
+  const leading = everydayWordsBeside(
+    neighbourOf(tokens, at, 1),
+    'before',
+    vocabulary,
+  ).filter(isNear);
   const alone =
     text.length >= SHORTEST_ALONE
       ? everydayWordsAlone(vocabulary).filter(isNear)
@@ -53,9 +60,25 @@ export function guessEveryday(
     word.text.startsWith(text) && leading.length === 0 && !after?.sign;
   const lacksStart =
     word.text.endsWith(text) && following.length === 0 && !before?.sign;
-  return lacksEnd || lacksStart || hasRiskyRival(text, word, vocabulary)
+  return lacksEnd ||
+    lacksStart ||
+    isRiskyInEnglish(text) ||
+    hasRiskyRival(text, word, vocabulary)
     ? null
     : [word];
+}
+
+/** The word on one side, past the link of "farine de blé". */
+function neighbourOf(
+  tokens: readonly Token[],
+  at: number,
+  step: 1 | -1,
+): Word | null | undefined {
+  const word = itemAt(tokens, at + step)?.word;
+  return tokens[at]?.language.head === 'first' &&
+    wordHasRole(word, 'of', 'with', 'article')
+    ? itemAt(tokens, at + 2 * step)?.word
+    : word;
 }
 
 /** "Rie flour" is no nearer to rice than to rye. */
@@ -66,9 +89,11 @@ function hasRiskyRival(
 ): boolean {
   return wordsOneSlipFrom(text, vocabulary).some((listed) => {
     const rival = vocabulary.find(listed);
-    return (
-      rival?.sense !== word.sense &&
-      entriesOfWord(rival).some((entry) => entry.hasKinds)
-    );
+    return rival?.sense !== word.sense && isRiskyWord(rival);
   });
+}
+
+/** The "ham" of a French list is no slip of a French word. */
+function isRiskyInEnglish(text: string): boolean {
+  return isRiskyWord(vocabularyOf(english).find(text));
 }

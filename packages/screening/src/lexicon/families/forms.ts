@@ -94,7 +94,7 @@ export const forms: Family = [
   {
     type: 'form',
     is: [],
-    usually: ['maybe_soy', 'unnamed_cereal', 'maybe_animal'],
+    usually: ['maybe_milk', 'maybe_soy', 'unnamed_cereal', 'maybe_animal'],
     from: ANY_SOURCE,
     entries: 'protein',
   },

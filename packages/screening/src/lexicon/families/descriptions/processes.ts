@@ -61,7 +61,7 @@ export const processes: Family = [
       converted; bleached; unbleached; bromated; unbromated; unsulfured, unsulfited; unmalted
       unwaxed; enriched; unenriched; fortified; iodized, iodated
       nixtamalized, limed; treated, treatment; untreated; unprocessed; compounded; liquefied
-      neutralized; coated; uncoated; covered; enrobed; dipped; dusted; topped; filled; layered
+      neutralized; uncoated; covered; dipped; topped; filled; layered
       sprinkled; drizzled; decorated; iced; wrapped; finished; enhanced; tenderized
       garnished; encased; injected; sprayed; decorating, decorative; isolated; fractioned; rbd
       degreased; minimally; spent, exhausted; formulated; composite

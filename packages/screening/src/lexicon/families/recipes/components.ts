@@ -56,7 +56,7 @@ export const components: Family = [
   {
     type: 'compound',
     is: [],
-    usually: ['maybe_soy', 'unnamed_cereal', 'maybe_animal'],
+    usually: ['maybe_milk', 'maybe_soy', 'unnamed_cereal', 'maybe_animal'],
     from: ANY_SOURCE,
     entries: 'protein blend',
   },
@@ -67,6 +67,13 @@ export const components: Family = [
     may: ['unnamed_recipe'],
     entries:
       'stuffed; marinated, marinating; basted; dressed; glazed; frosted; loaded; deviled, devilled',
+  },
+  {
+    type: 'compound',
+    is: [],
+    usually: ['maybe_milk', 'unnamed_cereal', 'unnamed_recipe'],
+    from: `${ANY_SOURCE}, sugar, cocoa, chocolate, milk chocolate, dark chocolate`,
+    entries: 'coated; enrobed; dusted',
   },
   {
     type: 'compound',

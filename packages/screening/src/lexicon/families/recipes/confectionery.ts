@@ -8,8 +8,7 @@ export const confectionery: Family = [
     entries: `
       chocolate, choc, choco < cocoa; chocolatey, chocolaty < cocoa; couverture < chocolate
       stracciatella < chocolate; cocoa mix, hot cocoa, cocoa drink < cocoa; carob chip < carob
-      baking chip, white/vanilla/mint/cinnamon chip, white morsel/drop
-      coated raisin < raisin`,
+      baking chip, white/vanilla/mint/cinnamon chip, white morsel/drop`,
   },
   {
     type: 'compound',

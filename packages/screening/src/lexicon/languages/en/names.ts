@@ -20,6 +20,7 @@ export const names = `
 
   baby corn: babycorn; red beet: redbeet; black pepper: blackpepper; soybean oil: soy/soya bean oil
   candy: candy floss, candyfloss, cotton candy, fairy floss; syrup: pancake/waffle syrup
+  alcohol: drink responsibly, drinkaware; animal: non vegetable/plant
   halal: muslim; not vegan: not for vegan; not vegetarian: not for vegetarian, non veg
   hydrolyzed vegetable protein: hvp; protein: protien; extra virgin olive oil: evoo
 

@@ -99,7 +99,7 @@ export const wordings: Wordings = {
   or: 'or, and or, nor',
   of: 'of, from, derived/sourced/obtained/made from',
   with: `with, w, in, for, as, to, on, by, at, into, per, containing
-    that/which also? contain, in addition to`,
+    that/which also? contain, in addition to, coated/enrobed/dusted with/in`,
   including:
     'including, include, incl, such as, e g, for example, mainly, mostly',
   article: 'a, an, the',

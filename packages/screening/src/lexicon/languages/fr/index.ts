@@ -1,4 +1,5 @@
 import type { Language } from '../../language';
+import { everyday } from './everyday';
 import { names } from './names';
 import { qualifiers } from './qualifiers';
 import { wordings } from './wordings';
@@ -42,6 +43,7 @@ export const french: Language = {
     sucré sucrés dés fariné germé germés iodé iodés rosé rosés laqué perlé perlés tranché tranchés`.split(
       /\s+/,
     ),
+  everyday,
   names,
   qualifiers,
   wordings,

@@ -40,7 +40,7 @@ export const wordings: Wordings = {
     se conserve, conservez, condition/conseil de conservation
     à? garder/tenir/stocker/entreposer au/à/dans, à l'abri, après/avant ouverture, une fois ouvert
     réfrigérer, ne pas/jamais congeler/recongeler/consommer/dépasser, retirer/retirez l/le/la
-    bien? refermer, l'abus d'alcool, bien? agiter, agitez, à? servir/déguster bien/très? frais/chaud
+    bien? refermer, bien? agiter, agitez, à? servir/déguster bien/très? frais/chaud
     poids net/égoutté, contenance, numéro de lot, conditionné/emballé? sous/dans une? atmosphère
     fabriqué/conditionné/emballé en/au france/belgique/suisse/canada/italie/espagne/allemagne/ue
     www, http, https, tél, ra org, pour en savoir plus, pour? plus d'information/info, convient aux

@@ -19,7 +19,7 @@ const dairy = `
   lactose: lactose, sucre de/du lait; mare milk: lait de jument; milk: lait, lacté
   milk protein: lactoprotéine, protéine laitière/lactique
   milkfat: matière grasse laitière/butyrique/lactique, matière grasse de/du lait, gras de/du lait
-  milkfat: graisse butyrique, mgla; permeate: perméat; plant milk: lait végétal
+  milkfat: graisse butyrique, matière grasse anhydre, mgla; permeate: perméat; plant milk: lait végétal
   rennet casein: caséine présure; retentate: rétentat; sheep milk: brebis, lait de brebis
   sour cream: crème aigre/sure; vegan yogurt: yaourt/yogourt végétal
   whey: lactosérum, petit lait, sérum, sérum de lait; whipping cream: crème à fouetter

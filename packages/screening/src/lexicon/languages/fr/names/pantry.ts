@@ -43,6 +43,7 @@ const cultures = `
 
 const alcohol = `
   advocaat: liqueur aux/d œuf; alcohol: alcool, éthanol, alcool éthylique, alcoolisé, alcoolique
+  alcohol: l'abus d'alcool est? dangereux? pour? la? santé?
   beer: bière, gueuze, kriek; burgundy: bourgogne; calvados: calvados, calva
   cognac: fine champagne, cognac; cooked in spirit: flambé; either juniper or genever: genièvre
   hard cider: cidre; irish cream: crème de whisky, crème irlandaise
