@@ -41,10 +41,15 @@ function readingMost(
   if (languages.length < 2) return languages[0];
   const step = Math.ceil(words.length / SAMPLE);
   const sample = words.filter((_, at) => at % step === 0);
-  const unknown = languages.map(
-    (language) => unknownIn(language, sample).length,
-  );
-  return languages[unknown.indexOf(Math.min(...unknown))];
+  let best: Language | undefined;
+  let fewest = Infinity;
+  for (const language of languages) {
+    const unknown = unknownIn(language, sample).length;
+    if (unknown < fewest) [best, fewest] = [language, unknown];
+    // No later language can do better, so none need be loaded.
+    if (fewest === 0) break;
+  }
+  return best;
 }
 
 /** The words that English knows neither alone nor as part of a name, such as "dulce de leche". */
