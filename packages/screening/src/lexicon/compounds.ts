@@ -144,13 +144,17 @@ function endsFrom(
   return ends;
 }
 
+const shortPartsOf = remembered(
+  ({ shortParts }: Search['rules']) => new Set(shortParts),
+);
+
 function partAt(
   start: number,
   end: number,
   { text, vocabulary, rules, mayBeMisread }: Search,
 ): Word | null {
   const letters = text.slice(start, end);
-  if (letters.length < SHORTEST_PART && !rules.shortParts.includes(letters))
+  if (end - start < SHORTEST_PART && !shortPartsOf(rules).has(letters))
     return null;
   // Only the last part can be inflected.
   let word =
