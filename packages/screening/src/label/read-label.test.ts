@@ -38,3 +38,11 @@ test.each([
 ])('the problem with "%s" is %s', (text, problem) => {
   expect(readLabel(text).problem).toBe(problem);
 });
+
+test('a long word is not taken for a known one that starts as it does', () => {
+  const text =
+    'Pyrophosphate, pyrophosphaxx, tocopherols, tocopherolsxx, salt.';
+  expect(
+    readLabel(text).ingredients.map(({ recognised }) => recognised),
+  ).toEqual([true, false, true, false, true]);
+});

@@ -47,15 +47,15 @@ const compile = remembered((avoidList: readonly string[]) => {
   const isSenseLead = remembered((sense: Sense) =>
     wordsOfSense(sense).some((word) => index.has(word)),
   );
-  return {
-    index,
-    avoidsAnOil,
-    /** A quick test that spares nearly every clause the full one. */
-    isLead: (term: Term) =>
-      term.sense
-        ? isSenseLead(term.sense)
-        : !term.sign && index.has(stemOfToken(term)),
-  };
+  /** A quick test that spares nearly every clause the full one. */
+  const isLead = (term: Term): boolean =>
+    (term.sense === null
+      ? term.sign === null && index.has(stemOfToken(term))
+      : isSenseLead(term.sense)) ||
+    (term.form !== null &&
+      term.form.sense !== null &&
+      isSenseLead(term.form.sense));
+  return { index, avoidsAnOil, isLead };
 });
 
 export function findAvoided(
@@ -66,12 +66,7 @@ export function findAvoided(
   const findings: Finding[] = [];
   for (const clause of clauses) {
     if (!isListed(clause) && clause.zone !== 'statement') continue;
-    if (
-      !clause.terms.some(
-        (term) => isLead(term) || (term.form && isLead(term.form)),
-      )
-    )
-      continue;
+    if (!clause.terms.some(isLead)) continue;
     const term = avoidedIn(clause, index);
     const doubt = clause.zone === 'optional' ? 'optional' : null;
     if (term) findings.push(avoidFinding(text, clause, term, doubt));

@@ -41,10 +41,10 @@ export function pollenFoodsOf({ clauses }: LabelReading): PollenFood[] {
         denied
       )
         continue;
-      for (const reaction of crossReactionsOf(entry)) {
-        if (!form || !isAmong(form.entry, 'oil, fat, lecithin, starch'))
-          found.push(reaction);
-      }
+      const reactions = crossReactionsOf(entry);
+      if (reactions.length === 0) continue;
+      if (!form || !isAmong(form.entry, 'oil, fat, lecithin, starch'))
+        found.push(...reactions);
     }
   }
   return found;

@@ -55,7 +55,7 @@ export function withoutMarkup(text: string): string {
 
 /** A stretch of a label as a reason quotes it. */
 export function quote(text: string): string {
-  if (!/[^ -~]|[_*&<]| {2}/.test(text)) return text.toLowerCase();
+  if (!/[^ A-Za-z\d,.'()%/-]| {2}/.test(text)) return text.toLowerCase();
   return withoutMarkup(text)
     .replace(/[_*\u00ad]|-\r?\n/g, '')
     .replace(/\s+/g, ' ');

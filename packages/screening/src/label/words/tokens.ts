@@ -3,10 +3,12 @@ import { english } from '../../lexicon/languages/en';
 import { vocabularyOf } from '../../lexicon/vocabulary';
 import { classAt, classOf, startsWithDigit } from './characters';
 import { withoutMarkup } from './markup';
+import { keepWord, recallWord } from './plain-words';
 import { createTerm, type Gap, type Term } from './term';
 
 const A = 97;
 const Z = 122;
+const KEY_BASE = 27;
 const SPACE = 32;
 const BLANK_LINE = /\n[ \t\r]*\n/y;
 const DECIMALS = /[.,]\d+/y;
@@ -24,20 +26,27 @@ export function tokenize(original: string): Term[] {
   for (let at = 0; at < length;) {
     const start = at;
     let code = text.charCodeAt(at);
-    while (code >= A && code <= Z)
+    let key = 0;
+    while (code >= A && code <= Z) {
+      key = key * KEY_BASE + (code - A + 1);
       code = ++at < length ? text.charCodeAt(at) : SPACE;
+    }
     const kind = classOf(code);
-    const goesOn = kind === 'letter' || kind === 'digit';
-    if (goesOn || at > start) {
-      const isPlain = !goesOn && kind !== 'unseen';
-      const token = isPlain
-        ? createTerm(null, text.slice(start, at), start, at, gap)
-        : unusualWordAt(text, start, gap);
+    if (
+      kind === 'letter' ||
+      kind === 'digit' ||
+      (kind === 'unseen' && at > start)
+    ) {
+      const token = unusualWordAt(text, start, gap);
       token.word = vocabulary.find(token.text);
       tokens.push(token);
       gap = 'space';
       at = token.end;
-      if (goesOn || kind === 'unseen') continue;
+      continue;
+    }
+    if (at > start) {
+      tokens.push(plainWordAt(text, start, at, key, gap));
+      gap = 'space';
     }
 
     let token: Term | null = null;
@@ -91,6 +100,24 @@ export function tokenize(original: string): Term[] {
   if (gap === 'hyphen')
     tokens.push(createTerm('ellipsis', '', length, length, gap));
   return tokens;
+}
+
+function plainWordAt(
+  text: string,
+  start: number,
+  end: number,
+  key: number,
+  gap: Gap,
+): Term {
+  let word = recallWord(key);
+  const letters = word === null ? text.slice(start, end) : word.text;
+  if (word === null) {
+    word = vocabularyOf(english).find(letters);
+    keepWord(key, word);
+  }
+  const token = createTerm(null, letters, start, end, gap);
+  token.word = word;
+  return token;
 }
 
 /** A number, or a word with a digit, an accent or an unseen character. */
