@@ -33,6 +33,8 @@ test.each([
     'Ingredientes: açúcar, farinha de trigo, leite, sal',
     'unsupported_language',
   ],
+  ['Maçã (90%), canela', 'unsupported_language'],
+  ['Cocoa from São Tomé, sugar', null],
   ['Peanøtter 51%, daddler, honning, salt', 'unsupported_language'],
   ['砂糖、水あめ、ゼラチン', 'unsupported_language'],
 ])('the problem with "%s" is %s', (text, problem) => {

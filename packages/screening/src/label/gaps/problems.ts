@@ -13,6 +13,8 @@ import { isCutOff } from './cut-off';
 const FOREIGN_SHARE = 0.3;
 /** Camera noise can look foreign here and there, but not as often as this. */
 const CUED_SHARE = 0.025;
+/** A list this short can be in another language, and yet have no unknown word. */
+const FEW_FOODS = 4;
 
 export function problemOf(
   clauses: readonly Clause[],
@@ -34,6 +36,8 @@ export function problemOf(
     if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
   }
   if (isRomance && isNeighbourLanguage(clauses)) return 'unsupported_language';
+  if (foods <= FEW_FOODS && clauses.some(namesForeignFood))
+    return 'unsupported_language';
   return isCutOff(clauses) ? 'cut_off' : null;
 }
 
@@ -42,5 +46,16 @@ function isForeign(term: Term): boolean {
     isCue(term) ||
     (term.entry.role === 'unknown' &&
       (NOT_LATIN.test(term.text) || OTHER_LANGUAGE_LETTERS.test(term.accented)))
+  );
+}
+
+/** Without its accents, Portuguese "maçã" would be taken for maca. */
+function namesForeignFood({ zone, terms }: Clause): boolean {
+  return (
+    zone === 'list' &&
+    terms.some(
+      ({ entry, accented }) =>
+        entry.isFood && OTHER_LANGUAGE_LETTERS.test(accented),
+    )
   );
 }

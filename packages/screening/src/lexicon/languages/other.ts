@@ -30,4 +30,4 @@ export const NOT_LATIN = /[\u0370-\u1dff\u2e80-\ud7ff]/;
 
 /** Letters that none of the languages that can be read has. */
 export const OTHER_LANGUAGE_LETTERS =
-  /[åøðþõąćęłńśźżčďěňřšťůžőűășşțţğđāēīūėįųļņķ]/;
+  /[åøðþãõąćęłńśźżčďěňřšťůžőűășşțţğđāēīūėįųļņķ]/;
