@@ -44,8 +44,7 @@ export function readLabel(text: string): LabelReading {
   const languages = languagesOf(tokens);
   const terms = termsInLanguages(tokens, languages);
   markFalseFriends(terms);
-  const isRomance = languages.some(({ head }) => head === 'first');
-  if (isRomance) {
+  if (languages.some(({ head }) => head === 'first')) {
     readVitaminLetters(terms);
     readMilkedAnimals(terms);
     markLoneAdjectives(terms);
@@ -79,7 +78,7 @@ export function readLabel(text: string): LabelReading {
     ingredients,
     unread,
     vagueWarnings: mayHaveZones ? vagueWarningsOf(clauses, text) : [],
-    problem: problemOf(clauses, isRomance),
+    problem: problemOf(clauses),
     clauses,
     mentions: mentionsOf(clauses),
   };

@@ -16,10 +16,7 @@ const CUED_SHARE = 0.025;
 /** A list this short can be in another language, and yet have no unknown word. */
 const FEW_FOODS = 4;
 
-export function problemOf(
-  clauses: readonly Clause[],
-  isRomance: boolean,
-): LabelProblem | null {
+export function problemOf(clauses: readonly Clause[]): LabelProblem | null {
   let foods = 0;
   let unknowns = 0;
   for (const clause of clauses) {
@@ -35,7 +32,7 @@ export function problemOf(
     );
     if (foreign > unknowns * CUED_SHARE) return 'unsupported_language';
   }
-  if (isRomance && isNeighbourLanguage(clauses)) return 'unsupported_language';
+  if (isNeighbourLanguage(clauses)) return 'unsupported_language';
   if (foods <= FEW_FOODS && clauses.some(namesForeignFood))
     return 'unsupported_language';
   return isCutOff(clauses) ? 'cut_off' : null;

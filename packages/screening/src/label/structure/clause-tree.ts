@@ -19,7 +19,7 @@ function isOpener(role: Role): role is Opener {
 }
 
 /** A label's clauses, with what lets a step pass over a label that it has no work in. */
-export interface Outline {
+interface Outline {
   clauses: Clause[];
   /** The deepest nesting of brackets. */
   depth: number;
